@@ -1,0 +1,45 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import ForeignKey, Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from app.db.base import Entity, get_utc_time
+
+
+class OcVisibility(StrEnum):
+    PRIVATE = auto()
+    PUBLIC = auto()
+
+
+class Oc(Entity):
+    __tablename__ = "ocs"
+    __table_args__ = (
+        Index(None, "owner_id", "last_activity_at", "id"),
+        Index(None, "reference_media_ids", postgresql_using="gin"),
+    )
+
+    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    name: Mapped[str]
+    appearance: Mapped[str] = mapped_column(default="")
+    main_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"), index=True)
+    reference_media_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    traits: Mapped[list[str]] = mapped_column(default=list)
+    backstory: Mapped[str] = mapped_column(default="")
+    speaking_style: Mapped[str] = mapped_column(default="")
+    greeting: Mapped[str] = mapped_column(default="")
+    # Visible to the owner only, whatever the visibility.
+    memories: Mapped[list[str]] = mapped_column(default=list)
+    proactive_enabled: Mapped[bool] = mapped_column(default=False)
+    visibility: Mapped[OcVisibility] = mapped_column(default=OcVisibility.PRIVATE)
+    # The time of the chat's last message, or of the OC's creation.
+    last_activity_at: Mapped[datetime] = mapped_column(default=get_utc_time)
+    last_proactive_at: Mapped[datetime | None]
+    hidden_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime] = mapped_column(default=get_utc_time)
+
+    @property
+    def image_media_id(self) -> UUID | None:
+        """The image that represents the OC: main_media_id, else the first reference image."""
+        return self.main_media_id or next(iter(self.reference_media_ids), None)
