@@ -1,0 +1,71 @@
+"""Loads Media rows for attaching and for display."""
+
+from collections.abc import Iterable, Sequence
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from app.core.errors import ErrorCode, NotFoundError, UnprocessableError
+from app.core.media_urls import MediaVariant
+from app.integrations.container import Integrations
+from app.models.media import Media
+from app.models.users import User
+from app.schemas.media import MediaResponse
+
+IS_MEDIA_AVAILABLE = and_(Media.hidden_at.is_(None), Media.deleted_at.is_(None))
+
+# None is never a key; the type allows get() with an optional media id.
+MediaResponsesById = dict[UUID | None, MediaResponse]
+
+
+async def get_owned_media(session: AsyncSession, user: User, media_ids: Sequence[UUID]) -> list[Media]:
+    """Return the media in the order of media_ids. Raises NotFoundError unless user owns each one."""
+    media_by_id = await load_available_media(session, media_ids)
+    for media_id in media_ids:
+        if media_id not in media_by_id or media_by_id[media_id].owner_id != user.id:
+            raise NotFoundError("Media", media_id)
+    return [media_by_id[media_id] for media_id in media_ids]
+
+
+async def get_owned_images(session: AsyncSession, user: User, media_ids: Sequence[UUID]) -> list[Media]:
+    media = await get_owned_media(session, user, media_ids)
+    for item in media:
+        if item.is_video:
+            raise UnprocessableError(ErrorCode.MEDIA_UNSUPPORTED, f"Media {item.id} must be an image")
+    return media
+
+
+async def load_available_media(session: AsyncSession, media_ids: Iterable[UUID | None]) -> dict[UUID, Media]:
+    """Load media_ids with one statement, omitting hidden and deleted media."""
+    unique_ids = set(media_ids) - {None}
+    if not unique_ids:
+        return {}
+    rows = await session.scalars(select(Media).where(Media.id.in_(unique_ids), IS_MEDIA_AVAILABLE))
+    return {media.id: media for media in rows}
+
+
+async def load_media_responses(
+    session: AsyncSession, integrations: Integrations, media_ids: Iterable[UUID | None]
+) -> MediaResponsesById:
+    media_by_id = await load_available_media(session, media_ids)
+    return {media_id: build_media_response(integrations, media) for media_id, media in media_by_id.items()}
+
+
+def select_media_responses(media_by_id: MediaResponsesById, media_ids: Iterable[UUID]) -> list[MediaResponse]:
+    """Return the available media in the order of media_ids."""
+    return [media_by_id[media_id] for media_id in media_ids if media_id in media_by_id]
+
+
+def build_media_response(integrations: Integrations, media: Media) -> MediaResponse:
+    now = integrations.clock.get_time()
+    return MediaResponse(
+        id=media.id,
+        url=integrations.media_url_signer.build_url(media.id, MediaVariant.ORIGINAL, now),
+        thumbnail_url=integrations.media_url_signer.build_url(media.id, MediaVariant.THUMBNAIL, now),
+        mime=media.mime,
+        width=media.width,
+        height=media.height,
+        duration_sec=media.duration_sec,
+        is_ai_generated=media.is_ai_generated,
+    )

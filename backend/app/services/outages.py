@@ -1,0 +1,20 @@
+"""Classifies failures of PostgreSQL and Redis, which every transport reports as retryable."""
+
+import asyncpg
+import redis.exceptions
+import sqlalchemy.exc
+
+from app.core.errors import ErrorCode
+from app.schemas.base import ErrorResponse
+
+OUTAGE_ERROR_TYPES: tuple[type[Exception], ...] = (
+    ConnectionError,
+    asyncpg.CannotConnectNowError,
+    redis.exceptions.ConnectionError,
+    redis.exceptions.TimeoutError,
+    sqlalchemy.exc.InterfaceError,
+    sqlalchemy.exc.OperationalError,
+    sqlalchemy.exc.TimeoutError,
+)
+
+OUTAGE_RESPONSE = ErrorResponse(code=ErrorCode.SERVICE_UNAVAILABLE, message="A backing service is unavailable")
