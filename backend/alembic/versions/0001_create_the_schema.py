@@ -83,11 +83,17 @@ def upgrade() -> None:
         "fanfics",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
-        sa.Column("title", sa.Text(), nullable=False),
-        sa.Column("body_json", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
-        sa.Column("tags", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("tags", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("pending_continuation", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("draft_id", sa.Uuid(), nullable=True),
+        sa.Column("draft_revision", sa.Integer(), nullable=False),
+        sa.Column("is_conflict_copy", sa.Boolean(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("word_count", sa.Integer(), nullable=False),
+        sa.Column("content_digest", sa.Text(), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_fanfics_owner_id"), ondelete="CASCADE"),
@@ -179,6 +185,24 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_user_follows")),
     )
     op.create_index(op.f("ix_user_follows_followee_id"), "user_follows", ["followee_id"], unique=False)
+    op.create_table(
+        "fanfic_snapshots",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("fanfic_id", sa.Uuid(), nullable=False),
+        sa.Column("tags", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_json", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("excerpt", sa.Text(), nullable=False),
+        sa.Column("word_count", sa.Integer(), nullable=False),
+        sa.Column("content_digest", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["fanfic_id"], ["fanfics.id"], name=op.f("fk_fanfic_snapshots_fanfic_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fanfic_snapshots")),
+        sa.UniqueConstraint("fanfic_id", name=op.f("uq_fanfic_snapshots_fanfic_id")),
+    )
     op.create_table(
         "idols",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,6 +564,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ocs_main_media_id"), table_name="ocs")
     op.drop_table("ocs")
     op.drop_table("idols")
+    op.drop_table("fanfic_snapshots")
     op.drop_index(op.f("ix_user_follows_followee_id"), table_name="user_follows")
     op.drop_table("user_follows")
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
