@@ -367,8 +367,11 @@ def upgrade() -> None:
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("author_user_id", sa.Uuid(), nullable=True),
-        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("idol_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "publisher_id", sa.Uuid(), sa.Computed("COALESCE(author_user_id, idol_id)", persisted=True), nullable=False
+        ),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column(
             "kind",
             sa.Enum(
@@ -381,7 +384,7 @@ def upgrade() -> None:
         sa.Column("ref_id", sa.Uuid(), nullable=True),
         sa.Column(
             "visibility",
-            sa.Enum("public", "hidden", name="postvisibility", native_enum=False, length=32),
+            sa.Enum("public", "withdrawn", "hidden", name="postvisibility", native_enum=False, length=32),
             nullable=False,
         ),
         sa.Column("like_count", sa.Integer(), nullable=False),
@@ -392,20 +395,23 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["idol_id"], ["idols.id"], name=op.f("fk_posts_idol_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_posts")),
-        sa.UniqueConstraint(
-            "author_user_id", "client_request_id", name=op.f("uq_posts_author_user_id_client_request_id")
-        ),
+        sa.UniqueConstraint("client_request_id", "publisher_id", name=op.f("uq_posts_client_request_id_publisher_id")),
         sa.UniqueConstraint("ref_id", name=op.f("uq_posts_ref_id")),
     )
-    op.create_index(
-        op.f("ix_posts_author_user_id_created_at_id"), "posts", ["author_user_id", "created_at", "id"], unique=False
-    )
+    op.create_index(op.f("ix_posts_author_user_id"), "posts", ["author_user_id"], unique=False)
     op.create_index(op.f("ix_posts_created_at_id"), "posts", ["created_at", "id"], unique=False)
     op.create_index(
         op.f("ix_posts_idol_id_kind_created_at_id"), "posts", ["idol_id", "kind", "created_at", "id"], unique=False
     )
     op.create_index(op.f("ix_posts_kind_created_at_id"), "posts", ["kind", "created_at", "id"], unique=False)
     op.create_index(op.f("ix_posts_media_ids"), "posts", ["media_ids"], unique=False, postgresql_using="gin")
+    op.create_index(
+        op.f("ix_posts_publisher_id_created_at_id"),
+        "posts",
+        ["publisher_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
     op.create_table(
         "cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -540,11 +546,16 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cards_oc_id"), table_name="cards")
     op.drop_index(op.f("ix_cards_media_id"), table_name="cards")
     op.drop_table("cards")
+    op.drop_index(
+        op.f("ix_posts_publisher_id_created_at_id"),
+        table_name="posts",
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
     op.drop_index(op.f("ix_posts_media_ids"), table_name="posts", postgresql_using="gin")
     op.drop_index(op.f("ix_posts_kind_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_idol_id_kind_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
-    op.drop_index(op.f("ix_posts_author_user_id_created_at_id"), table_name="posts")
+    op.drop_index(op.f("ix_posts_author_user_id"), table_name="posts")
     op.drop_table("posts")
     op.drop_index(op.f("ix_party_messages_as_oc_id"), table_name="party_messages")
     op.drop_table("party_messages")

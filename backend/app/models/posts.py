@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Base, Entity
@@ -18,23 +18,30 @@ class PostKind(StrEnum):
 
 class PostVisibility(StrEnum):
     PUBLIC = auto()
+    # Unpublished by its author, who may publish it again.
+    WITHDRAWN = auto()
+    # Hidden by a moderator; this state is final.
     HIDDEN = auto()
 
 
 class Post(Entity):
     __tablename__ = "posts"
     __table_args__ = (
-        UniqueConstraint("author_user_id", "client_request_id"),
+        UniqueConstraint("client_request_id", "publisher_id"),
         Index(None, "created_at", "id"),
         Index(None, "kind", "created_at", "id"),
-        Index(None, "author_user_id", "created_at", "id"),
+        Index(None, "publisher_id", "created_at", "id", postgresql_where=text("visibility = 'public'")),
         Index(None, "idol_id", "kind", "created_at", "id"),
         Index(None, "media_ids", postgresql_using="gin"),
     )
 
-    author_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    client_request_id: Mapped[UUID | None]
+    # Null for an idol post, which outlives the account of the operator who wrote it.
+    author_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # The author of an idol post, or the subject of fan art.
     idol_id: Mapped[UUID | None] = mapped_column(ForeignKey("idols.id", ondelete="CASCADE"))
+    # The user or idol whose followers receive the post.
+    publisher_id: Mapped[UUID] = mapped_column(Computed("COALESCE(author_user_id, idol_id)", persisted=True))
+    client_request_id: Mapped[UUID | None]
     kind: Mapped[PostKind]
     caption: Mapped[str] = mapped_column(default="")
     media_ids: Mapped[list[UUID]] = mapped_column(default=list)
@@ -42,6 +49,7 @@ class Post(Entity):
     ref_id: Mapped[UUID | None] = mapped_column(unique=True)
     visibility: Mapped[PostVisibility] = mapped_column(default=PostVisibility.PUBLIC)
     like_count: Mapped[int] = mapped_column(default=0)
+    # Excludes hidden comments.
     comment_count: Mapped[int] = mapped_column(default=0)
 
 
