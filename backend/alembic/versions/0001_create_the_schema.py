@@ -78,7 +78,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_credit_entries")),
         sa.UniqueConstraint("kind", "source_id", name=op.f("uq_credit_entries_kind_source_id")),
     )
-    op.create_index(op.f("ix_credit_entries_user_id"), "credit_entries", ["user_id"], unique=False)
+    op.create_index(
+        op.f("ix_credit_entries_user_id_created_at_id"), "credit_entries", ["user_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "fanfics",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -587,7 +589,7 @@ def downgrade() -> None:
     op.drop_table("media")
     op.drop_index(op.f("ix_fanfics_owner_id_updated_at_id"), table_name="fanfics")
     op.drop_table("fanfics")
-    op.drop_index(op.f("ix_credit_entries_user_id"), table_name="credit_entries")
+    op.drop_index(op.f("ix_credit_entries_user_id_created_at_id"), table_name="credit_entries")
     op.drop_table("credit_entries")
     op.drop_index(op.f("ix_blocks_blocked_id"), table_name="blocks")
     op.drop_table("blocks")
