@@ -2,11 +2,13 @@
 
 from pydantic import BaseModel
 
+from app.schemas.notifications import NotifyEvent
 from app.schemas.text_streams import TextProgressEvent
 
 
 class ServerEvents(BaseModel):
     text_progress: TextProgressEvent
+    notify: NotifyEvent
 
 
 class ClientEvents(BaseModel):
