@@ -130,14 +130,43 @@ def upgrade() -> None:
         sa.Column("host_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("topic", sa.Text(), nullable=False),
+        sa.Column(
+            "cover",
+            sa.Enum(
+                "stage",
+                "space",
+                "sakura",
+                "city",
+                "cafe",
+                "forest",
+                "beach",
+                "snow",
+                name="partyroomcover",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("is_public", sa.Boolean(), nullable=False),
         sa.Column("member_cap", sa.Integer(), nullable=False),
+        sa.Column("allows_personas", sa.Boolean(), nullable=False),
+        sa.Column("invite_code", sa.Text(), nullable=False),
+        sa.Column("last_sequence_number", sa.Integer(), nullable=False),
+        sa.Column("last_activity_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["host_id"], ["users.id"], name=op.f("fk_party_rooms_host_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_party_rooms")),
+        sa.UniqueConstraint("invite_code", name=op.f("uq_party_rooms_invite_code")),
     )
     op.create_index(op.f("ix_party_rooms_host_id"), "party_rooms", ["host_id"], unique=False)
+    op.create_index(
+        op.f("ix_party_rooms_last_activity_at_id"),
+        "party_rooms",
+        ["last_activity_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_public"),
+    )
     op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -262,6 +291,17 @@ def upgrade() -> None:
         op.f("ix_ocs_reference_media_ids"), "ocs", ["reference_media_ids"], unique=False, postgresql_using="gin"
     )
     op.create_table(
+        "party_bans",
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["party_rooms.id"], name=op.f("fk_party_bans_room_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_party_bans_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("room_id", "user_id", name=op.f("pk_party_bans")),
+    )
+    op.create_index(op.f("ix_party_bans_user_id"), "party_bans", ["user_id"], unique=False)
+    op.create_table(
         "party_members",
         sa.Column("room_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -352,10 +392,15 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("client_request_id", sa.Uuid(), nullable=False),
         sa.Column("as_oc_id", sa.Uuid(), nullable=True),
+        sa.Column("persona_name", sa.Text(), nullable=True),
+        sa.Column("persona_media_id", sa.Uuid(), nullable=True),
         sa.Column("body", sa.Text(), nullable=False),
         sa.Column("hidden_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["as_oc_id"], ["ocs.id"], name=op.f("fk_party_messages_as_oc_id"), ondelete="SET NULL"),
+        sa.ForeignKeyConstraint(
+            ["persona_media_id"], ["media.id"], name=op.f("fk_party_messages_persona_media_id"), ondelete="SET NULL"
+        ),
         sa.ForeignKeyConstraint(
             ["room_id"], ["party_rooms.id"], name=op.f("fk_party_messages_room_id"), ondelete="CASCADE"
         ),
@@ -365,6 +410,10 @@ def upgrade() -> None:
         sa.UniqueConstraint("user_id", "client_request_id", name=op.f("uq_party_messages_user_id_client_request_id")),
     )
     op.create_index(op.f("ix_party_messages_as_oc_id"), "party_messages", ["as_oc_id"], unique=False)
+    op.create_index(op.f("ix_party_messages_persona_media_id"), "party_messages", ["persona_media_id"], unique=False)
+    op.create_index(
+        op.f("ix_party_messages_room_id_created_at_id"), "party_messages", ["room_id", "created_at", "id"], unique=False
+    )
     op.create_table(
         "posts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -559,6 +608,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_posts_created_at_id"), table_name="posts")
     op.drop_index(op.f("ix_posts_author_user_id"), table_name="posts")
     op.drop_table("posts")
+    op.drop_index(op.f("ix_party_messages_room_id_created_at_id"), table_name="party_messages")
+    op.drop_index(op.f("ix_party_messages_persona_media_id"), table_name="party_messages")
     op.drop_index(op.f("ix_party_messages_as_oc_id"), table_name="party_messages")
     op.drop_table("party_messages")
     op.drop_index("ix_oc_messages_unread", table_name="oc_messages", postgresql_where=sa.text("read_at IS NULL"))
@@ -572,6 +623,8 @@ def downgrade() -> None:
     op.drop_table("gen_jobs")
     op.drop_index(op.f("ix_party_members_user_id"), table_name="party_members")
     op.drop_table("party_members")
+    op.drop_index(op.f("ix_party_bans_user_id"), table_name="party_bans")
+    op.drop_table("party_bans")
     op.drop_index(op.f("ix_ocs_reference_media_ids"), table_name="ocs", postgresql_using="gin")
     op.drop_index(op.f("ix_ocs_owner_id_last_activity_at_id"), table_name="ocs")
     op.drop_index(op.f("ix_ocs_main_media_id"), table_name="ocs")
@@ -583,6 +636,9 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(
+        op.f("ix_party_rooms_last_activity_at_id"), table_name="party_rooms", postgresql_where=sa.text("is_public")
+    )
     op.drop_index(op.f("ix_party_rooms_host_id"), table_name="party_rooms")
     op.drop_table("party_rooms")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")

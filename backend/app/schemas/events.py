@@ -3,13 +3,30 @@
 from pydantic import BaseModel
 
 from app.schemas.notifications import NotifyEvent
+from app.schemas.party_messages import (
+    PartyMessageHiddenEvent,
+    PartyMessageRequest,
+    PartyMessageResponse,
+    PartyReadEvent,
+    PartyTypingEvent,
+)
+from app.schemas.party_rooms import PartyRoomEvent, RoomDepartureEvent
 from app.schemas.text_streams import TextProgressEvent
 
 
 class ServerEvents(BaseModel):
     text_progress: TextProgressEvent
     notify: NotifyEvent
+    message: PartyMessageResponse
+    typing: PartyTypingEvent
+    read: PartyReadEvent
+    message_hidden: PartyMessageHiddenEvent
+    room_update: PartyRoomEvent
+    room_departure: RoomDepartureEvent
 
 
 class ClientEvents(BaseModel):
-    pass
+    join_room: PartyRoomEvent
+    message: PartyMessageRequest
+    typing: PartyRoomEvent
+    read: PartyRoomEvent
