@@ -38,6 +38,7 @@ class ErrorCode(StrEnum):
     INSUFFICIENT_CREDITS = auto()
     RECEIPT_INVALID = auto()
     PURCHASE_PENDING = auto()
+    STORE_NOT_CONFIGURED = auto()
 
     VERSION_CONFLICT = auto()
     CONTINUATION_PENDING = auto()
