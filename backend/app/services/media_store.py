@@ -29,7 +29,7 @@ async def store_media(
     *,
     is_ai_generated: bool = False,
 ) -> Media:
-    """Write the files of processed and add their Media row to session. The caller flushes or commits."""
+    """Write the files of processed, close its content and add a Media row. The caller flushes or commits."""
     media_id = uuid4()
     media = Media(
         id=media_id,
@@ -44,8 +44,9 @@ async def store_media(
         is_ai_generated=is_ai_generated,
         created_at=integrations.clock.get_time(),
     )
-    processed.content.seek(0)
-    await integrations.media_storage.write_object(media.object_key, processed.content)
+    with processed.content as content:
+        content.seek(0)
+        await integrations.media_storage.write_object(media.object_key, content)
     await integrations.media_storage.write_object(media.thumbnail_object_key, BytesIO(processed.thumbnail))
     session.add(media)
     return media

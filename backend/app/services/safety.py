@@ -14,6 +14,7 @@ from app.integrations.container import Integrations
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.media import Media
 from app.services.image_processing import encode_safety_frame
+from app.services.video_processing import sample_video_frames
 
 TEXT_CHUNK_LENGTH = 4_000
 # The overlap keeps a phrase that spans a chunk boundary whole in one chunk.
@@ -53,6 +54,8 @@ async def require_safe_public_content(
 
 async def _sample_frames(integrations: Integrations, media: Media) -> list[bytes]:
     path = integrations.media_storage.get_object_path(media.object_key)
+    if media.is_video:
+        return await asyncio.to_thread(sample_video_frames, path)
     return [await asyncio.to_thread(encode_safety_frame, path)]
 
 

@@ -1,0 +1,121 @@
+from io import BytesIO
+
+import pytest
+from PIL import ExifTags, Image, ImageCms
+
+from app.core.errors import UnprocessableError
+from app.services.image_processing import process_image
+from tests.factories.media import build_image_bytes
+
+
+def open_processed_image(content):
+    return Image.open(process_image(BytesIO(content)).content)
+
+
+def get_error_code(content):
+    with pytest.raises(UnprocessableError) as error_info:
+        process_image(BytesIO(content))
+    return error_info.value.code
+
+
+def build_exif(tag, value):
+    exif = Image.Exif()
+    exif[tag] = value
+    return exif
+
+
+def build_profile_with_red_and_blue_swapped():
+    srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    return srgb_profile.replace(b"rXYZ", b"swap").replace(b"bXYZ", b"rXYZ").replace(b"swap", b"bXYZ")
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_process_image_keeps_the_format(image_format):
+    assert open_processed_image(build_image_bytes(image_format=image_format)).format == image_format
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_process_image_applies_the_exif_orientation(image_format):
+    content = build_image_bytes((60, 40), image_format, exif=build_exif(ExifTags.Base.Orientation, 6))
+
+    assert open_processed_image(content).size == (40, 60)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_process_image_removes_metadata(image_format):
+    content = build_image_bytes(image_format=image_format, exif=build_exif(ExifTags.Base.Artist, "Real Name"))
+
+    processed = process_image(BytesIO(content))
+
+    assert b"Real Name" not in processed.content.read() + processed.thumbnail
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP"])
+def test_process_image_keeps_the_alpha_channel(image_format):
+    content = build_image_bytes(image_format=image_format, mode="RGBA", color=(200, 0, 0, 128))
+
+    assert open_processed_image(content).getpixel((0, 0))[3] == 128
+
+
+def test_process_image_keeps_palette_transparency():
+    content = build_image_bytes(mode="P", color=0, transparency=0)
+
+    assert open_processed_image(content).getpixel((0, 0))[3] == 0
+
+
+def test_process_image_converts_the_color_profile_to_srgb():
+    content = build_image_bytes(
+        mode="RGBA", color=(255, 0, 0, 128), icc_profile=build_profile_with_red_and_blue_swapped()
+    )
+
+    assert open_processed_image(content).getpixel((0, 0)) == pytest.approx((0, 0, 255, 128), abs=2)
+
+
+def test_process_image_ignores_an_invalid_color_profile():
+    content = build_image_bytes(color=(255, 0, 0), icc_profile=b"not a profile")
+
+    assert open_processed_image(content).getpixel((0, 0)) == (255, 0, 0)
+
+
+def test_process_image_scales_16_bit_grayscale():
+    content = build_image_bytes(mode="I;16", color=128 * 257)
+
+    assert open_processed_image(content).getpixel((0, 0)) == pytest.approx((128, 128, 128), abs=1)
+
+
+def test_process_image_converts_cmyk_to_rgb():
+    content = build_image_bytes(image_format="JPEG", mode="CMYK", color=(0, 255, 255, 0))
+
+    assert open_processed_image(content).getpixel((0, 0)) == pytest.approx((255, 0, 0), abs=2)
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG"])
+def test_process_image_scales_down_a_large_image(image_format):
+    image = open_processed_image(build_image_bytes((8000, 1000), image_format, color="white"))
+
+    assert image.size == (2560, 320)
+    assert image.getcolors() == [(2560 * 320, (255, 255, 255))]
+
+
+def test_process_image_makes_a_thumbnail_with_the_same_aspect_ratio():
+    processed = process_image(BytesIO(build_image_bytes((1440, 720))))
+
+    assert Image.open(BytesIO(processed.thumbnail)).size == (720, 360)
+
+
+def test_process_image_rejects_more_than_50_megapixels():
+    assert get_error_code(build_image_bytes((10_000, 5_001), mode="1", color=0)) == "media_resolution_too_high"
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+def test_process_image_rejects_a_truncated_file(image_format):
+    content = build_image_bytes((800, 800), image_format)
+
+    assert get_error_code(content[: len(content) // 2]) == "media_corrupt"
+
+
+@pytest.mark.parametrize(
+    "content", [b"", b"<svg/>", build_image_bytes(image_format="GIF")], ids=["empty", "svg", "gif"]
+)
+def test_process_image_rejects_other_formats(content):
+    assert get_error_code(content) == "media_unsupported"
