@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
+from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Entity, get_utc_time
@@ -18,9 +18,11 @@ class Oc(Entity):
     __table_args__ = (
         Index(None, "owner_id", "last_activity_at", "id"),
         Index(None, "reference_media_ids", postgresql_using="gin"),
+        UniqueConstraint("owner_id", "client_request_id"),
     )
 
     owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    client_request_id: Mapped[UUID | None]
     name: Mapped[str]
     appearance: Mapped[str] = mapped_column(default="")
     main_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"), index=True)
@@ -43,3 +45,8 @@ class Oc(Entity):
     def image_media_id(self) -> UUID | None:
         """The image that represents the OC: main_media_id, else the first reference image."""
         return self.main_media_id or next(iter(self.reference_media_ids), None)
+
+    @property
+    def profile_media_ids(self) -> list[UUID]:
+        """The main image, if any, and the reference images."""
+        return [media_id for media_id in (self.main_media_id, *self.reference_media_ids) if media_id]
