@@ -257,6 +257,7 @@ def upgrade() -> None:
         "ocs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("appearance", sa.Text(), nullable=False),
         sa.Column("main_media_id", sa.Uuid(), nullable=True),
@@ -282,6 +283,7 @@ def upgrade() -> None:
         ),
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_ocs_owner_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ocs")),
+        sa.UniqueConstraint("owner_id", "client_request_id", name=op.f("uq_ocs_owner_id_client_request_id")),
     )
     op.create_index(op.f("ix_ocs_main_media_id"), "ocs", ["main_media_id"], unique=False)
     op.create_index(

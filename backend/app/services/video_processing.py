@@ -78,7 +78,7 @@ def _remux_streams(container: InputContainer, output_path: Path) -> None:
                 raise ValueError(f"The packet at byte {packet.pos} is incomplete")
             # demux ends each stream with an empty flush packet.
             if packet.size:
-                packet.stream = output_streams[packet.stream.index]
+                packet.stream = output_streams[packet.stream_index]
                 output.mux(packet)
 
 

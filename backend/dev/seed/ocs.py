@@ -2,7 +2,9 @@ from dataclasses import dataclass
 from datetime import timedelta
 
 from app.models.ocs import Oc, OcVisibility
+from app.models.posts import PostKind
 from app.services.oc_greetings import add_greeting_message
+from app.services.post_publishing import publish_post
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
 
@@ -135,4 +137,6 @@ async def seed_ocs(context: SeedContext) -> None:
         context.session.add(oc)
         await context.session.flush()
         add_greeting_message(context.session, oc, created_at)
+        if oc.visibility is OcVisibility.PUBLIC:
+            await publish_post(context.session, context.integrations, owner, PostKind.OC_SHARE, oc.id)
         context.ocs_by_name[oc.name] = oc
