@@ -1,0 +1,86 @@
+import asyncio
+
+import pytest
+from sqlalchemy import select, update
+
+from app.models.ocs import OcVisibility
+from app.models.posts import Post, PostVisibility
+from tests.factories.cards import create_card
+from tests.factories.media import create_image_media
+from tests.factories.ocs import create_oc
+
+
+@pytest.fixture
+async def image(session, integrations, user):
+    return await create_image_media(session, integrations, user, is_ai_generated=True)
+
+
+@pytest.fixture
+async def oc(session, user):
+    return await create_oc(session, user, name="Private name", traits=["Private trait"])
+
+
+@pytest.fixture
+async def card(session, user, image, oc):
+    return await create_card(session, user, image, oc_id=oc.id)
+
+
+async def publish_card(client, card):
+    """Return the id of the post."""
+    return (await client.post(f"/cards/{card.id}/publish")).json()["publishedPostId"]
+
+
+async def list_public_post_ids(session):
+    post_ids = await session.scalars(select(Post.id).where(Post.visibility == PostVisibility.PUBLIC))
+    return list(map(str, post_ids))
+
+
+async def test_concurrent_publish_requests_create_one_post(client, session, card):
+    post_ids = await asyncio.gather(*(publish_card(client, card) for _ in range(5)))
+
+    assert await list_public_post_ids(session) == [post_ids[0]]
+    assert len(set(post_ids)) == 1
+
+
+async def test_publishing_keeps_the_oc_private(client, session, card, oc):
+    await publish_card(client, card)
+
+    await session.refresh(oc)
+    assert oc.visibility is OcVisibility.PRIVATE
+
+
+async def test_unpublish_withdraws_the_post(client, session, card):
+    await publish_card(client, card)
+
+    response = await client.post(f"/cards/{card.id}/unpublish")
+
+    assert response.json()["publishedPostId"] is None
+    assert await list_public_post_ids(session) == []
+
+
+async def test_delete_removes_the_post(client, session, card):
+    await publish_card(client, card)
+
+    await client.delete(f"/cards/{card.id}")
+
+    assert await list_public_post_ids(session) == []
+
+
+async def test_hidden_post_cannot_be_published_again(client, session, card):
+    await publish_card(client, card)
+    await session.execute(update(Post).values(visibility=PostVisibility.HIDDEN))
+    await session.commit()
+    await client.post(f"/cards/{card.id}/unpublish")
+
+    response = await client.post(f"/cards/{card.id}/publish")
+
+    assert (response.status_code, response.json()["code"]) == (403, "hidden_by_moderator")
+
+
+async def test_card_with_hidden_image_cannot_be_published(client, session, integrations, card, image):
+    image.hidden_at = integrations.clock.get_time()
+    await session.commit()
+
+    response = await client.post(f"/cards/{card.id}/publish")
+
+    assert (response.status_code, response.json()["code"]) == (403, "hidden_by_moderator")
