@@ -75,13 +75,13 @@ class AppStoreVerifier:
         # The root in x5c[2] is supplied by the sender, so the configured root replaces it.
         leaf, intermediate = (x509.load_der_x509_certificate(b64decode(entry)) for entry in header.x5c[:2])
         signing_key = self._verify_chain(leaf, intermediate)
-        transaction = _Transaction.model_validate(jwt.decode(token, signing_key, algorithms=["ES256"]))
+        transaction = _Transaction.model_validate(jwt.decode(token, signing_key))
         for certificate in (leaf, intermediate, self._root):
             _require_valid_at(certificate, transaction.signed_date)
         return transaction
 
-    def _verify_chain(self, leaf: x509.Certificate, intermediate: x509.Certificate) -> EllipticCurvePublicKey:
-        """Return the public key of leaf."""
+    def _verify_chain(self, leaf: x509.Certificate, intermediate: x509.Certificate) -> jwt.Key:
+        """Return the public key of leaf, bound to the only algorithm that the App Store uses."""
         intermediate.verify_directly_issued_by(self._root)
         intermediate.extensions.get_extension_for_oid(APPLE_INTERMEDIATE_OID)
         if not intermediate.extensions.get_extension_for_class(x509.BasicConstraints).value.ca:
@@ -91,7 +91,7 @@ class AppStoreVerifier:
         public_key = leaf.public_key()
         if not isinstance(public_key, EllipticCurvePublicKey):
             raise ValueError("The leaf certificate must hold an elliptic curve key")
-        return public_key
+        return jwt.Key.load(public_key, "ES256")
 
 
 def _require_valid_at(certificate: x509.Certificate, signed_date: datetime) -> None:

@@ -59,6 +59,7 @@ class GooglePlayClient:
         self._http_client = http_client
         self._products_url = f"{APPLICATIONS_URL}/{settings.package_name}/purchases/products"
         self._service_account = _ServiceAccount.model_validate_json(settings.service_account_path.read_bytes())
+        self._signing_key = jwt.Key.load(self._service_account.private_key.get_secret_value(), "RS256")
         self._access_token = ""
         self._access_token_renewal_time = 0
 
@@ -114,7 +115,7 @@ class GooglePlayClient:
             "iat": issued_at,
             "exp": issued_at + ASSERTION_LIFETIME_SECONDS,
         }
-        assertion = jwt.encode(claims, self._service_account.private_key.get_secret_value(), algorithm="RS256")
+        assertion = jwt.encode(claims, self._signing_key)
         response = await self._http_client.post(
             self._service_account.token_uri,
             data={"grant_type": "urn:ietf:params:oauth:grant-type:jwt-bearer", "assertion": assertion},

@@ -21,7 +21,7 @@ class CertifiedKey:
 
     def sign_payload(self, payload):
         x5c = [b64encode(certificate.public_bytes(Encoding.DER)).decode() for certificate in self.chain]
-        return jwt.encode(payload, self.private_key, algorithm="ES256", headers={"x5c": x5c})
+        return jwt.encode(payload, jwt.Key.load(self.private_key, "ES256"), headers={"x5c": x5c})
 
 
 def build_root():

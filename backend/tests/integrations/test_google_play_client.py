@@ -67,7 +67,7 @@ async def test_assertion_is_signed_by_the_service_account(verifier, transport):
     await verifier.verify_receipt(RECEIPT, USER_ID)
 
     form = parse_qs(transport.token_requests[0].content.decode())
-    claims = jwt.decode(form["assertion"][0], PRIVATE_KEY.public_key(), algorithms=["RS256"], audience=TOKEN_URI)
+    claims = jwt.decode(form["assertion"][0], jwt.Key.load(PRIVATE_KEY.public_key(), "RS256"), audience=TOKEN_URI)
     assert form["grant_type"] == ["urn:ietf:params:oauth:grant-type:jwt-bearer"]
     assert claims["iss"] == "server@example.com"
     assert claims["scope"] == "https://www.googleapis.com/auth/androidpublisher"
