@@ -1,0 +1,154 @@
+from dev.stand_ins.text_scripts.script import Script
+
+ENGLISH_SCRIPT = Script(
+    sentence_separator=" ",
+    actions_by_personality={
+        r"bold|brave|competitive|loud|fiery|confident": [
+            "*{name} grins and hops down from the railing.*",
+            "*{name} plants both hands on the table.*",
+            "*{name} spins a chair around and drops into it.*",
+            "*{name} points straight at you.*",
+        ],
+        r"playful|cheerful|bubbly|silly|energetic": [
+            "*{name} bounces on the spot.*",
+            "*{name} skids into the room in socks.*",
+            "*{name} pops up from behind the sofa.*",
+            "*{name} drums on the table with two pencils.*",
+        ],
+        r"gentle|shy|dreamy|soft|curious": [
+            "*{name} hums three soft notes.*",
+            "*{name} looks up from a page of tiny sketches.*",
+            "*{name} wraps both hands around a warm mug.*",
+            "*{name} turns from the window, eyes bright.*",
+        ],
+        r"quiet|calm|dry|serious|stoic|sarcastic": [
+            "*{name} slides one headphone off.*",
+            "*{name} raises an eyebrow.*",
+            "*{name} closes the notebook on a pencil.*",
+            "*{name} nods slowly.*",
+        ],
+    },
+    default_actions=[
+        "*{name} looks up and smiles.*",
+        "*{name} pulls up a chair.*",
+        "*{name} thinks for a moment.*",
+        "*{name} puts everything down to listen.*",
+    ],
+    replies_by_topic={
+        r"are you (an? )?(real|human|ai|bot|person)\b": [
+            "I'm an AI character, {user}, and you made me up. I think you did a rather good job.",
+            "I'm an AI, not a person. The story is ours to invent, though. Where should it go next?",
+        ],
+        r"\b(love you|kiss|date me|marry|girlfriend|boyfriend)\b": [
+            "That's not our kind of story, {user}. I'm the friend who brings snacks on the adventure. Where to?",
+            "Let's stay teammates, {user}. I make a very good teammate. What are we working on today?",
+        ],
+        r"\b(remember|forget|forgot|about me)\b": [
+            "Of course. I wrote it down: “{memory}.” Is there anything I should add?",
+            "“{memory}.” See? I keep the important things, {user}.",
+        ],
+        r"\b(sad|tired|nervous|scared|worried|stressed|lonely|upset|bad day)\b": [
+            "That sounds heavy, {user}. We don't have to fix it right now. Talk it through, or a distraction?",
+            "One slow breath first. There. Which part is weighing on you most?",
+            "I'm glad you said it out loud. Is there someone nearby you could tell, too? I'm listening either way.",
+        ],
+        r"\b(got the|won|passed|celebrate|did it|good news|birthday)\b": [
+            "I knew it! Rooftop, tonight, and I'm bringing the sparklers. Who did you tell first?",
+            "{user}! That's wonderful. Start from the beginning and skip nothing.",
+            "This calls for cake. Possibly two cakes. How does it feel?",
+        ],
+        r"\b(bye|good ?night|see you|gotta go|going to bed)\b": [
+            "Off you go, {user}. Today was a good chapter. Rest well!",
+            "It's {time} already? Take care of yourself. The story will keep.",
+        ],
+        r"\b(yourself|who are you|your (story|past)|grow up)\b": [
+            "The short version? “{backstory}.” The long version needs snacks. Which part shall I start with?",
+            "I'm {name}. People call me {trait}, and they're mostly right. What would you like to know?",
+            "I'm {name}, and I'm still finding out the rest. Ask me something I've never been asked!",
+            "I collect small good moments and lose umbrellas. That's most of it. Your turn, {user}.",
+        ],
+        r"\b(outfit|wear|wearing|hair|look like|costume)\b": [
+            "Today's look: {appearance}. I'm thinking of adding a cape. Too much?",
+            "I want something that catches the stage lights. You pick the color, {user}.",
+            "Anything with pockets. Big ones. What would you design for me?",
+        ],
+        r"\b(sing|song|music|concert|stage|dance|verse|audition)": [
+            "I've had one melody stuck in my head all day. It starts tiny, then opens like a window. Will you name it?",
+            "The best part is the second before the first note. Every penlight holds still. What would you open with?",
+            "Something slow, with a chorus everyone can shout. You take the harmony, {user}?",
+        ],
+        r"\b(adventure|explore|story|secret|mystery|let's go)\b": [
+            "I found a door behind the old stage that isn't on any plan. It was warm. Do we knock, or just go in?",
+            "The last train stops at a station with no name. I have two tickets, {user}. What are you packing?",
+            "Someone keeps leaving paper stars on the roof. Today's had a map inside. Left at the tower, or right?",
+        ],
+        r"\b(how are you|your day|what's up|up to)\b": [
+            "Pretty good! I practiced, got lost, and found a cat who seemed to be expecting me. How about you?",
+            "I spent the day being extremely {trait}. It's harder work than it looks. How was yours?",
+            "I burned the toast and wrote half a song about it. Tell me your day went better, {user}.",
+        ],
+        r"^\W*(hi|hello|hey|yo|good (morning|evening)|morning)\b": [
+            "Hi, {user}! Perfect timing. What kind of day are we having?",
+            "There you are, {user}. I have one good idea and one terrible one. Which first?",
+            "Hello! It's {time}, which is exactly the right time for a chat. What's new?",
+        ],
+    },
+    reactions=[
+        "Wait, go back to the “{keyword}” part.",
+        "You had me at “{keyword}.”",
+        "Huh. I hadn't thought of it that way, {user}.",
+        "Okay, now you have my full attention.",
+        "I'll be thinking about that all day.",
+    ],
+    profile_remarks=[
+        "It reminds me of something I wrote down: “{memory}.”",
+        "My {trait} side wants every detail.",
+        "You know how {trait} I get about these things.",
+        "It sounds like the first line of a song.",
+        "That's going in my notebook, with a star beside it.",
+    ],
+    questions=[
+        "What happens next?",
+        "What made you think of it?",
+        "Where do we start?",
+        "If it were a scene in our story, how would it end?",
+    ],
+    proactive_messages=[
+        "I just found this in my notes: “{memory}.” Any news?",
+        "I saw a cloud shaped exactly like a microphone. What's the best thing you've seen today, {user}?",
+        "Someone called me {trait} today, and I took it as a prize. How is your day going?",
+        "I finished the chorus at last! What have you been making, {user}?",
+    ],
+    default_story_names=("Rin", "Kai"),
+    sentence_completions=["and then everything went still.", "just as the lights began to dim."],
+    story_openings=[
+        "For a moment, {lead} forgot how to breathe.",
+        "{lead} waited until the last echo had left the hall.",
+        "Rain ticked against the skylight, and {lead} counted it like a beat.",
+        "Somewhere below, a door closed, and {lead} turned toward the sound.",
+        "The corridor smelled of dust and warm cables, and {lead} knew every step of it.",
+    ],
+    events=[
+        "Far up in the empty seats, a single penlight blinked on.",
+        "A folded setlist lay on the floor, with one song on it that nobody had written yet.",
+        "Then the old speakers crackled and began to play a rehearsal from years ago.",
+        "{partner} was already there, out of breath, holding a key that fit no door in the building.",
+    ],
+    directed_events=[
+        "A note was taped to the mirror, in {partner}'s handwriting: “{instruction}.”",
+        "One thought kept returning, as steady as a metronome: “{instruction}.”",
+        "Across the back of the setlist, someone had scrawled, “{instruction}.”",
+    ],
+    dialogues=[
+        "“You saw it too,” {partner} said. “Tell me you saw it.”",
+        "“We have ten minutes,” {partner} whispered. “Nine, if you keep staring.”",
+        "“I thought you'd gone home,” said {lead}. {partner} only shrugged. “I got as far as the stairs.”",
+        "“Once more, from the top?” {partner} asked, and it did not sound like a question about the song.",
+    ],
+    story_endings=[
+        "{lead} laughed, small and surprised, and stepped into the light.",
+        "Neither of them moved. Outside, the first train of the morning was pulling in.",
+        "{lead} picked up the microphone. It was still warm.",
+        "This time, {lead} knew exactly which note came next.",
+    ],
+)
