@@ -66,6 +66,7 @@ class Settings(DatabaseSettings):
     media_directory: Path
     contact_email: EmailStr
     sign_in_requests_per_ip_per_hour: int = 100
+    ai_requests_per_user_per_minute: int = 30
     party_events_per_minute: int = 120
 
 
