@@ -168,6 +168,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_public"),
     )
     op.create_table(
+        "proactive_deliveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_proactive_deliveries_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proactive_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_proactive_deliveries_user_id_created_at"),
+        "proactive_deliveries",
+        ["user_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "reports",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("reporter_id", sa.Uuid(), nullable=False),
@@ -373,6 +389,9 @@ def upgrade() -> None:
         sa.Column("proactive", sa.Boolean(), nullable=False),
         sa.Column("client_request_id", sa.Uuid(), nullable=True),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("versions", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("selected_version_index", sa.Integer(), nullable=False),
+        sa.Column("regeneration_request_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["oc_id"], ["ocs.id"], name=op.f("fk_oc_messages_oc_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_oc_messages")),
@@ -638,6 +657,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
     op.drop_table("reports")
+    op.drop_index(op.f("ix_proactive_deliveries_user_id_created_at"), table_name="proactive_deliveries")
+    op.drop_table("proactive_deliveries")
     op.drop_index(
         op.f("ix_party_rooms_last_activity_at_id"), table_name="party_rooms", postgresql_where=sa.text("is_public")
     )

@@ -29,3 +29,17 @@ class OcMessage(Entity):
     client_request_id: Mapped[UUID | None]
     # Null only on an unread message from the OC.
     read_at: Mapped[datetime | None]
+    # Empty unless the message was regenerated; then body equals versions[selected_version_index].
+    versions: Mapped[list[str]] = mapped_column(default=list)
+    selected_version_index: Mapped[int] = mapped_column(default=0)
+    # The clientRequestId of the latest Regenerate request.
+    regeneration_request_id: Mapped[UUID | None]
+
+
+class ProactiveDelivery(Entity):
+    """Counts one proactive message toward the user's daily limit, even after the message or its OC is deleted."""
+
+    __tablename__ = "proactive_deliveries"
+    __table_args__ = (Index(None, "user_id", "created_at"),)
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

@@ -8,6 +8,7 @@ from typing import Concatenate
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.integrations.container import Integrations
+from app.services.proactive_messages import send_proactive_messages
 
 ServiceFunction = Callable[Concatenate[AsyncSession, Integrations, ...], Awaitable[None]]
 
@@ -20,4 +21,6 @@ class TaskDefinition:
     beat_interval: timedelta | None = None
 
 
-TASK_DEFINITIONS: list[TaskDefinition] = []
+TASK_DEFINITIONS: list[TaskDefinition] = [
+    TaskDefinition("send_proactive_messages", send_proactive_messages, timedelta(minutes=5)),
+]
