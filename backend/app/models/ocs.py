@@ -2,7 +2,8 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, func
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from app.db.base import Entity, get_utc_time
@@ -41,10 +42,16 @@ class Oc(Entity):
     hidden_at: Mapped[datetime | None]
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_time)
 
-    @property
+    @hybrid_property
     def image_media_id(self) -> UUID | None:
         """The image that represents the OC: main_media_id, else the first reference image."""
         return self.main_media_id or next(iter(self.reference_media_ids), None)
+
+    @image_media_id.inplace.expression
+    @classmethod
+    def _build_image_media_id_expression(cls) -> ColumnElement[UUID | None]:
+        # PostgreSQL arrays start at index 1.
+        return func.coalesce(cls.main_media_id, cls.reference_media_ids[1])
 
     @property
     def profile_media_ids(self) -> list[UUID]:
