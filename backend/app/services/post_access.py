@@ -17,8 +17,10 @@ def is_post_visible(viewer_id: UUID) -> ColumnElement[bool]:
     return and_(IS_POST_PUBLIC, is_user_visible(Post.publisher_id, viewer_id))
 
 
-async def get_visible_post(session: AsyncSession, user: User, post_id: UUID) -> Post:
-    post = await session.scalar(select(Post).where(Post.id == post_id, is_post_visible(user.id)))
+async def get_visible_post(session: AsyncSession, user: User, post_id: UUID, *, for_update: bool = False) -> Post:
+    """With for_update, the row lock keeps the post from being deleted until the transaction ends."""
+    statement = select(Post).where(Post.id == post_id, is_post_visible(user.id))
+    post = await session.scalar(statement.with_for_update(key_share=True) if for_update else statement)
     if post is None:
         raise NotFoundError("Post", post_id)
     return post
