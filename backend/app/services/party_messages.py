@@ -36,8 +36,8 @@ async def send_message(
             raise ForbiddenError(ErrorCode.PERSONAS_NOT_ALLOWED, f"PartyRoom {request.room_id} does not accept asOcId")
         message = await _build_approved_message(session, integrations, user, request)
         recipient_ids = await _append_message(session, integrations, user, message)
-        await session.commit()
     [response] = await build_message_responses(session, integrations, [(message, user)])
+    await session.commit()
     await integrations.event_publisher.publish_event(recipient_ids, "message", response)
     return response
 
