@@ -6,7 +6,7 @@ from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor,
 from app.routers.errors import build_error_responses
 from app.schemas.comments import CommentPage, CommentRequest, CommentResponse
 from app.schemas.posts import FanArtRequest, IdolPostRequest, LikeResponse, PostResponse
-from app.services import comments, likes, media_posts, post_responses
+from app.services import comments, likes, media_posts, post_deletion, post_responses
 
 router = APIRouter(tags=["posts"], responses=build_error_responses(404))
 
@@ -34,6 +34,13 @@ async def get_post(
     post_id: UUID, user: AuthenticatedUser, session: DatabaseSession, integrations: AppIntegrations
 ) -> PostResponse:
     return await post_responses.load_post_response(session, integrations, user, post_id)
+
+
+@router.delete("/posts/{post_id}", status_code=204)
+async def delete_post(
+    post_id: UUID, user: AuthenticatedUser, session: DatabaseSession, integrations: AppIntegrations
+) -> None:
+    await post_deletion.delete_post(session, integrations, user, post_id)
 
 
 @router.post("/posts/{post_id}/like")
