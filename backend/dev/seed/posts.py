@@ -1,5 +1,50 @@
+from datetime import timedelta
+from itertools import chain, zip_longest
+
+from sqlalchemy import select
+
+from app.models.posts import Post, PostKind
+from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
+from dev.seed.engagement import seed_engagement
+from dev.seed.post_content import FAN_ART, IDOL_POSTS
 
 
 async def seed_posts(context: SeedContext) -> None:
-    pass
+    await _seed_idol_posts(context)
+    await _seed_fan_art(context)
+    await seed_engagement(context, await _spread_post_times(context))
+
+
+async def _seed_idol_posts(context: SeedContext) -> None:
+    operator = context.users_by_handle["backstage"]
+    for idol_name, suffixes, caption in IDOL_POSTS:
+        paths = [f"idols/{idol_name.lower()}-{suffix}.webp" for suffix in suffixes]
+        media_ids = [(await store_artwork(context, operator, path)).id for path in paths]
+        idol = context.idols_by_name[idol_name]
+        context.session.add(Post(kind=PostKind.IDOL_POST, idol_id=idol.id, caption=caption, media_ids=media_ids))
+
+
+async def _seed_fan_art(context: SeedContext) -> None:
+    for handle, idol_name, file_name, caption in FAN_ART:
+        author = context.users_by_handle[handle]
+        media = await store_artwork(context, author, f"fan-art/{file_name}.webp")
+        post = Post(
+            kind=PostKind.FAN_ART,
+            author_user_id=author.id,
+            idol_id=context.idols_by_name[idol_name].id,
+            caption=caption,
+            media_ids=[media.id],
+        )
+        context.session.add(post)
+
+
+async def _spread_post_times(context: SeedContext) -> list[Post]:
+    """Backdate the posts of every seed step over the past days, alternating their kinds."""
+    posts = (await context.session.scalars(select(Post).order_by(Post.created_at))).all()
+    posts_per_kind = [[post for post in posts if post.kind is kind] for kind in PostKind]
+    interleaved_posts = [post for post in chain.from_iterable(zip_longest(*posts_per_kind)) if post]
+    now = context.integrations.clock.get_time()
+    for index, post in enumerate(interleaved_posts):
+        post.created_at = now - timedelta(minutes=12 + 20 * index + 4 * index**2)
+    return interleaved_posts
