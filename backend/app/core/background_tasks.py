@@ -2,6 +2,8 @@ import asyncio
 from collections.abc import AsyncIterator, Coroutine
 from contextlib import asynccontextmanager
 
+CANCELLATION_RETRY_SECONDS = 1
+
 
 @asynccontextmanager
 async def run_background_task(coroutine: Coroutine[None, None, None]) -> AsyncIterator[asyncio.Task[None]]:
@@ -10,5 +12,7 @@ async def run_background_task(coroutine: Coroutine[None, None, None]) -> AsyncIt
     try:
         yield task
     finally:
-        task.cancel()
+        # On Python 3.11, asyncio.wait_for, which redis-py calls, can discard a cancellation.
+        while task.cancel():
+            await asyncio.wait([task], timeout=CANCELLATION_RETRY_SECONDS)
         await asyncio.gather(task, return_exceptions=True)

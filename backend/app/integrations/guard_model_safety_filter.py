@@ -17,7 +17,8 @@ IMAGE_CAPTION = "Here is an image."
 
 # Llama Guard answers "unsafe\nS1,S12"; Qwen3Guard answers "Safety: Unsafe\nCategories: Violent".
 _ASSESSMENT_PATTERN = re.compile(
-    r"\s*(?:safety:\s*)?(?P<severity>safe|unsafe|controversial)\s*(?:\n|$)(?P<categories>.*)", re.IGNORECASE | re.DOTALL
+    r"\s*(?:safety:\s*)?(?P<severity>safe|unsafe|controversial(?=\s+categories:))\s*(?:\n|$)(?P<categories>.*)",
+    re.IGNORECASE | re.DOTALL,
 )
 _SELF_HARM_CATEGORY_PATTERN = re.compile(r"\bS11\b|self-harm", re.IGNORECASE)
 _SEXUAL_CATEGORY_PATTERN = re.compile(r"\bS(?:3|4|12)\b|sexual", re.IGNORECASE)

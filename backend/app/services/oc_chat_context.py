@@ -1,5 +1,6 @@
 """What the model receives for a chat, and the rules for its output. Replies and proactive messages share both."""
 
+import re
 from collections.abc import Sequence
 from zoneinfo import ZoneInfo
 
@@ -13,6 +14,8 @@ from app.services.oc_chat_history import CONTEXT_MESSAGE_COUNT
 from app.services.text_cleanup import CleanupRules
 
 GENERIC_USER_NAMES = ("User", "Human", "{{user}}")
+
+_OPEN_ACTION_PATTERN = re.compile(r"(?:^|\s)\*[^\s*][^*\n]*\Z")
 
 
 def build_chat_context(integrations: Integrations, user: User, oc: Oc, messages: Sequence[OcMessage]) -> ChatContext:
@@ -36,6 +39,11 @@ def build_cleanup_rules(user: User, oc: Oc) -> CleanupRules:
         own_names=_list_name_forms(oc.name),
         user_names=[*_list_name_forms(user.display_name), *GENERIC_USER_NAMES],
     )
+
+
+def close_open_action(text: str) -> str:
+    """Add the closing asterisk if Stop or a length limit ended text inside an *action*."""
+    return f"{text}*" if _OPEN_ACTION_PATTERN.search(text) else text
 
 
 def _list_name_forms(full_name: str) -> list[str]:

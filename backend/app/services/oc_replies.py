@@ -1,6 +1,5 @@
 """Sends a user's message and streams the OC's reply. Both are stored together, so a failure stores nothing."""
 
-import re
 from collections.abc import Sequence
 from uuid import UUID
 
@@ -14,13 +13,11 @@ from app.models.users import User
 from app.schemas.oc_messages import OcExchangeResponse, OcMessageRequest
 from app.services.conversation_locks import lock_conversation
 from app.services.oc_access import get_owned_oc, lock_owned_oc
-from app.services.oc_chat_context import build_chat_context, build_cleanup_rules, build_profile_text
+from app.services.oc_chat_context import build_chat_context, build_cleanup_rules, build_profile_text, close_open_action
 from app.services.oc_chat_history import append_message, load_latest_messages
 from app.services.text_streams import TextStreamRequest, stream_text
 
 REFUSAL_MESSAGE = "This character can't reply to that"
-
-_UNCLOSED_ACTION_PATTERN = re.compile(r"(?:^|\s)\*[^\s*][^*\n]*\Z")
 
 
 async def send_message(
@@ -74,13 +71,11 @@ async def stream_reply(
         cleanup_rules=build_cleanup_rules(user, oc),
     )
     try:
-        text = await stream_text(session, integrations, request)
+        return close_open_action(await stream_text(session, integrations, request))
     except UnprocessableError as error:
         if error.code is ErrorCode.AI_REFUSED:
             raise UnprocessableError(ErrorCode.AI_REFUSED, REFUSAL_MESSAGE) from error
         raise
-    # Stop and the token limit can end the text inside an *action*.
-    return f"{text}*" if _UNCLOSED_ACTION_PATTERN.search(text) else text
 
 
 def append_reply(

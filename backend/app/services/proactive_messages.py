@@ -17,7 +17,7 @@ from app.models.ocs import Oc
 from app.models.users import User
 from app.services.conversation_locks import lock_conversation
 from app.services.notifications import add_notification, publish_notification
-from app.services.oc_chat_context import build_chat_context, build_cleanup_rules, build_profile_text
+from app.services.oc_chat_context import build_chat_context, build_cleanup_rules, build_profile_text, close_open_action
 from app.services.oc_chat_history import append_message, load_latest_messages
 from app.services.proactive_rules import find_due_chat, list_candidates
 from app.services.safety import classify_text
@@ -66,7 +66,7 @@ async def _generate_approved_text(session: AsyncSession, integrations: Integrati
         raise UnprocessableError(ErrorCode.AI_REFUSED, "The safety filter refused the profile")
     buffer = OutputBuffer(build_cleanup_rules(user, oc))
     buffer.append_output(await integrations.text_model.generate_proactive_message(context))
-    text = buffer.get_final_text()
+    text = close_open_action(buffer.get_final_text())
     await require_valid_output(integrations, text)
     return text
 
@@ -90,6 +90,7 @@ def build_proactive_notification(oc: Oc, message: OcMessage) -> Notification:
         target_id=oc.id,
         oc_message_id=message.id,
         subject=oc.name,
-        preview_text=message.body,
+        # A notification cannot display *actions* in italics.
+        preview_text=message.body.replace("*", ""),
         media_id=oc.image_media_id,
     )

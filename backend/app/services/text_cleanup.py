@@ -58,6 +58,9 @@ class OutputBuffer:
         self._is_truncated = len(text.rstrip()) > self._rules.max_length or (output.is_truncated and not end_indexes)
         self.is_complete = self._is_truncated or bool(end_indexes)
 
+    def has_prefix(self, prefix: str) -> bool:
+        return self._text.startswith(prefix)
+
     def get_stable_text(self) -> str:
         """Return the whole sentences so far, without a suffix that may become a tag or a speaker label."""
         text = self._remove_partial_label(_PARTIAL_TAG_PATTERN.sub("", self._text))

@@ -89,11 +89,7 @@ class _StreamApprover:
             read_task.add_done_callback(lambda _: self._stream_changed.set())
             while not read_task.done():
                 self._stream_changed.clear()
-                if stable_text := self._buffer.get_stable_text():
-                    await self._approve_text(stable_text)
-                else:
-                    # A late </think> reveals that the approved text was reasoning.
-                    self.approved_text = ""
+                await self._approve_stable_text()
                 await self._stream_changed.wait()
             read_task.result()
         await self._approve_text(self._buffer.get_final_text())
@@ -105,6 +101,14 @@ class _StreamApprover:
                 if self._buffer.is_complete:
                     return
                 self._stream_changed.set()
+
+    async def _approve_stable_text(self) -> None:
+        if not self._buffer.has_prefix(self.approved_text):
+            # A late </think> reveals that the approved text was reasoning.
+            self.approved_text = ""
+        stable_text = self._buffer.get_stable_text()
+        if len(stable_text) > len(self.approved_text):
+            await self._approve_text(stable_text)
 
     async def _approve_text(self, text: str) -> None:
         if text and text == self.approved_text:
