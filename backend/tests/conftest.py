@@ -1,4 +1,5 @@
 pytest_plugins = [
+    "tests.fixtures.chats",
     "tests.fixtures.database",
     "tests.fixtures.integrations",
     "tests.fixtures.http",

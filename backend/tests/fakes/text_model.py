@@ -10,6 +10,7 @@ class FakeTextModel:
         self.chunks = ["Hello there. ", "How are you?"]
         self.is_truncated = False
         self.error = None
+        self.proactive_errors_by_oc_id = {}
         self.chat_contexts = []
         self.story_contexts = []
         self.open_stream_count = 0
@@ -18,6 +19,8 @@ class FakeTextModel:
         return self._stream_chunks(context, self.chat_contexts)
 
     async def generate_proactive_message(self, context):
+        if error := self.proactive_errors_by_oc_id.get(context.oc.id):
+            raise error
         texts = [output.text async for output in self.stream_reply(context)]
         return ModelOutput("".join(texts), self.is_truncated)
 
