@@ -1,0 +1,15 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Shared by the production project and the development project in dev/. */
+module.exports = function createMetroConfig(projectRoot) {
+  return withNativeWind(getDefaultConfig(projectRoot), {
+    input: path.join(__dirname, 'src/global.css'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
+    // NativeWind's default of 14 would take the spacing scale off the 4-point grid.
+    inlineRem: 16,
+    disableTypeScriptGeneration: true,
+  });
+};
