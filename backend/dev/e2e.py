@@ -10,7 +10,8 @@ from dev.prepare_database import prepare_database
 from dev.settings import DevSettings
 
 settings = load_settings(DevSettings).derive_isolated_settings("e2e", redis_database_number=14)
-# Every test signs in from the loopback address.
+# Every test signs in from the loopback address, and many share a seeded account.
+settings.sign_in_codes_per_address_per_hour = 100_000
 settings.sign_in_requests_per_ip_per_hour = 100_000
 
 app = create_dev_app(settings)

@@ -65,6 +65,7 @@ class Settings(DatabaseSettings):
     jwt_secret: SecretStr = Field(min_length=32)
     media_directory: Path
     contact_email: EmailStr
+    sign_in_codes_per_address_per_hour: int = 10
     sign_in_requests_per_ip_per_hour: int = 100
     ai_requests_per_user_per_minute: int = 30
     party_events_per_minute: int = 120

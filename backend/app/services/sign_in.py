@@ -4,7 +4,7 @@ import hmac
 import secrets
 from datetime import timedelta
 
-from limits import RateLimitItemPerHour, RateLimitItemPerMinute
+from limits import RateLimitItemPerHour
 from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -19,7 +19,6 @@ from app.services.me import build_me_response
 
 CODE_LIFETIME_MINUTES = 10
 MAX_CODE_ATTEMPTS = 5
-CODES_PER_ADDRESS_LIMIT = RateLimitItemPerMinute(5, 15)
 
 # Each value holds the subject and the body.
 EMAIL_TEMPLATES: dict[Language, tuple[str, str]] = {
@@ -41,7 +40,8 @@ async def send_sign_in_code(
 ) -> None:
     """Replace the outstanding code of request.email. The users table is not read, so no account is revealed."""
     await _enforce_ip_limit(integrations, client_ip)
-    await integrations.rate_limiter.enforce_limit(CODES_PER_ADDRESS_LIMIT, "send_sign_in_code", request.email)
+    address_limit = RateLimitItemPerHour(integrations.settings.sign_in_codes_per_address_per_hour)
+    await integrations.rate_limiter.enforce_limit(address_limit, "send_sign_in_code", request.email)
 
     now = integrations.clock.get_time()
     code = integrations.sign_in_code_generator.generate_code(request.email)

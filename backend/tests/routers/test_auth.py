@@ -111,7 +111,9 @@ async def test_code_allows_five_attempts(request_code, verify_code, incorrect_at
     assert (await verify_code(code)).status_code == expected_status
 
 
-async def test_code_requests_are_limited_per_address(anonymous_client):
+async def test_code_requests_are_limited_per_address(anonymous_client, settings):
+    settings.sign_in_codes_per_address_per_hour = 5
+
     responses = [await anonymous_client.post("/auth/code", json={"email": EMAIL}) for _ in range(6)]
 
     assert [response.status_code for response in responses] == [204] * 5 + [429]
