@@ -1,0 +1,15 @@
+export const auth = {
+  tagline: 'Cheer for your idols. Bring your own characters to life.',
+  email: 'Email address',
+  invalidEmail: 'Enter an email address, like name@example.com',
+  sendCode: 'Send me a code',
+  footnote: 'No password needed. For ages 13 and up.',
+  rules: 'Community rules and safety',
+  verifyTitle: 'Check your email',
+  verifyDescription: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+  code: 'Six-digit code',
+  signIn: 'Sign in',
+  resend: 'Resend code',
+  resendCountdown: 'Resend code in {{duration}}',
+  resent: 'A new code is on its way',
+};

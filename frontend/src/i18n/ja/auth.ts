@@ -1,0 +1,15 @@
+export const auth = {
+  tagline: '推しを応援しよう。あなたのキャラクターに命を吹き込もう。',
+  email: 'メールアドレス',
+  invalidEmail: 'name@example.com の形式で入力してください',
+  sendCode: 'コードを受け取る',
+  footnote: 'パスワードは不要です。13歳以上が対象です。',
+  rules: 'コミュニティルールと安全',
+  verifyTitle: 'メールを確認してね',
+  verifyDescription: '{{email}} に6桁のコードを送りました。有効期限は10分です。',
+  code: '6桁のコード',
+  signIn: 'ログイン',
+  resend: 'コードを再送信',
+  resendCountdown: '再送信まで {{duration}}',
+  resent: '新しいコードを送りました',
+};

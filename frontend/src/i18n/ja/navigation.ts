@@ -1,0 +1,12 @@
+export const navigation = {
+  tabs: { index: 'ホーム', characters: 'キャラ', party: 'パーティー', profile: 'マイページ' },
+  create: 'つくる',
+  createMenu: {
+    oc: { title: '新しいOC', description: '姿、声、物語' },
+    image: { title: '画像を生成', description: '衣装やシーン' },
+    video: { title: '動画を生成', description: '最長8秒' },
+    card: { title: 'キャラカード', description: '集めたくなる1枚' },
+    fanArt: { title: 'ファンアート', description: 'イラストを投稿' },
+    fanfic: { title: '小説', description: 'AIと一緒に書く' },
+  },
+};

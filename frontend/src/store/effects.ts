@@ -1,0 +1,17 @@
+import { maintainAccount } from './accountEffects';
+import { persistApiCache } from './apiCachePersistence';
+import { monitorConnectivity } from './connectivityEffects';
+import { applyLanguagePreference } from './languageEffects';
+import { maintainRealtimeConnection } from './realtimeEffects';
+import type { StoreEffect } from './types';
+
+/** Run whether or not a user is signed in. */
+export const DEVICE_EFFECTS: StoreEffect[] = [applyLanguagePreference, monitorConnectivity];
+
+/** Run while a user is signed in. */
+export const ACCOUNT_EFFECTS: StoreEffect[] = [
+  maintainAccount,
+  persistApiCache,
+  // Last, so that every event handler is registered before the socket connects.
+  maintainRealtimeConnection,
+];

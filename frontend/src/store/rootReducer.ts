@@ -1,0 +1,14 @@
+import { combineSlices } from '@reduxjs/toolkit';
+
+import { api } from '@/services/api';
+
+import { connectivitySlice } from './connectivity';
+import { currentUserSlice } from './currentUser';
+import { preferencesSlice } from './preferences';
+import { sessionSlice } from './session';
+
+export const rootReducer = combineSlices(api, connectivitySlice, currentUserSlice, preferencesSlice, sessionSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+
+export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'preferences'];
