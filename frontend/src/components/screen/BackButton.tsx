@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+
+import { navigateBack } from '@/utils/navigation';
+
+import { IconButton } from '../IconButton';
+
+export type BackButtonProps = { kind?: 'back' | 'close'; variant?: 'plain' | 'overlay' };
+
+export function BackButton({ kind = 'back', variant }: BackButtonProps) {
+  const { t } = useTranslation();
+
+  return (
+    <IconButton
+      icon={kind === 'back' ? 'chevron-back' : 'close'}
+      accessibilityLabel={t(`common.${kind}`)}
+      variant={variant}
+      onPress={navigateBack}
+    />
+  );
+}

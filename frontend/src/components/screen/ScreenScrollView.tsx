@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { GUTTER } from '@/constants/theme';
+import { useScrollBottomPadding } from '@/hooks/useBottomInset';
+
+import { ScreenFooter } from './ScreenFooter';
+
+const FOCUSED_INPUT_MARGIN = 32;
+
+type Props = { children: ReactNode; footer?: ReactNode; contentClassName?: string };
+
+/** The scrolling body of a screen. It keeps the focused input and `footer` above the keyboard. */
+export function ScreenScrollView({ children, footer, contentClassName = 'gap-5 px-4 pt-2' }: Props) {
+  const bottomPadding = useScrollBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        style={{ flex: 1 }}
+        bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+      >
+        <View className={contentClassName} style={{ paddingBottom: footer ? GUTTER : bottomPadding }}>
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <ScreenFooter onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>{footer}</ScreenFooter>
+      ) : null}
+    </>
+  );
+}
