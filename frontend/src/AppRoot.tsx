@@ -1,0 +1,40 @@
+import './global.css';
+
+import { useFonts } from 'expo-font';
+import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+
+import { FONT_ASSETS } from '@/constants/fontAssets';
+import type { Integrations } from '@/integrations/Integrations';
+import { runSessionLifecycle } from '@/store/sessionLifecycle';
+import type { AppStore } from '@/store/types';
+
+import { AppProviders } from './AppProviders';
+
+const routeContext = require.context('./app');
+
+void SplashScreen.preventAutoHideAsync();
+
+export function AppRoot({ integrations }: { integrations: Integrations }) {
+  const [areFontsLoaded] = useFonts(FONT_ASSETS);
+  const [store, setStore] = useState<AppStore>();
+  const isReady = areFontsLoaded && store !== undefined;
+
+  useEffect(() => {
+    const controller = new AbortController();
+    void runSessionLifecycle(integrations, setStore, controller.signal);
+    return () => controller.abort();
+  }, [integrations]);
+
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return (
+    <AppProviders integrations={integrations} store={store}>
+      <ExpoRoot context={routeContext} />
+    </AppProviders>
+  );
+}

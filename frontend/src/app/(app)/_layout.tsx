@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+
+// A deep link opens on top of the tabs, so that Back has a destination.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function AppLayout() {
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="(tabs)" />
+    </Stack>
+  );
+}

@@ -1,0 +1,60 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { IconTile } from '@/components/IconTile';
+import { Notice } from '@/components/Notice';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { useVerifySignInCodeMutation } from '@/services/auth';
+import { getErrorMessage } from '@/services/errorMessages';
+
+import { CODE_LENGTH, CodeInput } from './components/CodeInput';
+import { ResendCodeButton } from './components/ResendCodeButton';
+
+export function VerifyCodeScreen() {
+  const { t } = useTranslation();
+  const { email } = useLocalSearchParams<{ email: string }>();
+  const [code, setCode] = useState('');
+  const [verifySignInCode, { error, isLoading, isSuccess, reset }] = useVerifySignInCodeMutation();
+  const isBusy = isLoading || isSuccess;
+
+  function changeCode(nextCode: string): void {
+    if (isBusy || nextCode === code) return;
+    setCode(nextCode);
+    if (nextCode.length === CODE_LENGTH) void verifySignInCode({ email, code: nextCode });
+    else reset();
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader />
+      <ScreenScrollView
+        contentClassName="gap-5 px-6 pt-2"
+        footer={
+          <Button
+            label={t('auth.signIn')}
+            isBusy={isBusy}
+            isDisabled={code.length < CODE_LENGTH}
+            onPress={() => verifySignInCode({ email, code })}
+          />
+        }
+      >
+        <IconTile icon="mail-unread" color="brand" size={64} />
+        <View className="gap-2">
+          <AppText role="heading" variant="title">
+            {t('auth.verifyTitle')}
+          </AppText>
+          <AppText color="muted">{t('auth.verifyDescription', { email })}</AppText>
+        </View>
+        <CodeInput code={code} onChange={changeCode} hasError={Boolean(error)} />
+        {error && <Notice message={getErrorMessage(error)} />}
+        <ResendCodeButton email={email} onResent={() => changeCode('')} />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,13 @@
+import { selectCurrentUser, selectIsAccountActive } from '@/store/currentUser';
+import type { RootState } from '@/store/rootReducer';
+import { selectIsSignedIn } from '@/store/session';
+
+type AccessLevel = 'signedOut' | 'unknown' | 'restricted' | 'profileIncomplete' | 'full';
+
+export function selectAccessLevel(state: RootState): AccessLevel {
+  const user = selectCurrentUser(state);
+  if (!selectIsSignedIn(state)) return 'signedOut';
+  if (!user) return 'unknown';
+  if (!selectIsAccountActive(state)) return 'restricted';
+  return user.isProfileComplete ? 'full' : 'profileIncomplete';
+}
