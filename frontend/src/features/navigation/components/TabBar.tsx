@@ -35,8 +35,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
       className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-card-background px-1"
       style={{ bottom: bottomInset, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
     >
-      <TabButton {...buildTabProps('index')} />
-      <TabButton {...buildTabProps('characters')} />
+      <View className="h-full flex-1 flex-row">
+        <TabButton {...buildTabProps('index')} />
+        <TabButton {...buildTabProps('characters')} />
+      </View>
       <Pressable
         role="button"
         aria-label={t('navigation.create')}
@@ -49,8 +51,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
           <Icon name="add" size={28} color="white" />
         </View>
       </Pressable>
-      <TabButton {...buildTabProps('party')} />
-      <TabButton {...buildTabProps('profile')} />
+      <View className="h-full flex-1 flex-row">
+        <TabButton {...buildTabProps('party')} />
+        <TabButton {...buildTabProps('profile')} />
+      </View>
       <CreateMenu isOpen={isCreateMenuOpen} onClose={() => setIsCreateMenuOpen(false)} />
     </View>
   );
