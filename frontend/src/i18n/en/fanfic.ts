@@ -1,1 +1,5 @@
-export const fanfic = {};
+export const fanfic = {
+  wordCount_one: '{{count, number}} word',
+  wordCount_other: '{{count, number}} words',
+  keepReading: 'Keep reading',
+};
