@@ -1,7 +1,7 @@
-import { act, userEvent } from '@testing-library/react-native';
-import { router, Stack } from 'expo-router';
-import { renderRouter } from 'expo-router/testing-library';
-import type { ComponentType } from 'react';
+import { act, render, userEvent } from '@testing-library/react-native';
+import { ExpoRoot, router, Stack, useGlobalSearchParams, usePathname } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { useEffect, type ComponentType } from 'react';
 
 import { AppProviders } from '@/AppProviders';
 import type { MeResponse } from '@/services/generated/schema';
@@ -18,7 +18,6 @@ type Options = {
 };
 
 const EmptyScreen = () => null;
-const StackLayout = () => <Stack screenOptions={{ headerShown: false }} />;
 
 export function advanceTime(durationMs: number) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -30,19 +29,37 @@ export async function renderScreen(
   { integrations = createFakeIntegrations(), currentUser, params }: Options = {},
 ) {
   const { store } = await openTestStore(integrations, currentUser);
-  const { getPathname, getSearchParams } = renderRouter(
-    { _layout: StackLayout, index: EmptyScreen, 'screen-under-test': ScreenComponent, '[...segments]': EmptyScreen },
-    {
-      wrapper: ({ children }) => (
-        <AppProviders integrations={integrations} store={store}>
-          {children}
-        </AppProviders>
-      ),
-    },
+  let location;
+  function RootLayout() {
+    const pathname = usePathname();
+    const searchParams = useGlobalSearchParams();
+    useEffect(() => {
+      location = { pathname, searchParams };
+    });
+    return <Stack screenOptions={{ headerShown: false }} />;
+  }
+
+  // renderRouter is not used because it installs a new fake clock, which drops the timers of the store.
+  const routes = {
+    _layout: RootLayout,
+    index: EmptyScreen,
+    'screen-under-test': ScreenComponent,
+    '[...segments]': EmptyScreen,
+  };
+  render(
+    <AppProviders integrations={integrations} store={store}>
+      <ExpoRoot context={getMockContext(routes)} location="/" />
+    </AppProviders>,
   );
   await act(async () => router.push({ pathname: '/screen-under-test', params }));
   // RTK Query notifies subscribers on the next animation frame.
   await advanceTime(20);
 
-  return { ...integrations, store, user: userEvent.setup(), getPathname, getSearchParams };
+  return {
+    ...integrations,
+    store,
+    user: userEvent.setup(),
+    getPathname: () => location.pathname,
+    getSearchParams: () => location.searchParams,
+  };
 }
