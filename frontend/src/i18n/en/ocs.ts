@@ -1,1 +1,4 @@
-export const ocs = {};
+export const ocs = {
+  newCharacter: 'New character',
+  picker: { create: 'New' },
+};

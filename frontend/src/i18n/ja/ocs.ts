@@ -1,1 +1,4 @@
-export const ocs = {};
+export const ocs = {
+  newCharacter: '新しいキャラクター',
+  picker: { create: '新規' },
+};
