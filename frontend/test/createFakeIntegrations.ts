@@ -1,5 +1,7 @@
 import { FakeHttpClient } from './fakes/FakeHttpClient';
+import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
+import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
 import { FakeRealtimeServer } from './fakes/FakeRealtimeServer';
 import { createInMemoryKeyValueStorage, createInMemoryTokenStorage } from './fakes/inMemoryStorage';
 
@@ -8,7 +10,9 @@ export function createFakeIntegrations() {
     apiUrl: 'https://api.test',
     httpClient: new FakeHttpClient(),
     keyValueStorage: createInMemoryKeyValueStorage(),
+    mediaPicker: new FakeMediaPicker(),
     networkMonitor: new FakeNetworkMonitor(),
+    photoLibrary: new FakePhotoLibrary(),
     realtimeClient: new FakeRealtimeServer(),
     tokenStorage: createInMemoryTokenStorage(),
   };

@@ -12,6 +12,7 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageCode: 'en' }],
   getCalendars: () => [{ timeZone: 'Asia/Tokyo' }],
 }));
+jest.mock('expo-video', () => require('./fakes/fakeVideoModule'));
 jest.mock('react-native/Libraries/Modal/Modal', () => ({
   __esModule: true,
   default: require('./fakes/FakeModal').FakeModal,

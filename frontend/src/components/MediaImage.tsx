@@ -7,7 +7,10 @@ import { useIntegrations } from '@/hooks/useIntegrations';
 import type { MediaResponse } from '@/services/generated/schema';
 
 type Props = Pick<ViewProps, 'className' | 'style' | 'children'> &
-  Pick<ImageProps, 'contentFit' | 'contentPosition' | 'accessibilityLabel' | 'blurRadius' | 'onLoad'> & {
+  Pick<
+    ImageProps,
+    'contentFit' | 'contentPosition' | 'accessibilityLabel' | 'allowDownscaling' | 'blurRadius' | 'onLoad'
+  > & {
     media: MediaResponse;
     /** The thumbnail of a video is its poster frame. */
     variant?: 'thumbnail' | 'original';

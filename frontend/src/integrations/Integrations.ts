@@ -1,6 +1,8 @@
 import type { HttpClient } from './httpClient';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { MediaPicker } from './mediaPicker';
 import type { NetworkMonitor } from './networkMonitor';
+import type { PhotoLibrary } from './photoLibrary';
 import type { RealtimeClient } from './realtimeClient';
 import type { TokenStorage } from './tokenStorage';
 
@@ -9,7 +11,9 @@ export type Integrations = {
   apiUrl: string;
   httpClient: HttpClient;
   keyValueStorage: KeyValueStorage;
+  mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
+  photoLibrary: PhotoLibrary;
   realtimeClient: RealtimeClient;
   tokenStorage: TokenStorage;
 };
