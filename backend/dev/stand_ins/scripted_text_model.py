@@ -16,6 +16,8 @@ RECENT_TEMPLATE_COUNT = 40
 
 _JAPANESE_PATTERN = re.compile(r"[ぁ-ヿ一-鿿]")
 _CHUNK_PATTERN = re.compile(r"\s*(?:[!-~]+|\S{1,2})")
+# A capitalized word before a verb that usually has a person as its subject.
+_STORY_NAME_PATTERN = re.compile(r"\b(?!She|They|You)([A-Z][a-z]{2,}) (?:said|asked|smiled|looked|walked|stood|sat)\b")
 _SENTENCE_SEPARATOR_PATTERN = re.compile(r"[.!?](?:\s|$)|[。！？\n]")
 
 
@@ -43,7 +45,7 @@ class ScriptedTextModel:
 
     def stream_continuation(self, context: StoryContext) -> ModelStream:
         script = _select_script(context.preceding_text.strip() or context.instruction)
-        lead, partner, *_ = [*(character.name for character in context.characters), *script.default_story_names]
+        lead, partner, *_ = dict.fromkeys([*_list_story_names(context), *script.default_story_names])
         values = {"lead": lead, "partner": partner, "instruction": _get_first_sentence(context.instruction)}
         opening_groups = [script.story_openings, script.directed_events if values["instruction"] else script.events]
         if context.preceding_text.rstrip(" ,、")[-1:].isalnum():
@@ -82,6 +84,10 @@ def _get_last_user_text(context: ChatContext) -> str:
 
 def _get_first_sentence(text: str) -> str:
     return _SENTENCE_SEPARATOR_PATTERN.split(text.replace("*", ""))[0].strip()
+
+
+def _list_story_names(context: StoryContext) -> list[str]:
+    return [*(character.name for character in context.characters), *_STORY_NAME_PATTERN.findall(context.preceding_text)]
 
 
 def _get_actions(script: Script, context: ChatContext) -> Sequence[str]:

@@ -63,7 +63,7 @@ ENGLISH_SCRIPT = Script(
         ],
         r"\b(yourself|who are you|your (story|past)|grow up)\b": [
             "The short version? “{backstory}.” The long version needs snacks. Which part shall I start with?",
-            "I'm {name}. People call me {trait}, and they're mostly right. What would you like to know?",
+            "I'm {name}. People sum me up as “{trait},” which is fair. What would you like to know?",
             "I'm {name}, and I'm still finding out the rest. Ask me something I've never been asked!",
             "I collect small good moments and lose umbrellas. That's most of it. Your turn, {user}.",
         ],
@@ -82,15 +82,28 @@ ENGLISH_SCRIPT = Script(
             "The last train stops at a station with no name. I have two tickets, {user}. What are you packing?",
             "Someone keeps leaving paper stars on the roof. Today's had a map inside. Left at the tower, or right?",
         ],
+        r"\b(food|eat|hungry|snack|pizza|ramen|cake|tea|dinner|lunch)\b": [
+            "Now I'm hungry. My vote is always melon bread, still warm, eaten somewhere high up. What's yours?",
+            "I'll try anything once, and twice if it comes with tea. What are we ordering, {user}?",
+        ],
         r"\b(how are you|your day|what's up|up to)\b": [
             "Pretty good! I practiced, got lost, and found a cat who seemed to be expecting me. How about you?",
-            "I spent the day being extremely {trait}. It's harder work than it looks. How was yours?",
+            "I spent the day living up to my “{trait}” reputation. It's hard work. How was yours?",
             "I burned the toast and wrote half a song about it. Tell me your day went better, {user}.",
         ],
         r"^\W*(hi|hello|hey|yo|good (morning|evening)|morning)\b": [
             "Hi, {user}! Perfect timing. What kind of day are we having?",
             "There you are, {user}. I have one good idea and one terrible one. Which first?",
             "Hello! It's {time}, which is exactly the right time for a chat. What's new?",
+        ],
+        r"^\W*(do|would|can|will|should|shall|want|wanna)\b.*\?": [
+            "Yes. I didn't even have to think about it. And you, {user}?",
+            "My {trait} side says yes, and the rest of me is easily persuaded. Why do you ask?",
+            "On most days, yes. On rainy days, absolutely. What about you?",
+        ],
+        r"\?\W*$": [
+            "Good question. I have three answers, and they're all arguing. You go first, {user}.",
+            "Nobody has ever asked me that. Make a guess, and I'll tell you if you're close.",
         ],
     },
     reactions=[
@@ -103,7 +116,7 @@ ENGLISH_SCRIPT = Script(
     profile_remarks=[
         "It reminds me of something I wrote down: “{memory}.”",
         "My {trait} side wants every detail.",
-        "You know how {trait} I get about these things.",
+        "I didn't get my “{trait}” reputation by ignoring things like this.",
         "It sounds like the first line of a song.",
         "That's going in my notebook, with a star beside it.",
     ],
@@ -116,7 +129,7 @@ ENGLISH_SCRIPT = Script(
     proactive_messages=[
         "I just found this in my notes: “{memory}.” Any news?",
         "I saw a cloud shaped exactly like a microphone. What's the best thing you've seen today, {user}?",
-        "Someone called me {trait} today, and I took it as a prize. How is your day going?",
+        "Someone summed me up as “{trait}” today, and I took it as a prize. How is your day going?",
         "I finished the chorus at last! What have you been making, {user}?",
     ],
     default_story_names=("Rin", "Kai"),
@@ -124,7 +137,7 @@ ENGLISH_SCRIPT = Script(
     story_openings=[
         "For a moment, {lead} forgot how to breathe.",
         "{lead} waited until the last echo had left the hall.",
-        "Rain ticked against the skylight, and {lead} counted it like a beat.",
+        "The rain ticked against the skylight, and {lead} counted it like a beat.",
         "Somewhere below, a door closed, and {lead} turned toward the sound.",
         "The corridor smelled of dust and warm cables, and {lead} knew every step of it.",
     ],
