@@ -4,7 +4,14 @@ from urllib.parse import urlsplit
 
 from pydantic import EmailStr, PostgresDsn, RedisDsn, SecretStr
 
-from app.core.config import BACKEND_DIRECTORY, ImageModelSettings, ModelSettings, Settings, TextModelSettings
+from app.core.config import (
+    BACKEND_DIRECTORY,
+    ImageModelSettings,
+    ModelSettings,
+    Settings,
+    TextModelSettings,
+    VideoModelSettings,
+)
 
 DATA_DIRECTORY = BACKEND_DIRECTORY / ".data"
 ARTWORK_DIRECTORY = BACKEND_DIRECTORY / "dev" / "artwork"
@@ -18,7 +25,7 @@ class DevSettings(Settings):
     contact_email: EmailStr = "safety@example.com"
     text_model: TextModelSettings | None = None
     image_model: ImageModelSettings | None = None
-    video_model: ModelSettings | None = None
+    video_model: VideoModelSettings | None = None
     text_safety_model: ModelSettings | None = None
     image_safety_model: ModelSettings | None = None
 

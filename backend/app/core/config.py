@@ -7,6 +7,9 @@ from pydantic import BaseModel, EmailStr, Field, HttpUrl, JsonValue, PostgresDsn
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 BACKEND_DIRECTORY = Path(__file__).resolve().parents[2]
+MAX_GENERATED_VIDEO_SECONDS = 8
+
+OutputSize = Annotated[str, Field(pattern=r"^\d+x\d+$")]
 
 
 class SmtpSettings(BaseModel):
@@ -30,6 +33,14 @@ class TextModelSettings(ModelSettings):
 
 class ImageModelSettings(ModelSettings):
     max_reference_count: int = Field(default=4, ge=0, le=4)
+    size: OutputSize = "1024x1280"
+
+
+class VideoModelSettings(ModelSettings):
+    max_reference_count: int = Field(default=1, ge=0, le=1)
+    size: OutputSize = "512x640"
+    duration_seconds: int = Field(default=5, ge=1, le=MAX_GENERATED_VIDEO_SECONDS)
+    fps: int = Field(default=16, ge=1)
 
 
 class AppStoreSettings(BaseModel):
@@ -67,6 +78,9 @@ class Settings(DatabaseSettings):
     contact_email: EmailStr
     sign_in_codes_per_address_per_hour: int = 10
     sign_in_requests_per_ip_per_hour: int = 100
+    image_job_timeout_seconds: float = Field(default=300, gt=0)
+    video_job_timeout_seconds: float = Field(default=900, gt=0)
+    gen_job_lease_seconds: float = Field(default=30, gt=0)
     ai_requests_per_user_per_minute: int = 30
     party_events_per_minute: int = 120
 
@@ -79,7 +93,7 @@ class ProductionSettings(Settings):
     smtp: Annotated[SmtpSettings, _REQUIRED_GROUP]
     text_model: Annotated[TextModelSettings, _REQUIRED_GROUP]
     image_model: Annotated[ImageModelSettings, _REQUIRED_GROUP]
-    video_model: Annotated[ModelSettings, _REQUIRED_GROUP]
+    video_model: Annotated[VideoModelSettings, _REQUIRED_GROUP]
     text_safety_model: Annotated[ModelSettings, _REQUIRED_GROUP]
     image_safety_model: Annotated[ModelSettings, _REQUIRED_GROUP]
     app_store: AppStoreSettings | None = None
