@@ -105,6 +105,15 @@ def upgrade() -> None:
         op.f("ix_fanfics_owner_id_updated_at_id"), "fanfics", ["owner_id", "updated_at", "id"], unique=False
     )
     op.create_table(
+        "gen_allowances",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("image", "video", name="genjobkind", native_enum=False, length=32), nullable=False),
+        sa.Column("remaining_count", sa.Integer(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_gen_allowances_user_id"), ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "kind", name=op.f("pk_gen_allowances")),
+    )
+    op.create_table(
         "media",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -339,6 +348,9 @@ def upgrade() -> None:
         sa.Column("client_request_id", sa.Uuid(), nullable=False),
         sa.Column("oc_id", sa.Uuid(), nullable=True),
         sa.Column("kind", sa.Enum("image", "video", name="genjobkind", native_enum=False, length=32), nullable=False),
+        sa.Column(
+            "source", sa.Enum("standalone", "chat", name="genjobsource", native_enum=False, length=32), nullable=False
+        ),
         sa.Column("prompt", sa.Text(), nullable=False),
         sa.Column(
             "style",
@@ -346,15 +358,34 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("result_count", sa.Integer(), nullable=False),
+        sa.Column("oc_appearance", sa.Text(), nullable=False),
+        sa.Column("oc_reference_media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column(
             "status",
             sa.Enum("queued", "running", "succeeded", "failed", name="genjobstatus", native_enum=False, length=32),
             nullable=False,
         ),
+        sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("result_media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column("error", sa.Text(), nullable=True),
+        sa.Column(
+            "error",
+            sa.Enum(
+                "cancelled",
+                "model_unavailable",
+                "timed_out",
+                "invalid_output",
+                "output_blocked",
+                "worker_lost",
+                name="genjobfailurereason",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("paid_result_count", sa.Integer(), nullable=False),
+        sa.Column("allowance_resets_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(["oc_id"], ["ocs.id"], name=op.f("fk_gen_jobs_oc_id"), ondelete="SET NULL"),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_gen_jobs_user_id"), ondelete="CASCADE"),
@@ -365,6 +396,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_gen_jobs_result_media_ids"), "gen_jobs", ["result_media_ids"], unique=False, postgresql_using="gin"
     )
+    op.create_index(op.f("ix_gen_jobs_status_user_id"), "gen_jobs", ["status", "user_id"], unique=False)
     op.create_index(
         op.f("ix_gen_jobs_user_id_created_at_id"), "gen_jobs", ["user_id", "created_at", "id"], unique=False
     )
@@ -639,6 +671,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_idol_follows_idol_id"), table_name="idol_follows")
     op.drop_table("idol_follows")
     op.drop_index(op.f("ix_gen_jobs_user_id_created_at_id"), table_name="gen_jobs")
+    op.drop_index(op.f("ix_gen_jobs_status_user_id"), table_name="gen_jobs")
     op.drop_index(op.f("ix_gen_jobs_result_media_ids"), table_name="gen_jobs", postgresql_using="gin")
     op.drop_index(op.f("ix_gen_jobs_oc_id_created_at_id"), table_name="gen_jobs")
     op.drop_table("gen_jobs")
@@ -666,6 +699,7 @@ def downgrade() -> None:
     op.drop_table("party_rooms")
     op.drop_index(op.f("ix_media_owner_id"), table_name="media")
     op.drop_table("media")
+    op.drop_table("gen_allowances")
     op.drop_index(op.f("ix_fanfics_owner_id_updated_at_id"), table_name="fanfics")
     op.drop_table("fanfics")
     op.drop_index(op.f("ix_credit_entries_user_id_created_at_id"), table_name="credit_entries")

@@ -2,6 +2,7 @@
 
 from pydantic import BaseModel
 
+from app.schemas.gen_jobs import GenJobResponse
 from app.schemas.notifications import NotifyEvent
 from app.schemas.party_messages import (
     PartyMessageHiddenEvent,
@@ -16,6 +17,7 @@ from app.schemas.text_streams import TextProgressEvent
 
 class ServerEvents(BaseModel):
     text_progress: TextProgressEvent
+    job_update: GenJobResponse
     notify: NotifyEvent
     message: PartyMessageResponse
     typing: PartyTypingEvent

@@ -8,6 +8,8 @@ from typing import Concatenate
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.integrations.container import Integrations
+from app.integrations.job_queue import GEN_JOB_TASK_NAME
+from app.services.gen_job_runner import recover_gen_jobs, run_gen_job
 from app.services.proactive_messages import send_proactive_messages
 
 ServiceFunction = Callable[Concatenate[AsyncSession, Integrations, ...], Awaitable[None]]
@@ -22,5 +24,7 @@ class TaskDefinition:
 
 
 TASK_DEFINITIONS: list[TaskDefinition] = [
+    TaskDefinition(GEN_JOB_TASK_NAME, run_gen_job),
+    TaskDefinition("recover_gen_jobs", recover_gen_jobs, timedelta(seconds=15)),
     TaskDefinition("send_proactive_messages", send_proactive_messages, timedelta(minutes=5)),
 ]
