@@ -6,7 +6,7 @@ from typing import TypeVar, TypeVarTuple
 from uuid import UUID
 
 from pydantic import AwareDatetime, TypeAdapter
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import ColumnElement, Integer, Select, SQLColumnExpression, literal_column, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ErrorCode, UnprocessableError
@@ -34,6 +34,11 @@ def decode_keyset_cursor(cursor: str) -> tuple[datetime, UUID]:
         ) from error
 
 
+def build_literal_limit(row_count: int) -> ColumnElement[int]:
+    """With a bind parameter as its LIMIT, PostgreSQL plans a prepared statement again on every execution."""
+    return literal_column(str(row_count), Integer)
+
+
 async def fetch_row_page(
     session: AsyncSession,
     statement: Select[*ColumnTypes],
@@ -48,7 +53,7 @@ async def fetch_row_page(
     result = await session.execute(
         statement.add_columns(timestamp_column, id_column)
         .order_by(timestamp_column.desc(), id_column.desc())
-        .limit(page_size + 1)
+        .limit(build_literal_limit(page_size + 1))
     )
     rows = result.all()
     next_cursor = encode_keyset_cursor(*rows[page_size - 1][-2:]) if len(rows) > page_size else None

@@ -6,13 +6,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import NotFoundError
 from app.models.posts import Post, PostVisibility
 from app.models.users import User
-from app.services.visibility import is_user_visible
+from app.services.visibility import UserIdExpression, is_user_visible
 
 # PostgreSQL matches a prepared statement to the partial index on publisher_id only if the value is a literal.
 IS_POST_PUBLIC = Post.visibility == literal_column(f"'{PostVisibility.PUBLIC}'")
 
 
-def is_post_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_post_visible(viewer_id: UUID | UserIdExpression) -> ColumnElement[bool]:
     # The publisher_id of an idol post matches no user, so is_user_visible is true for it.
     return and_(IS_POST_PUBLIC, is_user_visible(Post.publisher_id, viewer_id))
 

@@ -4,9 +4,9 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, exists, select
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
+from sqlalchemy.orm import defer, load_only
 
 from app.core.errors import NotFoundError
 from app.db.pagination import fetch_row_page
@@ -25,6 +25,26 @@ from app.services.media_access import MediaResponsesById, load_media_responses, 
 from app.services.post_access import is_post_visible
 from app.services.user_summaries import build_user_summary
 
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+
+_IS_POST_LIKED = exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID)
+# Building the statement takes about as long as executing it, so it is built once.
+_SELECT_VISIBLE_POST_ROWS = (
+    select(Post, User, Idol, Oc, Card, FanficSnapshot, _IS_POST_LIKED)
+    .select_from(Post)
+    .outerjoin(User, User.id == Post.author_user_id)
+    .outerjoin(Idol, Idol.id == Post.idol_id)
+    .outerjoin(Oc, Oc.id == Post.ref_id)
+    .outerjoin(Card, Card.id == Post.ref_id)
+    .outerjoin(FanficSnapshot, FanficSnapshot.id == Post.ref_id)
+    .where(is_post_visible(VIEWER_ID))
+    .options(
+        load_only(User.handle, User.display_name, User.avatar_media_id),
+        load_only(Oc.name, Oc.traits, Oc.backstory, Oc.main_media_id, Oc.reference_media_ids),
+        defer(FanficSnapshot.body_json),
+    )
+)
+
 
 class PostRow(NamedTuple):
     post: Post
@@ -37,10 +57,15 @@ class PostRow(NamedTuple):
 
 
 async def load_post_page(
-    session: AsyncSession, integrations: Integrations, user: User, cursor: str | None, *conditions: ColumnElement[bool]
+    session: AsyncSession,
+    integrations: Integrations,
+    user: User,
+    cursor: str | None,
+    condition: ColumnElement[bool],
+    **parameters: object,
 ) -> PostPage:
-    """Return the visible posts that match conditions, newest first."""
-    statement = _select_visible_post_rows(user.id).where(*conditions)
+    """Return the visible posts that match condition, newest first. parameters holds its bind parameter values."""
+    statement = _SELECT_VISIBLE_POST_ROWS.where(condition).params(viewer_id=user.id, **parameters)
     rows, next_cursor = await fetch_row_page(session, statement, (Post.created_at, Post.id), cursor)
     items = await _build_responses(session, integrations, [PostRow(*row) for row in rows])
     return PostPage(items=items, next_cursor=next_cursor)
@@ -53,25 +78,6 @@ async def load_post_response(
     if not page.items:
         raise NotFoundError("Post", post_id)
     return page.items[0]
-
-
-def _select_visible_post_rows(viewer_id: UUID) -> Select[Post, User, Idol, Oc, Card, FanficSnapshot, bool]:
-    is_liked = exists().where(Like.post_id == Post.id, Like.user_id == viewer_id)
-    return (
-        select(Post, User, Idol, Oc, Card, FanficSnapshot, is_liked)
-        .select_from(Post)
-        .outerjoin(User, User.id == Post.author_user_id)
-        .outerjoin(Idol, Idol.id == Post.idol_id)
-        .outerjoin(Oc, Oc.id == Post.ref_id)
-        .outerjoin(Card, Card.id == Post.ref_id)
-        .outerjoin(FanficSnapshot, FanficSnapshot.id == Post.ref_id)
-        .where(is_post_visible(viewer_id))
-        .options(
-            load_only(User.handle, User.display_name, User.avatar_media_id),
-            load_only(Oc.name, Oc.traits, Oc.backstory, Oc.main_media_id, Oc.reference_media_ids),
-            load_only(FanficSnapshot.title, FanficSnapshot.excerpt, FanficSnapshot.word_count, FanficSnapshot.tags),
-        )
-    )
 
 
 async def _build_responses(

@@ -23,7 +23,7 @@ def is_user_active(user_id: UserIdExpression) -> ColumnElement[bool]:
     return user_id.not_in(_inactive_user_ids)
 
 
-def is_user_visible(user_id: UserIdExpression, viewer_id: UUID) -> ColumnElement[bool]:
+def is_user_visible(user_id: UserIdExpression, viewer_id: UUID | UserIdExpression) -> ColumnElement[bool]:
     """True if user_id is active, and neither it nor viewer_id blocks the other. The caller handles a NULL user_id."""
     return and_(
         is_user_active(user_id),

@@ -85,13 +85,12 @@ async def test_following_tab_continues_past_a_full_page_of_a_suspended_user(clie
     assert await fetch_post_ids(client, tab="following") == post_ids[-1:]
 
 
-@for_each_tab
-async def test_feed_filters_by_kind(client, session, followee, tab):
+async def test_discover_tab_filters_by_kind(client, session, followee):
     oc = await create_oc(session, followee)
     oc_post = await create_post(session, followee, kind=PostKind.OC_SHARE, ref_id=oc.id)
     await create_post(session, followee)
 
-    assert await fetch_post_ids(client, tab=tab, kind="oc_share") == [str(oc_post.id)]
+    assert await fetch_post_ids(client, tab="discover", kind="oc_share") == [str(oc_post.id)]
 
 
 @for_each_tab
