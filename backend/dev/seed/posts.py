@@ -17,10 +17,9 @@ async def seed_posts(context: SeedContext) -> None:
 
 
 async def _seed_idol_posts(context: SeedContext) -> None:
-    operator = context.users_by_handle["backstage"]
     for idol_name, suffixes, caption in IDOL_POSTS:
         paths = [f"idols/{idol_name.lower()}-{suffix}.webp" for suffix in suffixes]
-        media_ids = [(await store_artwork(context, operator, path)).id for path in paths]
+        media_ids = [(await store_artwork(context, None, path)).id for path in paths]
         idol = context.idols_by_name[idol_name]
         context.session.add(Post(kind=PostKind.IDOL_POST, idol_id=idol.id, caption=caption, media_ids=media_ids))
 

@@ -24,8 +24,13 @@ async def idol(session):
 
 
 @pytest.fixture
-async def operator_client(create_client, session):
-    return create_client(await create_user(session, role=UserRole.IDOL_OPERATOR))
+async def operator(session):
+    return await create_user(session, role=UserRole.IDOL_OPERATOR)
+
+
+@pytest.fixture
+def operator_client(create_client, operator):
+    return create_client(operator)
 
 
 def build_request(*media, **fields):
@@ -161,9 +166,20 @@ async def test_empty_idol_post_returns_422(operator_client, idol):
     assert response.status_code == 422
 
 
-async def test_concurrent_repeats_create_one_idol_post(operator_client, idol):
-    request = build_request(caption="Hello")
+async def test_concurrent_repeats_create_one_idol_post(operator_client, session, integrations, operator, idol):
+    request = build_request(await create_image_media(session, integrations, operator))
 
     await asyncio.gather(*(operator_client.post(f"/idols/{idol.id}/posts", json=request) for _ in range(5)))
 
     assert len(await fetch_feed_posts(operator_client)) == 1
+
+
+async def test_idol_post_outlives_the_operator(client, operator_client, session, integrations, operator, idol):
+    image = await create_image_media(session, integrations, operator)
+    await operator_client.post(f"/idols/{idol.id}/posts", json=build_request(image))
+
+    await session.delete(operator)
+    await session.commit()
+
+    [post] = await fetch_feed_posts(client)
+    assert post["media"][0]["id"] == str(image.id)
