@@ -1,1 +1,22 @@
-export const profiles = {};
+export const profiles = {
+  title: 'Profile',
+  follow: 'Follow',
+  following: 'Following',
+  followName: 'Follow {{name}}',
+  followingName: 'Following {{name}}',
+  counts: {
+    works_one: 'Work',
+    works_other: 'Works',
+    followers_one: 'Follower',
+    followers_other: 'Followers',
+    following: 'Following',
+  },
+  editProfile: 'Edit profile',
+  settings: 'Settings',
+  library: { generations: 'Generations', cards: 'Cards', stories: 'Stories' },
+  staff: { idol_operator: 'Post as an idol', moderator: 'Report Queue' },
+  emptyTitle: 'Nothing published yet',
+  emptyDescription: 'What {{name}} publishes will show up here.',
+  ownEmptyDescription: 'Everything you make stays private until you publish it.',
+  notFound: "This profile isn't available",
+};

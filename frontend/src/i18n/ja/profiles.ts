@@ -1,1 +1,16 @@
-export const profiles = {};
+export const profiles = {
+  title: 'プロフィール',
+  follow: 'フォロー',
+  following: 'フォロー中',
+  followName: '{{name}}をフォロー',
+  followingName: '{{name}}をフォロー中',
+  counts: { works_other: '作品', followers_other: 'フォロワー', following: 'フォロー中' },
+  editProfile: 'プロフィールを編集',
+  settings: '設定',
+  library: { generations: '生成履歴', cards: 'カード', stories: '小説' },
+  staff: { idol_operator: 'アイドルとして投稿', moderator: '通報一覧' },
+  emptyTitle: '公開中の作品はありません',
+  emptyDescription: '{{name}}さんが公開した作品がここに並びます。',
+  ownEmptyDescription: '作ったものは、公開するまで自分だけに表示されます。',
+  notFound: 'このプロフィールは表示できません',
+};

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, type ButtonProps } from '../Button';
+import { useToggleRequest } from '../useToggleRequest';
+
+export type FollowButtonLayoutProps = Pick<ButtonProps, 'size' | 'className'>;
+
+type Props = FollowButtonLayoutProps & {
+  name: string;
+  isFollowed: boolean;
+  onChange: (isFollowed: boolean) => Promise<unknown>;
+};
+
+export function FollowButton({ name, isFollowed, onChange, size = 'small', className }: Props) {
+  const { t } = useTranslation();
+  const toggleFollow = useToggleRequest(() => onChange(!isFollowed));
+  const followIcon = size === 'large' ? 'add' : undefined;
+
+  return (
+    <Button
+      label={t(isFollowed ? 'profiles.following' : 'profiles.follow')}
+      accessibilityLabel={t(isFollowed ? 'profiles.followingName' : 'profiles.followName', { name })}
+      icon={isFollowed ? 'checkmark' : followIcon}
+      variant={isFollowed ? 'secondary' : 'primary'}
+      size={size}
+      className={className}
+      onPress={toggleFollow}
+    />
+  );
+}
