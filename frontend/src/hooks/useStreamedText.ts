@@ -1,0 +1,33 @@
+import { useEffect, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useIntegrations } from './useIntegrations';
+
+const WORD_INTERVAL_MS = 35;
+// Japanese has no spaces, so each of its characters is one step.
+const NEXT_WORD_PATTERN = /^\s*([\u3000-\u9fff]|[^\s\u3000-\u9fff]*)/;
+
+/** Returns the approved text of the request clientRequestId, revealed word by word. */
+export function useStreamedText(clientRequestId: string | null): string {
+  const { realtimeClient } = useIntegrations();
+  const isMotionReduced = useReducedMotion();
+  const [stream, setStream] = useState({ clientRequestId, text: '', revealedLength: 0 });
+  if (stream.clientRequestId !== clientRequestId) setStream({ clientRequestId, text: '', revealedLength: 0 });
+
+  useEffect(() => {
+    if (!clientRequestId) return;
+    return realtimeClient.onEvent('text_progress', (event) => {
+      if (event.clientRequestId === clientRequestId) setStream((current) => ({ ...current, text: event.text }));
+    });
+  }, [realtimeClient, clientRequestId]);
+
+  useEffect(() => {
+    const nextWord = NEXT_WORD_PATTERN.exec(stream.text.slice(stream.revealedLength))?.[0];
+    if (!nextWord || isMotionReduced) return;
+    const revealedLength = stream.revealedLength + nextWord.length;
+    const timeoutId = setTimeout(() => setStream((current) => ({ ...current, revealedLength })), WORD_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, [stream, isMotionReduced]);
+
+  return isMotionReduced ? stream.text : stream.text.slice(0, stream.revealedLength);
+}
