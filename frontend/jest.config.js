@@ -10,7 +10,7 @@ const TRANSFORMED_PACKAGES = [
   'immer',
   'react-redux',
   'redux-remember',
-  '@10play',
+  '@10play/tentap-editor/(?!lib-web)',
 ];
 
 module.exports = {
@@ -19,6 +19,10 @@ module.exports = {
   fakeTimers: { enableGlobally: true },
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
+  // The package's `require` export names a file that it does not ship.
+  moduleNameMapper: {
+    '^@10play/tentap-editor/web$': '<rootDir>/../node_modules/@10play/tentap-editor/lib-web/index.umd.js',
+  },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // React Native transforms its modules on first use, which is inside the first test of a file.
   testTimeout: 120_000,

@@ -1,0 +1,101 @@
+import { Selection, type EditorState, type EditorView, type Transaction } from '@10play/tentap-editor/web';
+
+import { API_CONSTRAINTS } from '@/services/generated/constraints';
+
+import { getContinuation, setContinuation } from './continuationPlugin';
+import { addJoiningSpaces } from './joiningSpaces';
+import { getRangeText, type TextRange } from './storyText';
+
+const MAX_CONTEXT_LENGTH = API_CONSTRAINTS.ContinuationRequest.precedingText.maxLength;
+
+/** Returns the model's context: the text before the pending range, or before the cursor if there is none. */
+export function getPrecedingText(state: EditorState): string {
+  const text = getRangeText(state.doc, { from: 0, to: getTargetRange(state).from });
+  // Slicing by code points cannot split a surrogate pair.
+  return Array.from(text).slice(-MAX_CONTEXT_LENGTH).join('');
+}
+
+export function startContinuation(view: EditorView): void {
+  // Losing the focus commits an active IME composition and closes the keyboard.
+  view.dom.blur();
+  const { state } = view;
+  view.dispatch(setContinuation(state.tr, { stateBeforeRequest: state, ...getTargetRange(state) }));
+}
+
+export function setContinuationText(view: EditorView, text: string): void {
+  const continuation = getContinuation(view.state);
+  if (!continuation) return;
+  const transaction = view.state.tr;
+  const range = replaceRange(transaction, continuation, text);
+  view.dispatch(setContinuation(transaction, { ...continuation, ...range }));
+}
+
+export function finishContinuation(view: EditorView, text: string): void {
+  const previousState = view.state;
+  setContinuationText(view, text);
+  const continuation = getContinuation(view.state);
+  const isRejectedByLimits = view.state === previousState;
+  if (!continuation || isRejectedByLimits) return cancelContinuation(view);
+  view.dispatch(setContinuation(view.state.tr, { from: continuation.from, to: continuation.to }));
+}
+
+export function cancelContinuation(view: EditorView): void {
+  const stateBeforeRequest = getContinuation(view.state)?.stateBeforeRequest;
+  if (!stateBeforeRequest) return;
+  view.dispatch(setContinuation(restoreState(view.state.tr, stateBeforeRequest), getContinuation(stateBeforeRequest)));
+}
+
+export function undoContinuation(view: EditorView): void {
+  const continuation = getContinuation(view.state);
+  if (continuation) view.dispatch(setContinuation(view.state.tr.delete(continuation.from, continuation.to), null));
+}
+
+/** Removes the pending text and inserts it again as an ordinary edit, which the toolbar's undo can revert. */
+export function acceptContinuation(view: EditorView): void {
+  const acceptedState = view.state;
+  undoContinuation(view);
+  view.dispatch(restoreState(view.state.tr, acceptedState));
+}
+
+function getTargetRange(state: EditorState): TextRange {
+  // After Select All, selection.to is outside any text block.
+  const cursor = Selection.findFrom(state.selection.$to, -1, true) ?? Selection.atEnd(state.doc);
+  return getContinuation(state) ?? { from: cursor.to, to: cursor.to };
+}
+
+/** Replaces range with text, one paragraph for each line, and returns the range of the result. */
+function replaceRange(transaction: Transaction, range: TextRange, text: string): TextRange {
+  transaction.delete(range.from, range.to);
+  const { schema } = transaction.doc.type;
+  const { parent, parentOffset, nodeBefore, nodeAfter } = transaction.doc.resolve(range.from);
+  const textBefore = getRangeText(parent, { from: 0, to: parentOffset });
+  const textAfter = getRangeText(parent, { from: parentOffset, to: parent.content.size });
+  const surroundingMarks = nodeBefore?.marks.filter((mark) => mark.isInSet(nodeAfter?.marks ?? []));
+  // Prose that follows a heading starts its own paragraph.
+  const prefix = parent.type.name === 'heading' && !textAfter ? '\n' : '';
+  const lines = addJoiningSpaces(textBefore, prefix + text, textAfter).split('\n');
+
+  let to = range.from;
+  lines.forEach((line, index) => {
+    if (index > 0) {
+      transaction.split(to, 1, [{ type: schema.node('paragraph').type }]);
+      // A split adds a closing and an opening token.
+      to += 2;
+    }
+    if (line) transaction.insert(to, schema.text(line, surroundingMarks));
+    to += line.length;
+  });
+  return { from: range.from, to };
+}
+
+/** Restores the document and selection of target. Replaces only the difference, which keeps the edit history valid. */
+function restoreState(transaction: Transaction, target: EditorState): Transaction {
+  const start = transaction.doc.content.findDiffStart(target.doc.content);
+  const end = transaction.doc.content.findDiffEnd(target.doc.content);
+  if (start !== null && end !== null) {
+    // Repeated characters can make the common prefix and the common suffix overlap.
+    const overlap = Math.max(0, start - Math.min(end.a, end.b));
+    transaction.replace(start, end.a + overlap, target.doc.slice(start, end.b + overlap));
+  }
+  return transaction.setSelection(Selection.fromJSON(transaction.doc, target.selection.toJSON()));
+}

@@ -1,0 +1,33 @@
+/** Keeps the document within the limits of backend/app/schemas/story_documents.py, so that every draft can be saved. */
+import { Plugin } from '@10play/tentap-editor/web';
+
+import { MAX_STORY_LENGTH } from './protocol';
+import { sendPageEvent } from './sendPageEvent';
+import { measureNode, type DocumentNode } from './storyText';
+
+const MAX_NODE_COUNT = 20_000;
+const MAX_DEPTH = 20;
+const MAX_PASTED_DEPTH = MAX_DEPTH / 2;
+
+function isWithinLimits(doc: DocumentNode): boolean {
+  const { length, nodeCount, depth } = measureNode(doc);
+  // The server counts no newline after the last text block.
+  return length - 1 <= MAX_STORY_LENGTH && nodeCount <= MAX_NODE_COUNT && depth <= MAX_DEPTH;
+}
+
+export function createLimitsPlugin(): Plugin {
+  return new Plugin({
+    filterTransaction(transaction) {
+      if (!transaction.docChanged || isWithinLimits(transaction.doc)) return true;
+      sendPageEvent({ type: 'story-limit-reached' });
+      return false;
+    },
+    props: {
+      // Deeply nested content, such as a long email thread, is pasted as plain text instead of being rejected.
+      handlePaste(view, event, { content }) {
+        if (measureNode(view.state.doc.copy(content)).depth <= MAX_PASTED_DEPTH) return false;
+        return view.pasteText(content.textBetween(0, content.size, '\n', '\n'), event);
+      },
+    },
+  });
+}

@@ -1,0 +1,43 @@
+import type { EditorState } from '@10play/tentap-editor/web';
+
+export type DocumentNode = EditorState['doc'];
+
+/** ProseMirror positions: UTF-16 code units, plus one for each node boundary. */
+export type TextRange = { from: number; to: number };
+
+export type StoryMetrics = { length: number; wordCount: number; nodeCount: number; depth: number };
+
+/** Kana and Han, which are written without spaces. Each letter counts as one word, as on the server. */
+export const UNSPACED_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff';
+
+const WORD_PATTERN = new RegExp(`[${UNSPACED_LETTERS}]|[\\p{L}\\p{N}][^\\s—${UNSPACED_LETTERS}]*`, 'gu');
+
+// Nodes are immutable and shared between document versions, so a keystroke measures only the nodes that it replaced.
+const metricsByNode = new WeakMap<DocumentNode, StoryMetrics>();
+
+export function getRangeText(node: DocumentNode, { from, to }: TextRange): string {
+  return node.textBetween(from, to, '\n', '\n');
+}
+
+/** length counts code points, plus one for each hard break and each text block. */
+export function measureNode(node: DocumentNode): StoryMetrics {
+  const cachedMetrics = metricsByNode.get(node);
+  if (cachedMetrics) return cachedMetrics;
+
+  const text = node.text ?? (node.isTextblock || node.isLeaf ? '\n' : '');
+  const metrics = {
+    length: Array.from(text).length,
+    wordCount: text.match(WORD_PATTERN)?.length ?? 0,
+    nodeCount: 1,
+    depth: 0,
+  };
+  node.forEach((child) => {
+    const childMetrics = measureNode(child);
+    metrics.length += childMetrics.length;
+    metrics.wordCount += childMetrics.wordCount;
+    metrics.nodeCount += childMetrics.nodeCount;
+    metrics.depth = Math.max(metrics.depth, childMetrics.depth + 1);
+  });
+  metricsByNode.set(node, metrics);
+  return metrics;
+}
