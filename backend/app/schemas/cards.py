@@ -13,9 +13,9 @@ class CardFields(ApiModel):
     """The text on a card. Every template displays every field."""
 
     title: Annotated[TrimmedText, Field(min_length=1, max_length=40)]
-    subtitle: Annotated[TrimmedText, Field(max_length=40)] = ""
-    quote: Annotated[TrimmedText, Field(max_length=80)] = ""
-    traits: list[Annotated[TrimmedText, Field(min_length=1, max_length=30)]] = Field(default=[], max_length=3)
+    subtitle: Annotated[TrimmedText, Field(max_length=40)]
+    quote: Annotated[TrimmedText, Field(max_length=80)]
+    traits: list[Annotated[TrimmedText, Field(min_length=1, max_length=30)]] = Field(max_length=3)
 
 
 class CardSummary(ApiModel):

@@ -10,6 +10,6 @@ async def create_card(session, owner, media, **overrides):
         "client_request_id": uuid4(),
         "template": CardTemplate.HOLO,
         "media_id": media.id,
-        "fields": {"title": "Mira"},
+        "fields": {"title": "Mira", "subtitle": "", "quote": "", "traits": []},
     }
     return await insert_row(session, Card(**defaults | overrides))

@@ -1,0 +1,79 @@
+import type { ComponentType, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { CardFields, CardTemplate, MediaResponse } from '@/services/generated/schema';
+
+import { InitialFill } from '../InitialFill';
+import { MediaImage } from '../MediaImage';
+import type { CardTemplateProps } from './cardTemplateProps';
+import { HoloTemplate } from './HoloTemplate';
+import { PhotocardTemplate } from './PhotocardTemplate';
+import { ProfileTemplate } from './ProfileTemplate';
+import { TicketTemplate } from './TicketTemplate';
+
+const CANVAS_SIZE = { width: 360, height: 504 };
+export const CARD_ASPECT_RATIO = CANVAS_SIZE.width / CANVAS_SIZE.height;
+
+const TEMPLATE_COMPONENTS: Record<CardTemplate, ComponentType<CardTemplateProps>> = {
+  holo: HoloTemplate,
+  photocard: PhotocardTemplate,
+  ticket: TicketTemplate,
+  profile: ProfileTemplate,
+};
+
+type Props = {
+  template: CardTemplate;
+  fields: CardFields;
+  image: MediaResponse | null | undefined;
+  /** The creator's handle. */
+  handle: string;
+  width: number;
+  imageVariant?: 'thumbnail' | 'original';
+  /** Refers to the unscaled canvas, for capturing it as an image. */
+  canvasRef?: Ref<View>;
+};
+
+/** Lays a card out on a fixed canvas and scales it to `width`, so that its text wraps identically at every size. */
+export function CharacterCard({ template, fields, image, handle, width, imageVariant, canvasRef }: Props) {
+  const { t } = useTranslation();
+  const Template = TEMPLATE_COMPONENTS[template];
+  const { title, subtitle, traits } = fields;
+  const quote = fields.quote.trim();
+  const description = [title, subtitle, quote, ...traits].filter(Boolean).join(', ');
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('cards.cardLabel', { template: t(`cards.templates.${template}`), description })}
+      className="items-center justify-center"
+      style={{ width, height: width / CARD_ASPECT_RATIO, pointerEvents: 'none' }}
+    >
+      <View style={{ ...CANVAS_SIZE, transform: [{ scale: width / CANVAS_SIZE.width }] }}>
+        <View ref={canvasRef} collapsable={false} className="flex-1">
+          <Template
+            title={title}
+            subtitle={subtitle.trim()}
+            quote={quote && t('cards.quotation', { quote })}
+            traits={traits}
+            signature={`@${handle}`}
+            artwork={
+              image ? (
+                <MediaImage
+                  media={image}
+                  variant={imageVariant}
+                  // Faces are usually above the center of a portrait.
+                  contentPosition={{ top: '35%', left: '50%' }}
+                  className="absolute inset-0"
+                />
+              ) : (
+                <InitialFill name={title} fontSize={120} />
+              )
+            }
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
