@@ -46,6 +46,7 @@ class PartyTypingEvent(PartyRoomEvent):
 
 
 class PartyReadEvent(PartyRoomEvent):
-    """The messages created after previousLastReadAt were unread until this event."""
+    """The messages created after previousLastReadAt, up to lastReadAt, were unread until this event."""
 
     previous_last_read_at: datetime
+    last_read_at: datetime

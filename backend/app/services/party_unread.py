@@ -56,8 +56,9 @@ async def mark_room_read(
     )
     if previous_last_read_at is None:
         raise NotFoundError("PartyRoom", room_id)
-    await session.execute(update(PartyMember).where(*membership).values(last_read_at=integrations.clock.get_time()))
+    now = integrations.clock.get_time()
+    await session.execute(update(PartyMember).where(*membership).values(last_read_at=now))
     await session.commit()
-    event = PartyReadEvent(room_id=room_id, previous_last_read_at=previous_last_read_at)
+    event = PartyReadEvent(room_id=room_id, previous_last_read_at=previous_last_read_at, last_read_at=now)
     await integrations.event_publisher.publish_event([user.id], "read", event)
     return event
