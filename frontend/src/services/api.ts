@@ -3,13 +3,33 @@ import { createApi, type CombinedState, type EndpointDefinitions } from '@reduxj
 
 import { baseQuery } from './baseQuery';
 
-export type ApiCache = CombinedState<EndpointDefinitions, never, 'api'>;
+const TAG_TYPES = [
+  'Block',
+  'Card',
+  'Comment',
+  'Credits',
+  'Fanfic',
+  'GenJob',
+  'Idol',
+  'Notification',
+  'Oc',
+  'OcGallery',
+  'OcMessage',
+  'Post',
+  'Report',
+  'Room',
+  'RoomMessage',
+  'User',
+] as const;
+
+export type ApiCache = CombinedState<EndpointDefinitions, (typeof TAG_TYPES)[number], 'api'>;
 
 export const apiCacheRestored = createAction<ApiCache>('api/cacheRestored');
 
-/** Each domain adds its tag types with enhanceEndpoints and its endpoints with injectEndpoints. */
+/** Each domain adds its endpoints with injectEndpoints. */
 export const api = createApi({
   baseQuery,
+  tagTypes: TAG_TYPES,
   // Cached data stays available offline, shows at once and is revalidated on mount.
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
