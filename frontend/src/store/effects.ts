@@ -2,6 +2,7 @@ import { maintainAccount } from './accountEffects';
 import { persistApiCache } from './apiCachePersistence';
 import { monitorConnectivity } from './connectivityEffects';
 import { applyLanguagePreference } from './languageEffects';
+import { synchronizeOcList } from './ocEffects';
 import { maintainRealtimeConnection } from './realtimeEffects';
 import type { StoreEffect } from './types';
 
@@ -12,6 +13,7 @@ export const DEVICE_EFFECTS: StoreEffect[] = [applyLanguagePreference, monitorCo
 export const ACCOUNT_EFFECTS: StoreEffect[] = [
   maintainAccount,
   persistApiCache,
+  synchronizeOcList,
   // Last, so that every event handler is registered before the socket connects.
   maintainRealtimeConnection,
 ];

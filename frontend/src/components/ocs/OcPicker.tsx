@@ -6,17 +6,15 @@ import { FlatList, Pressable, View, type PressableProps } from 'react-native';
 
 import { GUTTER } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
-import { getErrorMessage } from '@/services/errorMessages';
 import type { OcSummary } from '@/services/generated/schema';
 import { useGetOcQuery, useListOcsInfiniteQuery } from '@/services/ocs';
 import { flattenPages } from '@/services/pagination';
 
 import { AppText } from '../AppText';
 import { Avatar } from '../Avatar';
-import { Button } from '../Button';
 import { Icon } from '../Icon';
-import { Notice } from '../Notice';
 import { SectionHeader } from '../SectionHeader';
+import { ErrorNotice } from '../states/ErrorNotice';
 import { Skeleton, SkeletonBlock } from '../states/Skeleton';
 
 const AVATAR_SIZE = 60;
@@ -117,13 +115,7 @@ export function OcPicker({ label, selectedOcId, onChange, isOptional = false }: 
           contentContainerStyle={{ gap: GUTTER / 2, paddingHorizontal: GUTTER }}
         />
       )}
-      {!data && !error && <PickerSkeleton />}
-      {!data && error && (
-        <Notice
-          message={getErrorMessage(error)}
-          action={<Button label={t('common.retry')} variant="secondary" size="small" onPress={refetch} />}
-        />
-      )}
+      {!data && (error ? <ErrorNotice error={error} onRetry={refetch} /> : <PickerSkeleton />)}
     </View>
   );
 }

@@ -8,7 +8,6 @@ export const media = {
   removePhoto: 'Remove photo',
   remove: 'Remove file {{number}}',
   uploading: 'Uploading',
-  retryUpload: 'Retry upload',
   uploadIncomplete: 'Wait for your uploads to finish, or remove them.',
   pickFailed: "We couldn't open that file. Try another one.",
   tooManyPictures: 'You can add up to {{maxCount}} pictures',

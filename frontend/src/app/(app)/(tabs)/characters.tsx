@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { CharactersScreen as default } from '@/features/ocs/CharactersScreen';

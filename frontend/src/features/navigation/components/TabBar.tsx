@@ -7,6 +7,7 @@ import { GradientFill } from '@/components/GradientFill';
 import { Icon } from '@/components/Icon';
 import { BRAND_GLOW, BRAND_GRADIENT, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
+import { useGetOcUnreadCountQuery } from '@/services/ocs';
 
 import { CreateMenu } from './CreateMenu';
 import { TabButton, type TabName } from './TabButton';
@@ -14,6 +15,7 @@ import { TabButton, type TabName } from './TabButton';
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const ocUnreadCount = useGetOcUnreadCountQuery().data?.unreadCount;
   const [isCreateMenuOpen, setIsCreateMenuOpen] = useState(false);
 
   function buildTabProps(name: TabName) {
@@ -37,7 +39,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     >
       <View className="h-full flex-1 flex-row">
         <TabButton {...buildTabProps('index')} />
-        <TabButton {...buildTabProps('characters')} />
+        <TabButton {...buildTabProps('characters')} unreadCount={ocUnreadCount} />
       </View>
       <Pressable
         role="button"

@@ -1,0 +1,1 @@
+export { EditOcScreen as default } from '@/features/oc-editor/EditOcScreen';

@@ -1,0 +1,1 @@
+export { OcGalleryScreen as default } from '@/features/ocs/OcGalleryScreen';

@@ -1,0 +1,1 @@
+export { OcDetailScreen as default } from '@/features/ocs/OcDetailScreen';

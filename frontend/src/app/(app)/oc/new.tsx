@@ -1,0 +1,1 @@
+export { NewOcScreen as default } from '@/features/oc-editor/NewOcScreen';

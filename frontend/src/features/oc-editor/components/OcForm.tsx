@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { AvatarField } from '@/components/media/AvatarField';
+import { MediaField } from '@/components/media/MediaField';
+import { useMediaUploads } from '@/components/media/useMediaUploads';
+import { Notice } from '@/components/Notice';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorMessage } from '@/services/errorMessages';
+import type { OcCreateRequest, OcResponse } from '@/services/generated/schema';
+
+import { EMPTY_OC_VALUES, mergeTraits, OC_CONSTRAINTS, ocSchema } from '../ocSchema';
+import { OcSettingsFields } from './OcSettingsFields';
+import { OcTextField } from './OcTextField';
+import { TraitsField } from './TraitsField';
+
+type Props = {
+  /** The OC to edit. Without it, the form starts empty. */
+  oc?: OcResponse;
+  saveOc: (request: OcCreateRequest) => Promise<OcResponse>;
+  onSaved: (oc: OcResponse) => void;
+};
+
+export function OcForm({ oc, saveOc, onSaved }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const form = useForm({ resolver: zodResolver(ocSchema), defaultValues: { ...EMPTY_OC_VALUES, ...oc } });
+  const { control, formState } = form;
+  const name = useWatch({ control, name: 'name' });
+  const mainImage = useMediaUploads({ maxCount: 1, initialMedia: oc?.mainImage ? [oc.mainImage] : [] });
+  const referenceImages = useMediaUploads({
+    maxCount: OC_CONSTRAINTS.referenceMediaIds.maxItems,
+    initialMedia: oc?.referenceImages,
+  });
+  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || mainImage.isDirty || referenceImages.isDirty);
+  const areUploadsComplete = mainImage.isComplete && referenceImages.isComplete;
+  const submitErrorMessage = formState.errors.root?.message;
+
+  const submitForm = form.handleSubmit(async ({ traits, traitDraft, ...values }) => {
+    try {
+      const savedOc = await saveOc({
+        ...values,
+        traits: mergeTraits(traits, traitDraft),
+        mainMediaId: mainImage.mediaIds[0] ?? null,
+        referenceMediaIds: referenceImages.mediaIds,
+      });
+      allowNavigation();
+      onSaved(savedOc);
+    } catch (error) {
+      form.setError('root', { message: getErrorMessage(error) });
+    }
+  });
+
+  return (
+    <ScreenScrollView
+      footer={
+        <>
+          {submitErrorMessage && isOnline ? <Notice message={submitErrorMessage} /> : null}
+          {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('ocs.editor.offline')} />}
+          {isOnline && !areUploadsComplete && (
+            <Notice tone="muted" icon="cloud-upload-outline" message={t('media.uploadIncomplete')} />
+          )}
+          <Button
+            label={t('ocs.editor.save')}
+            isBusy={formState.isSubmitting}
+            isDisabled={!isOnline || !areUploadsComplete}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <AvatarField label={t('ocs.fields.mainImage')} name={name} uploads={mainImage} />
+      <MediaField label={t('ocs.fields.referenceImages')} uploads={referenceImages} />
+      <OcTextField control={control} name="name" autoCapitalize="words" autoCorrect={false} />
+      <OcTextField control={control} name="appearance" multiline />
+      <TraitsField form={form} />
+      <OcTextField control={control} name="backstory" multiline minLineCount={4} />
+      <OcTextField control={control} name="speakingStyle" multiline />
+      <OcTextField control={control} name="greeting" multiline hint={t('ocs.editor.greetingHint')} />
+      <OcSettingsFields control={control} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { IconTile } from '@/components/IconTile';
+import { Panel } from '@/components/Panel';
+import type { OcResponse } from '@/services/generated/schema';
+
+const FIELDS = [
+  { name: 'appearance', icon: 'color-palette' },
+  { name: 'speakingStyle', icon: 'chatbubbles' },
+  { name: 'greeting', icon: 'hand-left' },
+] as const;
+
+export function OcAboutPanel({ oc }: { oc: OcResponse }) {
+  const { t } = useTranslation();
+  const filledFields = FIELDS.filter(({ name }) => oc[name]);
+  if (filledFields.length === 0) return null;
+
+  return (
+    <Panel className="gap-4 p-4">
+      {filledFields.map(({ name, icon }) => (
+        <View key={name} className="flex-row gap-3">
+          <IconTile icon={icon} size={36} />
+          <View className="flex-1">
+            <AppText variant="caption" color="muted">
+              {t(`ocs.fields.${name}`)}
+            </AppText>
+            <AppText>{oc[name]}</AppText>
+          </View>
+        </View>
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/IconButton';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { useToast } from '@/components/overlays/useToast';
+import type { OcResponse } from '@/services/generated/schema';
+import { useDeleteOcMutation } from '@/services/ocs';
+
+type Props = { oc: OcResponse; variant: 'overlay' | 'plain' };
+
+export function OwnerActions({ oc: { id, name }, variant }: Props) {
+  const { t } = useTranslation();
+  const { requestConfirmation, showActionMenu } = useDialogs();
+  const { showToast, showErrorToast } = useToast();
+  const [deleteOc, { isLoading: isDeleting }] = useDeleteOcMutation();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('ocs.detail.deleteTitle', { name }),
+      message: t('ocs.detail.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const { error } = await deleteOc(id);
+    if (error) return showErrorToast(error);
+    showToast(t('ocs.detail.deleted', { name }));
+    // The previous screen can be the chat or the post of the deleted OC.
+    router.dismissTo('/characters');
+  }
+
+  function showMenu(): void {
+    showActionMenu({
+      title: name,
+      actions: [
+        { label: t('ocs.makeCard'), icon: 'id-card-outline', onPress: () => router.push(`/cards/new?ocId=${id}`) },
+        { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
+      ],
+    });
+  }
+
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        accessibilityLabel={t('ocs.editor.editTitle')}
+        variant={variant}
+        onPress={() => router.push(`/oc/${id}/edit`)}
+      />
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel={t('common.moreOptions')}
+        variant={variant}
+        isBusy={isDeleting}
+        onPress={showMenu}
+      />
+    </>
+  );
+}
+
+export function VisitorActions({ oc: { id, name, owner }, variant }: Props) {
+  const { t } = useTranslation();
+  const { showActionMenu } = useDialogs();
+
+  function showMenu(): void {
+    showActionMenu({
+      title: name,
+      actions: [
+        {
+          label: t('ocs.detail.viewCreator'),
+          icon: 'person-outline',
+          onPress: () => router.push(`/users/${owner.id}`),
+        },
+        {
+          label: t('common.report'),
+          icon: 'flag-outline',
+          onPress: () => router.push(`/report?targetType=oc&targetId=${id}`),
+        },
+        {
+          label: t('common.block', { handle: owner.handle }),
+          icon: 'ban-outline',
+          isDestructive: true,
+          onPress: () => router.push(`/block?userId=${owner.id}&handle=${owner.handle}`),
+        },
+      ],
+    });
+  }
+
+  return (
+    <IconButton
+      icon="ellipsis-horizontal"
+      accessibilityLabel={t('common.moreOptions')}
+      variant={variant}
+      onPress={showMenu}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { i18n } from '@/i18n';
+import type { OcLastMessage } from '@/services/generated/schema';
+
+/** Returns `message` as one paragraph, without the asterisks around its actions. */
+export function formatMessagePreview(message: OcLastMessage | null): string {
+  if (!message) return i18n.t('ocs.list.noMessages');
+  const body = message.body.replace(/\*([^*]+)\*/g, '$1').replace(/\s+/g, ' ');
+  return message.sender === 'user' ? i18n.t('ocs.list.ownMessage', { body }) : body;
+}

@@ -1,0 +1,17 @@
+import { OC_LIST_TAG, ocsApi } from '@/services/ocs';
+import { onAppForeground } from '@/utils/subscriptions';
+
+import type { StoreEffect } from './types';
+
+/** Refetches the last messages and unread counts when a proactive message may have arrived. */
+export const synchronizeOcList: StoreEffect = ({ dispatch, integrations }) => {
+  const invalidateOcList = () => dispatch(ocsApi.util.invalidateTags([OC_LIST_TAG]));
+
+  return [
+    integrations.realtimeClient.onEvent('notify', ({ notification }) => {
+      if (notification.kind === 'proactive_message') invalidateOcList();
+    }),
+    // No event is published to a user who has turned these notifications off.
+    onAppForeground(invalidateOcList),
+  ];
+};
