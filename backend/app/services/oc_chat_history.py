@@ -46,6 +46,17 @@ def add_greeting(session: AsyncSession, oc: Oc, time: datetime) -> None:
         append_message(session, oc, OcMessage(sender=OcMessageSender.OC, body=oc.greeting, read_at=time), time)
 
 
+async def replace_greeting(session: AsyncSession, oc: Oc, previous_greeting: str, time: datetime) -> None:
+    """Reopen the chat with oc.greeting, unless it holds a message other than previous_greeting."""
+    messages = await load_latest_messages(session, oc, limit=2)
+    if [(message.sender, message.body) for message in messages] not in ([], [(OcMessageSender.OC, previous_greeting)]):
+        return
+    for message in messages:
+        await session.delete(message)
+    add_greeting(session, oc, time)
+    await recompute_last_activity(session, oc)
+
+
 async def recompute_last_activity(session: AsyncSession, oc: Oc) -> None:
     latest_message_time = await session.scalar(select(func.max(OcMessage.created_at)).where(OcMessage.oc_id == oc.id))
     oc.last_activity_at = latest_message_time or oc.created_at

@@ -15,7 +15,7 @@ from app.schemas.ocs import OcCreateRequest, OcResponse, OcUpdateRequest
 from app.services.media_access import get_owned_images, load_available_media
 from app.services.media_references import release_media
 from app.services.oc_access import get_owned_oc, get_visible_oc, lock_owned_oc
-from app.services.oc_greetings import add_greeting_message, replace_greeting_message
+from app.services.oc_chat_history import add_greeting, replace_greeting
 from app.services.oc_summaries import load_oc_response
 from app.services.post_publishing import delete_post_by_ref_id, publish_post, withdraw_post
 from app.services.safety import require_safe_public_content
@@ -44,7 +44,7 @@ async def create_oc(
         oc = Oc(**values, owner_id=user.id, created_at=now, updated_at=now, last_activity_at=now)
         session.add(oc)
         await session.flush()
-        add_greeting_message(session, oc, now)
+        add_greeting(session, oc, now)
         await _apply_visibility(session, integrations, user, oc)
     await session.commit()
     return await load_oc_response(session, integrations, user, oc)
@@ -67,7 +67,7 @@ async def update_oc(
         setattr(oc, field_name, value)
     oc.updated_at = integrations.clock.get_time()
     if oc.greeting != previous_greeting:
-        await replace_greeting_message(session, oc, previous_greeting, oc.updated_at)
+        await replace_greeting(session, oc, previous_greeting, oc.updated_at)
     if oc.visibility is not previous_visibility:
         await _apply_visibility(session, integrations, user, oc)
     if oc.profile_media_ids != previous_media_ids:

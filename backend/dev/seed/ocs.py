@@ -3,7 +3,7 @@ from datetime import timedelta
 
 from app.models.ocs import Oc, OcVisibility
 from app.models.posts import PostKind
-from app.services.oc_greetings import add_greeting_message
+from app.services.oc_chat_history import add_greeting
 from app.services.post_publishing import publish_post
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
@@ -136,7 +136,7 @@ async def seed_ocs(context: SeedContext) -> None:
         )
         context.session.add(oc)
         await context.session.flush()
-        add_greeting_message(context.session, oc, created_at)
+        add_greeting(context.session, oc, created_at)
         if oc.visibility is OcVisibility.PUBLIC:
             await publish_post(context.session, context.integrations, owner, PostKind.OC_SHARE, oc.id)
         context.ocs_by_name[oc.name] = oc

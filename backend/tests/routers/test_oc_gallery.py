@@ -1,24 +1,12 @@
-from uuid import uuid4
-
 import pytest
 
-from app.models.gen_jobs import GenJob, GenJobStatus
 from app.models.posts import PostKind, PostVisibility
 from app.services.oc_gallery import GALLERY_PAGE_SIZE
 from tests.factories.cards import create_card
+from tests.factories.gen_jobs import create_gen_job
 from tests.factories.media import create_image_media
 from tests.factories.ocs import create_oc
 from tests.factories.posts import create_post
-from tests.factories.rows import insert_row
-
-
-async def create_gen_job(session, user, **overrides):
-    return await insert_row(
-        session,
-        GenJob(
-            user_id=user.id, client_request_id=uuid4(), kind="image", prompt="A rooftop", style="anime", **overrides
-        ),
-    )
 
 
 @pytest.fixture
@@ -30,7 +18,7 @@ async def oc(session, user):
 def create_result(session, integrations, user):
     async def create_result(oc):
         image = await create_image_media(session, integrations, user, is_ai_generated=True)
-        await create_gen_job(session, user, oc_id=oc.id, status=GenJobStatus.SUCCEEDED, result_media_ids=[image.id])
+        await create_gen_job(session, user, results=[image], oc_id=oc.id)
         return image
 
     return create_result

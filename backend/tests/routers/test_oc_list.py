@@ -1,18 +1,11 @@
 from datetime import UTC, datetime
 
 from app.db.pagination import DEFAULT_PAGE_SIZE
-from app.models.oc_messages import OcMessage, OcMessageSender
 from tests.factories.media import create_image_media
+from tests.factories.oc_messages import build_oc_message, create_chat_history
 from tests.factories.ocs import create_oc
-from tests.factories.rows import insert_row
 
 PAST_TIME = datetime(2026, 1, 1, tzinfo=UTC)
-
-
-async def create_oc_message(session, oc, **overrides):
-    return await insert_row(
-        session, OcMessage(**{"oc_id": oc.id, "sender": OcMessageSender.OC, "body": "Hi"} | overrides)
-    )
 
 
 async def list_ocs(client):
@@ -35,8 +28,7 @@ async def test_list_ocs_orders_by_last_activity(client, session, user):
 
 async def test_list_ocs_includes_the_last_message(client, session, user):
     oc = await create_oc(session, user)
-    await create_oc_message(session, oc, body="First")
-    await create_oc_message(session, oc, body="Last", proactive=True)
+    await create_chat_history(session, oc, [build_oc_message("First"), build_oc_message("Last", proactive=True)])
 
     [item] = await list_ocs(client)
 
@@ -47,7 +39,7 @@ async def test_list_ocs_counts_unread_messages_per_oc(client, session, user):
     oc = await create_oc(session, user, name="Mira")
     await create_oc(session, user, name="Juno")
     for read_at in (PAST_TIME, None, None):
-        await create_oc_message(session, oc, read_at=read_at)
+        await create_chat_history(session, oc, [build_oc_message("Hi", read_at=read_at)])
 
     assert {item["name"]: item["unreadCount"] for item in await list_ocs(client)} == {"Mira": 2, "Juno": 0}
 
@@ -72,7 +64,7 @@ async def test_list_ocs_continues_from_the_cursor(client, session, user):
 
 async def test_list_ocs_executes_one_statement_after_authentication(client, session, user, sql_statements):
     for _ in range(3):
-        await create_oc_message(session, await create_oc(session, user))
+        await create_chat_history(session, await create_oc(session, user), [build_oc_message("Hi")])
 
     await list_ocs(client)
 
@@ -81,6 +73,6 @@ async def test_list_ocs_executes_one_statement_after_authentication(client, sess
 
 async def test_get_oc_unread_count_sums_the_own_ocs(client, session, user, other_user):
     for owner in (user, user, other_user):
-        await create_oc_message(session, await create_oc(session, owner), read_at=None)
+        await create_chat_history(session, await create_oc(session, owner), [build_oc_message("Hi", read_at=None)])
 
     assert (await client.get("/oc/unread-count")).json() == {"unreadCount": 2}
