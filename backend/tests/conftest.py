@@ -4,4 +4,5 @@ pytest_plugins = [
     "tests.fixtures.integrations",
     "tests.fixtures.http",
     "tests.fixtures.sockets",
+    "tests.fixtures.moderation",
 ]

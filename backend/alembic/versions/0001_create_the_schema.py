@@ -214,6 +214,24 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "harassment",
+                "sexual_content",
+                "violence_or_hate",
+                "self_harm",
+                "personal_information",
+                "stolen_work",
+                "spam",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
         sa.Column("reason", sa.Text(), nullable=False),
         sa.Column(
             "status",
@@ -221,12 +239,24 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("snapshot", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False),
+        sa.Column("media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["author_id"], ["users.id"], name=op.f("fk_reports_author_id"), ondelete="CASCADE"),
         sa.ForeignKeyConstraint(["reporter_id"], ["users.id"], name=op.f("fk_reports_reporter_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
     )
+    op.create_index(op.f("ix_reports_author_id"), "reports", ["author_id"], unique=False)
+    op.create_index(op.f("ix_reports_media_ids"), "reports", ["media_ids"], unique=False, postgresql_using="gin")
     op.create_index(op.f("ix_reports_reporter_id"), "reports", ["reporter_id"], unique=False)
     op.create_index(op.f("ix_reports_status_created_at_id"), "reports", ["status", "created_at", "id"], unique=False)
+    op.create_index(
+        "uq_reports_open",
+        "reports",
+        ["target_id", "reporter_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'open'"),
+    )
     op.create_table(
         "user_follows",
         sa.Column("follower_id", sa.Uuid(), nullable=False),
@@ -582,6 +612,7 @@ def upgrade() -> None:
                 "follow",
                 "gen_job_succeeded",
                 "gen_job_failed",
+                "room_removal",
                 name="notificationkind",
                 native_enum=False,
                 length=32,
@@ -687,8 +718,11 @@ def downgrade() -> None:
     op.drop_table("fanfic_snapshots")
     op.drop_index(op.f("ix_user_follows_followee_id"), table_name="user_follows")
     op.drop_table("user_follows")
+    op.drop_index("uq_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")
     op.drop_index(op.f("ix_reports_reporter_id"), table_name="reports")
+    op.drop_index(op.f("ix_reports_media_ids"), table_name="reports", postgresql_using="gin")
+    op.drop_index(op.f("ix_reports_author_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_proactive_deliveries_user_id_created_at"), table_name="proactive_deliveries")
     op.drop_table("proactive_deliveries")

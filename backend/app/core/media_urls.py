@@ -15,17 +15,18 @@ class MediaUrlSigner:
     def __init__(self, secret: str) -> None:
         self._key = hmac.digest(secret.encode(), b"media-url", "sha256")
 
-    def build_url(self, media_id: UUID, variant: MediaVariant, now: datetime) -> str:
+    def build_url(self, media_id: UUID, variant: MediaVariant, now: datetime, *, is_evidence: bool) -> str:
         """Return a URL relative to the API root that is constant for a UTC day and valid for 24 to 48 hours."""
         expires = (int(now.timestamp()) // _SECONDS_PER_DAY + 2) * _SECONDS_PER_DAY
-        signature = self._compute_signature(media_id, variant, expires)
-        return f"/media/{media_id}/{variant}?expires={expires}&signature={signature}"
+        signature = self._compute_signature(media_id, variant, expires, is_evidence)
+        url = f"/media/{media_id}/{variant}?expires={expires}&signature={signature}"
+        return f"{url}&evidence=true" if is_evidence else url
 
     def is_signature_valid(
-        self, media_id: UUID, variant: MediaVariant, expires: int, signature: str, now: datetime
+        self, media_id: UUID, variant: MediaVariant, expires: int, signature: str, now: datetime, *, is_evidence: bool
     ) -> bool:
-        expected_signature = self._compute_signature(media_id, variant, expires)
+        expected_signature = self._compute_signature(media_id, variant, expires, is_evidence)
         return now.timestamp() < expires and hmac.compare_digest(signature.encode(), expected_signature.encode())
 
-    def _compute_signature(self, media_id: UUID, variant: MediaVariant, expires: int) -> str:
-        return hmac.digest(self._key, f"{media_id}:{variant}:{expires}".encode(), "sha256")[:16].hex()
+    def _compute_signature(self, media_id: UUID, variant: MediaVariant, expires: int, is_evidence: bool) -> str:
+        return hmac.digest(self._key, f"{media_id}:{variant}:{expires}:{is_evidence}".encode(), "sha256")[:16].hex()

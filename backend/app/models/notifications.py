@@ -14,6 +14,7 @@ class NotificationKind(StrEnum):
     FOLLOW = auto()
     GEN_JOB_SUCCEEDED = auto()
     GEN_JOB_FAILED = auto()
+    ROOM_REMOVAL = auto()
 
 
 class Notification(Entity):
@@ -27,12 +28,12 @@ class Notification(Entity):
     kind: Mapped[NotificationKind]
     # The commenter or the follower.
     actor_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
-    # The Oc, Post, User or GenJob that the notification opens. It has no foreign key because it may outlive that row.
+    # An Oc, Post, User, GenJob or PartyRoom. It has no foreign key because the notification may outlive that row.
     target_id: Mapped[UUID]
     # A notification that quotes a comment or a chat message is deleted with it.
     comment_id: Mapped[UUID | None] = mapped_column(ForeignKey("comments.id", ondelete="CASCADE"), index=True)
     oc_message_id: Mapped[UUID | None] = mapped_column(ForeignKey("oc_messages.id", ondelete="CASCADE"), index=True)
-    # The value that the title interpolates: the OC's name, the PostKind or the GenJobKind.
+    # The value that the title interpolates: the name of the OC or room, the PostKind or the GenJobKind.
     subject: Mapped[str] = mapped_column(default="")
     # The message body, the comment body or the prompt.
     preview_text: Mapped[str] = mapped_column(default="")

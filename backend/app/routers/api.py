@@ -17,6 +17,7 @@ from app.routers import (
     oc_messages,
     ocs,
     party_rooms,
+    policy,
     posts,
     reports,
     text_streams,
@@ -45,6 +46,7 @@ api_router.include_router(notifications.router)
 api_router.include_router(oc_messages.router)
 api_router.include_router(ocs.router)
 api_router.include_router(party_rooms.router)
+api_router.include_router(policy.router)
 api_router.include_router(posts.router)
 api_router.include_router(reports.router)
 api_router.include_router(text_streams.router)

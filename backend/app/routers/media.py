@@ -31,7 +31,10 @@ async def get_media_file(
     signature: str,
     session: DatabaseSession,
     integrations: AppIntegrations,
+    evidence: bool = False,
 ) -> FileResponse:
     """The signature authorizes the request, so it needs no bearer token. Supports Range."""
-    file = await media_files.get_media_file(session, integrations, media_id, variant, expires, signature)
+    file = await media_files.get_media_file(
+        session, integrations, media_id, variant, expires, signature, is_evidence=evidence
+    )
     return FileResponse(file.path, media_type=file.mime, headers=MEDIA_FILE_HEADERS)

@@ -14,6 +14,7 @@ class NotificationResponse(ApiModel):
     kind: NotificationKind
     target_id: UUID
     actor: UserSummary | None
+    is_actor_followed: bool
     subject: str
     preview_text: str
     media: MediaResponse | None

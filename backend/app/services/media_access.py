@@ -57,12 +57,15 @@ def select_media_responses(media_by_id: MediaResponsesById, media_ids: Iterable[
     return [media_by_id[media_id] for media_id in media_ids if media_id in media_by_id]
 
 
-def build_media_response(integrations: Integrations, media: Media) -> MediaResponse:
+def build_media_response(integrations: Integrations, media: Media, *, is_evidence: bool = False) -> MediaResponse:
+    """With is_evidence, the URLs serve media while it is under an open report, even if it is hidden or deleted."""
     now = integrations.clock.get_time()
     return MediaResponse(
         id=media.id,
-        url=integrations.media_url_signer.build_url(media.id, MediaVariant.ORIGINAL, now),
-        thumbnail_url=integrations.media_url_signer.build_url(media.id, MediaVariant.THUMBNAIL, now),
+        url=integrations.media_url_signer.build_url(media.id, MediaVariant.ORIGINAL, now, is_evidence=is_evidence),
+        thumbnail_url=integrations.media_url_signer.build_url(
+            media.id, MediaVariant.THUMBNAIL, now, is_evidence=is_evidence
+        ),
         mime=media.mime,
         width=media.width,
         height=media.height,

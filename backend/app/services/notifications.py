@@ -3,13 +3,14 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select, update
+from sqlalchemy import ColumnElement, and_, exists, func, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.db.pagination import fetch_row_page
 from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.models.notifications import Notification, NotificationKind
+from app.models.user_follows import UserFollow
 from app.models.users import User
 from app.schemas.notifications import (
     NotificationPage,
@@ -24,6 +25,7 @@ from app.services.visibility import is_user_active, is_user_visible
 
 MAX_PREVIEW_LENGTH = 200
 
+# A kind without an entry cannot be disabled.
 PREFERENCE_COLUMNS_BY_KIND = {
     NotificationKind.PROACTIVE_MESSAGE: User.notify_proactive_messages,
     NotificationKind.COMMENT: User.notify_replies_and_follows,
@@ -31,6 +33,12 @@ PREFERENCE_COLUMNS_BY_KIND = {
     NotificationKind.GEN_JOB_SUCCEEDED: User.notify_finished_jobs,
     NotificationKind.GEN_JOB_FAILED: User.notify_finished_jobs,
 }
+
+_SELECT_RESPONSE_ROWS = select(
+    Notification,
+    User,
+    exists().where(UserFollow.follower_id == Notification.user_id, UserFollow.followee_id == User.id),
+).outerjoin(User, User.id == Notification.actor_user_id)
 
 
 async def add_notification(
@@ -54,19 +62,20 @@ async def publish_notification(
     """Send the committed result of add_notification to its recipient's sockets."""
     if notification is None:
         return
-    actor = await session.get(User, notification.actor_user_id) if notification.actor_user_id else None
-    [response] = await _build_responses(session, integrations, [(notification, actor)])
-    event = NotifyEvent(notification=response, unread_count=await _count_unread(session, notification.user_id))
+    result = await session.execute(_SELECT_RESPONSE_ROWS.where(Notification.id == notification.id))
+    responses = await _build_responses(session, integrations, result.all())
+    unread_count = await _count_unread(session, notification.user_id)
     await release_connection(session)
-    await integrations.event_publisher.publish_event([notification.user_id], "notify", event)
+    # responses is empty if the quoted comment or message was deleted after the commit.
+    for response in responses:
+        event = NotifyEvent(notification=response, unread_count=unread_count)
+        await integrations.event_publisher.publish_event([notification.user_id], "notify", event)
 
 
 async def list_notifications(
     session: AsyncSession, integrations: Integrations, user: User, cursor: str | None
 ) -> NotificationPage:
-    statement = (
-        select(Notification, User).outerjoin(User, User.id == Notification.actor_user_id).where(_is_visible_to(user.id))
-    )
+    statement = _SELECT_RESPONSE_ROWS.where(_is_visible_to(user.id))
     rows, next_cursor = await fetch_row_page(session, statement, (Notification.created_at, Notification.id), cursor)
     return NotificationPage(items=await _build_responses(session, integrations, rows), next_cursor=next_cursor)
 
@@ -92,7 +101,7 @@ async def _is_accepted_by_recipient(session: AsyncSession, notification: Notific
         return False
     is_accepted = exists().where(
         User.id == notification.user_id,
-        PREFERENCE_COLUMNS_BY_KIND[notification.kind],
+        PREFERENCE_COLUMNS_BY_KIND.get(notification.kind, true()),
         is_user_visible(User.id, actor_id) if actor_id else is_user_active(User.id),
     )
     return bool(await session.scalar(select(is_accepted)))
@@ -111,10 +120,10 @@ async def _count_unread(session: AsyncSession, user_id: UUID) -> int:
 
 
 async def _build_responses(
-    session: AsyncSession, integrations: Integrations, rows: Sequence[tuple[Notification, User | None]]
+    session: AsyncSession, integrations: Integrations, rows: Sequence[tuple[Notification, User | None, bool]]
 ) -> list[NotificationResponse]:
-    media_ids = [notification.media_id for notification, _ in rows]
-    avatar_ids = [actor.avatar_media_id for _, actor in rows if actor]
+    media_ids = [notification.media_id for notification, _, _ in rows]
+    avatar_ids = [actor.avatar_media_id for _, actor, _ in rows if actor]
     media_by_id = await load_media_responses(session, integrations, media_ids + avatar_ids)
     return [
         NotificationResponse(
@@ -122,11 +131,12 @@ async def _build_responses(
             kind=notification.kind,
             target_id=notification.target_id,
             actor=build_user_summary(actor, media_by_id) if actor else None,
+            is_actor_followed=is_actor_followed,
             subject=notification.subject,
             preview_text=notification.preview_text,
             media=media_by_id.get(notification.media_id),
             is_read=notification.read_at is not None,
             created_at=notification.created_at,
         )
-        for notification, actor in rows
+        for notification, actor, is_actor_followed in rows
     ]

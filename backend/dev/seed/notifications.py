@@ -1,5 +1,104 @@
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from app.models.gen_jobs import GenJob
+from app.models.notifications import Notification, NotificationKind
+from app.models.oc_messages import OcMessage
+from app.models.ocs import Oc
+from app.models.posts import Comment, Post
+from app.models.user_follows import UserFollow
+from app.models.users import User
+from app.services.post_responses import load_post_response
+from app.services.proactive_messages import build_proactive_notification
 from dev.seed.context import SeedContext
+
+UNREAD_COUNT = 3
+MAX_COUNT_PER_KIND = 3
 
 
 async def seed_notifications(context: SeedContext) -> None:
-    pass
+    """Derive kiki's notifications from the rows of the earlier steps."""
+    user = context.users_by_handle["kiki"]
+    notifications = [
+        *await _build_proactive_notifications(context, user),
+        *await _build_job_notifications(context, user),
+        *await _build_comment_notifications(context, user),
+        *await _build_follow_notifications(context, user),
+    ]
+    notifications.sort(key=lambda notification: notification.created_at, reverse=True)
+    for notification in notifications[UNREAD_COUNT:]:
+        notification.read_at = notification.created_at
+    context.session.add_all(notifications)
+
+
+async def _build_proactive_notifications(context: SeedContext, user: User) -> list[Notification]:
+    rows = await context.session.execute(
+        select(Oc, OcMessage).join(OcMessage).where(Oc.owner_id == user.id, OcMessage.proactive)
+    )
+    notifications = []
+    for oc, message in rows:
+        notification = build_proactive_notification(oc, message)
+        notification.created_at = message.created_at
+        notifications.append(notification)
+    return notifications
+
+
+async def _build_job_notifications(context: SeedContext, user: User) -> list[Notification]:
+    jobs = await context.session.scalars(
+        select(GenJob).where(GenJob.user_id == user.id).order_by(GenJob.created_at.desc()).limit(MAX_COUNT_PER_KIND)
+    )
+    return [
+        Notification(
+            user_id=user.id,
+            kind=NotificationKind.GEN_JOB_SUCCEEDED,
+            target_id=job.id,
+            subject=job.kind,
+            preview_text=job.prompt,
+            media_id=job.result_media_ids[0],
+            created_at=job.created_at,
+        )
+        for job in jobs
+    ]
+
+
+async def _build_comment_notifications(context: SeedContext, user: User) -> list[Notification]:
+    comments = await context.session.scalars(
+        select(Comment)
+        .join(Post)
+        .where(Post.author_user_id == user.id, Comment.user_id != user.id)
+        .order_by(Comment.created_at.desc())
+        .limit(MAX_COUNT_PER_KIND)
+    )
+    notifications = []
+    for comment in comments.all():
+        post = await load_post_response(context.session, context.integrations, user, comment.post_id)
+        notifications.append(
+            Notification(
+                user_id=user.id,
+                kind=NotificationKind.COMMENT,
+                target_id=post.id,
+                actor_user_id=comment.user_id,
+                comment_id=comment.id,
+                subject=post.kind,
+                preview_text=comment.body,
+                media_id=post.media[0].id if post.media else None,
+                created_at=comment.created_at,
+            )
+        )
+    return notifications
+
+
+async def _build_follow_notifications(context: SeedContext, user: User) -> list[Notification]:
+    follows = await context.session.scalars(select(UserFollow).where(UserFollow.followee_id == user.id))
+    now = context.integrations.clock.get_time()
+    return [
+        Notification(
+            user_id=user.id,
+            kind=NotificationKind.FOLLOW,
+            target_id=follow.follower_id,
+            actor_user_id=follow.follower_id,
+            created_at=now - timedelta(days=day_count),
+        )
+        for day_count, follow in enumerate(follows, start=1)
+    ]

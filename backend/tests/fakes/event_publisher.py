@@ -13,5 +13,8 @@ class RecordingEventPublisher:
         self._events.append((set(user_ids), event_name, payload))
         await self._delegate.publish_event(user_ids, event_name, payload)
 
+    async def disconnect_user(self, user_id):
+        await self._delegate.disconnect_user(user_id)
+
     def get_payloads(self, user, event_name):
         return [payload for user_ids, name, payload in self._events if name == event_name and user.id in user_ids]

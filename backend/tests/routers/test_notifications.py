@@ -128,3 +128,14 @@ async def test_page_takes_a_fixed_number_of_statements(client, session, integrat
     await client.get("/notifications")
 
     assert len(sql_statements) == 3
+
+
+async def test_notification_reports_whether_the_recipient_follows_its_actor(
+    client, session, integrations, user, other_user
+):
+    await send_notification(session, integrations, user, actor=await create_user(session))
+    await send_notification(session, integrations, user, actor=other_user)
+
+    await client.post(f"/users/{other_user.id}/follow")
+
+    assert [item["isActorFollowed"] for item in await get_notifications(client)] == [True, False]
