@@ -34,6 +34,8 @@ export const api = createApi({
   keepUnusedDataFor: Infinity,
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  // By default an invalidation waits for every pending request, including an upload or a streamed reply.
+  invalidationBehavior: 'immediately',
   extractRehydrationInfo: (action) => (apiCacheRestored.match(action) ? action.payload : undefined),
   endpoints: () => ({}),
 });
