@@ -8,7 +8,7 @@ from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Databas
 from app.routers.errors import build_error_responses
 from app.routers.multipart_upload import UPLOAD_OPENAPI_EXTRA, receive_uploaded_file
 from app.schemas.media import MediaResponse
-from app.services import media_files, media_uploads
+from app.services import media_access, media_files, media_uploads
 
 MEDIA_FILE_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
 
@@ -21,6 +21,13 @@ async def upload_media(
 ) -> MediaResponse:
     """Accepts a JPEG, PNG or WebP image of at most 10 MB, or an MP4 or MOV video of at most 50 MB."""
     return await media_uploads.upload_media(session, integrations, user, receive_uploaded_file(request))
+
+
+@router.get("/{media_id}", responses=build_error_responses(404))
+async def get_own_media(
+    media_id: UUID, user: AuthenticatedUser, session: DatabaseSession, integrations: AppIntegrations
+) -> MediaResponse:
+    return await media_access.get_owned_media_response(session, integrations, user, media_id)
 
 
 @router.get("/{media_id}/{variant}", response_class=FileResponse, responses=build_error_responses(404))

@@ -36,6 +36,13 @@ async def get_owned_images(session: AsyncSession, user: User, media_ids: Sequenc
     return media
 
 
+async def get_owned_media_response(
+    session: AsyncSession, integrations: Integrations, user: User, media_id: UUID
+) -> MediaResponse:
+    (media,) = await get_owned_media(session, user, [media_id])
+    return build_media_response(integrations, media)
+
+
 async def load_available_media(session: AsyncSession, media_ids: Iterable[UUID | None]) -> dict[UUID, Media]:
     """Load media_ids with one statement, omitting hidden and deleted media."""
     unique_ids = set(media_ids) - {None}

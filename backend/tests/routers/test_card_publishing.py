@@ -42,6 +42,31 @@ async def test_concurrent_publish_requests_create_one_post(client, session, card
     assert len(set(post_ids)) == 1
 
 
+async def test_post_shows_the_card_and_its_image(client, other_client, card, image):
+    post_id = await publish_card(client, card)
+
+    post = (await other_client.get(f"/posts/{post_id}")).json()
+
+    assert post["card"] == {"id": str(card.id), "template": "holo", "fields": card.fields}
+    assert [media["id"] for media in post["media"]] == [str(image.id)]
+
+
+async def test_post_discloses_nothing_about_the_oc(client, other_client, card, oc):
+    post_id = await publish_card(client, card)
+
+    response = (await other_client.get(f"/posts/{post_id}")).raise_for_status()
+
+    assert [value for value in (str(oc.id), oc.name, *oc.traits) if value in response.text] == []
+
+
+async def test_post_shows_an_edit_of_its_card(client, other_client, card, image):
+    post_id = await publish_card(client, card)
+
+    await client.put(f"/cards/{card.id}", json={"template": "ticket", "mediaId": str(image.id), "fields": card.fields})
+
+    assert (await other_client.get(f"/posts/{post_id}")).json()["card"]["template"] == "ticket"
+
+
 async def test_publishing_keeps_the_oc_private(client, session, card, oc):
     await publish_card(client, card)
 

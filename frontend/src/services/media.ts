@@ -43,6 +43,7 @@ function buildHttpRequest({ file, onUploadProgress }: UploadRequest): HttpReques
 
 export const mediaApi = api.injectEndpoints({
   endpoints: (build) => ({
+    getOwnMedia: build.query<MediaResponse, string>({ query: (mediaId) => ({ path: `/media/${mediaId}` }) }),
     uploadMedia: build.mutation<MediaResponse, UploadRequest>({
       async queryFn(request, queryApi) {
         // The server stops reading an oversized body, which a client can observe as a network error.
@@ -52,3 +53,5 @@ export const mediaApi = api.injectEndpoints({
     }),
   }),
 });
+
+export const { useGetOwnMediaQuery } = mediaApi;
