@@ -5,14 +5,18 @@ import { browserMediaPicker } from './standIns/browserMediaPicker';
 import { browserNetworkMonitor } from './standIns/browserNetworkMonitor';
 import { browserPhotoLibrary } from './standIns/browserPhotoLibrary';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
+import { browserViewCapturer } from './standIns/browserViewCapturer';
+import { createStubBillingService } from './standIns/stubBillingService';
 
 export function createBrowserIntegrations(apiUrl: string): Integrations {
   const portableIntegrations = createPortableIntegrations(apiUrl);
   return {
     ...portableIntegrations,
+    billingService: createStubBillingService(),
     mediaPicker: browserMediaPicker,
     networkMonitor: browserNetworkMonitor,
     photoLibrary: browserPhotoLibrary,
     tokenStorage: browserTokenStorage,
+    viewCapturer: browserViewCapturer,
   };
 }

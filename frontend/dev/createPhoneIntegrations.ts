@@ -1,9 +1,12 @@
 import { createDeviceIntegrations } from '@/integrations/createDeviceIntegrations';
 import type { Integrations } from '@/integrations/Integrations';
 
+import { createStubBillingService } from './standIns/stubBillingService';
+
 export function createPhoneIntegrations(apiUrl: string): Integrations {
   const deviceIntegrations = createDeviceIntegrations(apiUrl);
   return {
     ...deviceIntegrations,
+    billingService: createStubBillingService(),
   };
 }

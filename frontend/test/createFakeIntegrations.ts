@@ -1,13 +1,16 @@
+import { FakeBillingService } from './fakes/FakeBillingService';
 import { FakeHttpClient } from './fakes/FakeHttpClient';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
 import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
 import { FakeRealtimeServer } from './fakes/FakeRealtimeServer';
+import { fakeViewCapturer } from './fakes/fakeViewCapturer';
 import { createInMemoryKeyValueStorage, createInMemoryTokenStorage } from './fakes/inMemoryStorage';
 
 export function createFakeIntegrations() {
   return {
     apiUrl: 'https://api.test',
+    billingService: new FakeBillingService(),
     httpClient: new FakeHttpClient(),
     keyValueStorage: createInMemoryKeyValueStorage(),
     mediaPicker: new FakeMediaPicker(),
@@ -15,6 +18,7 @@ export function createFakeIntegrations() {
     photoLibrary: new FakePhotoLibrary(),
     realtimeClient: new FakeRealtimeServer(),
     tokenStorage: createInMemoryTokenStorage(),
+    viewCapturer: fakeViewCapturer,
   };
 }
 

@@ -1,3 +1,4 @@
+import type { BillingService } from './billingService';
 import type { HttpClient } from './httpClient';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaPicker } from './mediaPicker';
@@ -5,10 +6,13 @@ import type { NetworkMonitor } from './networkMonitor';
 import type { PhotoLibrary } from './photoLibrary';
 import type { RealtimeClient } from './realtimeClient';
 import type { TokenStorage } from './tokenStorage';
+import type { ViewCapturer } from './viewCapturer';
 
 /** Every external system that the app uses. An entry point selects the adapters and passes them to AppRoot. */
 export type Integrations = {
   apiUrl: string;
+  /** Null if purchases are unavailable. */
+  billingService: BillingService | null;
   httpClient: HttpClient;
   keyValueStorage: KeyValueStorage;
   mediaPicker: MediaPicker;
@@ -16,4 +20,5 @@ export type Integrations = {
   photoLibrary: PhotoLibrary;
   realtimeClient: RealtimeClient;
   tokenStorage: TokenStorage;
+  viewCapturer: ViewCapturer;
 };

@@ -4,14 +4,18 @@ import { systemMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { devicePhotoLibrary } from './photoLibrary';
 import { secureTokenStorage } from './tokenStorage';
+import { nativeViewCapturer } from './viewCapturer';
 
 export function createDeviceIntegrations(apiUrl: string): Integrations {
   const portableIntegrations = createPortableIntegrations(apiUrl);
   return {
     ...portableIntegrations,
+    // The app includes no billing library.
+    billingService: null,
     mediaPicker: systemMediaPicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     photoLibrary: devicePhotoLibrary,
     tokenStorage: secureTokenStorage,
+    viewCapturer: nativeViewCapturer,
   };
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { GUTTER } from '@/constants/theme';
@@ -9,10 +9,10 @@ import { ScreenFooter } from './ScreenFooter';
 
 const FOCUSED_INPUT_MARGIN = 32;
 
-type Props = { children: ReactNode; footer?: ReactNode; contentClassName?: string };
+type Props = Pick<ScrollViewProps, 'onScroll'> & { children: ReactNode; footer?: ReactNode; contentClassName?: string };
 
 /** The scrolling body of a screen. It keeps the focused input and `footer` above the keyboard. */
-export function ScreenScrollView({ children, footer, contentClassName = 'gap-5 px-4 pt-2' }: Props) {
+export function ScreenScrollView({ children, footer, contentClassName = 'gap-5 px-4 pt-2', onScroll }: Props) {
   const bottomPadding = useScrollBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -23,6 +23,7 @@ export function ScreenScrollView({ children, footer, contentClassName = 'gap-5 p
         bottomOffset={footerHeight + FOCUSED_INPUT_MARGIN}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        onScroll={onScroll}
       >
         <View className={contentClassName} style={{ paddingBottom: footer ? GUTTER : bottomPadding }}>
           {children}
