@@ -6,6 +6,7 @@ import { browserNetworkMonitor } from './standIns/browserNetworkMonitor';
 import { browserPhotoLibrary } from './standIns/browserPhotoLibrary';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { browserViewCapturer } from './standIns/browserViewCapturer';
+import { createConsolePushService } from './standIns/consolePushService';
 import { createStubBillingService } from './standIns/stubBillingService';
 
 export function createBrowserIntegrations(apiUrl: string): Integrations {
@@ -16,6 +17,7 @@ export function createBrowserIntegrations(apiUrl: string): Integrations {
     mediaPicker: browserMediaPicker,
     networkMonitor: browserNetworkMonitor,
     photoLibrary: browserPhotoLibrary,
+    pushService: createConsolePushService(portableIntegrations.realtimeClient),
     tokenStorage: browserTokenStorage,
     viewCapturer: browserViewCapturer,
   };

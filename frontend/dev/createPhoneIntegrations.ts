@@ -1,6 +1,7 @@
 import { createDeviceIntegrations } from '@/integrations/createDeviceIntegrations';
 import type { Integrations } from '@/integrations/Integrations';
 
+import { createConsolePushService } from './standIns/consolePushService';
 import { createStubBillingService } from './standIns/stubBillingService';
 
 export function createPhoneIntegrations(apiUrl: string): Integrations {
@@ -8,5 +9,6 @@ export function createPhoneIntegrations(apiUrl: string): Integrations {
   return {
     ...deviceIntegrations,
     billingService: createStubBillingService(),
+    pushService: createConsolePushService(deviceIntegrations.realtimeClient),
   };
 }

@@ -7,6 +7,7 @@ import Constants from 'expo-constants';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
+import { PushBanner } from './standIns/PushBanner';
 
 // A phone reaches the API on the machine that serves the bundle.
 const devServerHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
@@ -28,5 +29,6 @@ function DevApp() {
 registerRootComponent(() => (
   <Suspense>
     <DevApp />
+    <PushBanner />
   </Suspense>
 ));

@@ -3,6 +3,7 @@ import { FakeHttpClient } from './fakes/FakeHttpClient';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
 import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
+import { FakePushService } from './fakes/FakePushService';
 import { FakeRealtimeServer } from './fakes/FakeRealtimeServer';
 import { fakeViewCapturer } from './fakes/fakeViewCapturer';
 import { createInMemoryKeyValueStorage, createInMemoryTokenStorage } from './fakes/inMemoryStorage';
@@ -16,6 +17,7 @@ export function createFakeIntegrations() {
     mediaPicker: new FakeMediaPicker(),
     networkMonitor: new FakeNetworkMonitor(),
     photoLibrary: new FakePhotoLibrary(),
+    pushService: new FakePushService(),
     realtimeClient: new FakeRealtimeServer(),
     tokenStorage: createInMemoryTokenStorage(),
     viewCapturer: fakeViewCapturer,

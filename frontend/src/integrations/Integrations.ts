@@ -4,6 +4,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaPicker } from './mediaPicker';
 import type { NetworkMonitor } from './networkMonitor';
 import type { PhotoLibrary } from './photoLibrary';
+import type { PushService } from './pushService';
 import type { RealtimeClient } from './realtimeClient';
 import type { TokenStorage } from './tokenStorage';
 import type { ViewCapturer } from './viewCapturer';
@@ -18,6 +19,7 @@ export type Integrations = {
   mediaPicker: MediaPicker;
   networkMonitor: NetworkMonitor;
   photoLibrary: PhotoLibrary;
+  pushService: PushService;
   realtimeClient: RealtimeClient;
   tokenStorage: TokenStorage;
   viewCapturer: ViewCapturer;

@@ -3,6 +3,7 @@ import type { Integrations } from './Integrations';
 import { systemMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { devicePhotoLibrary } from './photoLibrary';
+import { createPushService } from './pushService';
 import { secureTokenStorage } from './tokenStorage';
 import { nativeViewCapturer } from './viewCapturer';
 
@@ -15,6 +16,7 @@ export function createDeviceIntegrations(apiUrl: string): Integrations {
     mediaPicker: systemMediaPicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     photoLibrary: devicePhotoLibrary,
+    pushService: createPushService(portableIntegrations.realtimeClient),
     tokenStorage: secureTokenStorage,
     viewCapturer: nativeViewCapturer,
   };

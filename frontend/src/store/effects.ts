@@ -2,6 +2,7 @@ import { maintainAccount } from './accountEffects';
 import { persistApiCache } from './apiCachePersistence';
 import { monitorConnectivity } from './connectivityEffects';
 import { applyLanguagePreference } from './languageEffects';
+import { synchronizeNotifications } from './notificationEffects';
 import { synchronizeOcList } from './ocEffects';
 import { maintainRealtimeConnection } from './realtimeEffects';
 import type { StoreEffect } from './types';
@@ -14,6 +15,7 @@ export const ACCOUNT_EFFECTS: StoreEffect[] = [
   maintainAccount,
   persistApiCache,
   synchronizeOcList,
+  synchronizeNotifications,
   // Last, so that every event handler is registered before the socket connects.
   maintainRealtimeConnection,
 ];

@@ -1,0 +1,22 @@
+import { router } from 'expo-router';
+import { useCallback } from 'react';
+
+import type { PushTarget } from '@/integrations/pushService';
+import { useMarkNotificationsReadMutation } from '@/services/notifications';
+
+import { getTargetPath } from './notificationContent';
+
+/** The returned function marks the notifications of a target as read and opens its screen. */
+export function useOpenNotification(): (target: PushTarget) => void {
+  const [markNotificationsRead] = useMarkNotificationsReadMutation();
+
+  return useCallback(
+    (target) => {
+      void markNotificationsRead({ targetId: target.targetId });
+      // The Party tab is already at the bottom of the stack.
+      if (target.kind === 'room_removal' && router.canDismiss()) router.dismissAll();
+      router.navigate(getTargetPath(target));
+    },
+    [markNotificationsRead],
+  );
+}
