@@ -10,7 +10,7 @@ from app.core.config import Settings
 from app.core.errors import ApiError
 from app.integrations.container import IntegrationsFactory
 from app.models.users import UserRole
-from app.schemas.administration import IdolArguments, RoleArguments
+from app.schemas.administration import IdolArguments, RoleArguments, UserArguments
 from app.schemas.validation import build_validation_response
 from app.services import administration
 from app.workers.celery_app import run_service_function
@@ -29,7 +29,7 @@ def run_command(command_line: Sequence[str], settings: Settings, open_integratio
 
 
 def _parse_command_line(command_line: Sequence[str]) -> Namespace:
-    parser = ArgumentParser(description="Manage Penlight's idols and staff roles.")
+    parser = ArgumentParser(description="Manage Penlight's idols and accounts.")
     commands = parser.add_subparsers(required=True)
 
     create_parser = commands.add_parser("create-idol", help="add an idol to the directory")
@@ -45,6 +45,10 @@ def _parse_command_line(command_line: Sequence[str]) -> Namespace:
     role_parser.set_defaults(schema=RoleArguments, service_function=administration.set_user_role)
     role_parser.add_argument("email")
     role_parser.add_argument("role", choices=[role.value for role in UserRole])
+
+    suspension_parser = commands.add_parser("lift-suspension", help="restore an account that a moderator suspended")
+    suspension_parser.set_defaults(schema=UserArguments, service_function=administration.lift_suspension)
+    suspension_parser.add_argument("email")
 
     return parser.parse_args(command_line)
 

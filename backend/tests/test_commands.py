@@ -1,5 +1,6 @@
 import asyncio
 from contextlib import nullcontext
+from datetime import UTC, datetime
 
 import pytest
 from sqlalchemy import select
@@ -8,6 +9,7 @@ from app.commands import run_command
 from app.models.media import Media
 from tests.factories.idols import create_idol
 from tests.factories.media import build_image_bytes
+from tests.factories.users import create_user
 
 
 @pytest.fixture
@@ -72,3 +74,11 @@ async def test_set_role_applies_to_the_next_request(execute_command, client, use
 async def test_set_role_names_an_unknown_email(execute_command):
     with pytest.raises(SystemExit, match=r"User nobody@example\.com was not found"):
         await execute_command("set-role", "nobody@example.com", "moderator")
+
+
+async def test_lift_suspension_restores_access(execute_command, create_client, session):
+    user = await create_user(session, suspended_at=datetime.now(UTC))
+
+    await execute_command("lift-suspension", user.auth_subject)
+
+    assert (await create_client(user).get("/idols")).status_code == 200

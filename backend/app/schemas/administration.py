@@ -23,6 +23,9 @@ class IdolArguments(BaseModel):
     banner: FilePath | None = None
 
 
-class RoleArguments(BaseModel):
+class UserArguments(BaseModel):
     email: Email
+
+
+class RoleArguments(UserArguments):
     role: UserRole

@@ -12,7 +12,7 @@ from app.core.errors import ConflictError, ErrorCode, NotFoundError
 from app.integrations.container import Integrations
 from app.models.idols import Idol
 from app.models.users import User
-from app.schemas.administration import IdolArguments, RoleArguments
+from app.schemas.administration import IdolArguments, RoleArguments, UserArguments
 from app.services.image_processing import process_image
 from app.services.media_references import release_media
 from app.services.media_store import store_media
@@ -39,12 +39,24 @@ async def update_idol(session: AsyncSession, integrations: Integrations, argumen
 
 
 async def set_user_role(session: AsyncSession, integrations: Integrations, arguments: RoleArguments) -> str:
-    user = await session.scalar(select(User).where(User.auth_subject == arguments.email))
-    if user is None:
-        raise NotFoundError("User", arguments.email)
+    user = await _get_user_by_email(session, arguments.email)
     user.role = arguments.role
     await session.commit()
     return f"Set the role of @{user.handle} to {user.role}"
+
+
+async def lift_suspension(session: AsyncSession, integrations: Integrations, arguments: UserArguments) -> str:
+    user = await _get_user_by_email(session, arguments.email)
+    user.suspended_at = None
+    await session.commit()
+    return f"Lifted the suspension of @{user.handle}"
+
+
+async def _get_user_by_email(session: AsyncSession, email: str) -> User:
+    user = await session.scalar(select(User).where(User.auth_subject == email))
+    if user is None:
+        raise NotFoundError("User", email)
+    return user
 
 
 async def _find_idol(session: AsyncSession, name: str) -> Idol | None:
