@@ -3,6 +3,7 @@ from itertools import chain, zip_longest
 
 from sqlalchemy import select
 
+from app.models.gen_jobs import GenJob, GenJobKind, GenJobStatus
 from app.models.posts import Post, PostKind
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
@@ -13,6 +14,7 @@ from dev.seed.post_content import FAN_ART, IDOL_POSTS
 async def seed_posts(context: SeedContext) -> None:
     await _seed_idol_posts(context)
     await _seed_fan_art(context)
+    await _publish_generated_videos(context)
     await seed_engagement(context, await _spread_post_times(context))
 
 
@@ -36,6 +38,16 @@ async def _seed_fan_art(context: SeedContext) -> None:
             media_ids=[media.id],
         )
         context.session.add(post)
+
+
+async def _publish_generated_videos(context: SeedContext) -> None:
+    jobs = await context.session.scalars(
+        select(GenJob).where(GenJob.kind == GenJobKind.VIDEO, GenJob.status == GenJobStatus.SUCCEEDED)
+    )
+    context.session.add_all(
+        Post(kind=PostKind.FAN_ART, author_user_id=job.user_id, caption=job.prompt, media_ids=job.result_media_ids)
+        for job in jobs
+    )
 
 
 async def _spread_post_times(context: SeedContext) -> list[Post]:
