@@ -33,6 +33,7 @@ export function PaginatedList<Item extends { id: string }>({
   emptyState,
   skeleton = <RowListSkeleton />,
   contentContainerStyle,
+  onRefresh,
   ...listProps
 }: PaginatedListProps<Item>) {
   const { t } = useTranslation();
@@ -43,6 +44,7 @@ export function PaginatedList<Item extends { id: string }>({
 
   async function refreshFirstPage(): Promise<void> {
     setIsRefreshing(true);
+    onRefresh?.();
     await query.refetch({ refetchCachedPages: false });
     setIsRefreshing(false);
   }

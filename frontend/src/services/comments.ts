@@ -13,7 +13,7 @@ function removeComment(pages: CommentPage[], commentId: string): void {
   for (const page of pages) page.items = page.items.filter((comment) => comment.id !== commentId);
 }
 
-const commentsApi = api.enhanceEndpoints({ addTagTypes: ['Comment'] }).injectEndpoints({
+const commentsApi = api.injectEndpoints({
   endpoints: (build) => ({
     listComments: build.infiniteQuery<CommentPage, string, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,

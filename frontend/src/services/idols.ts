@@ -3,7 +3,7 @@ import { applyFollow } from './follows';
 import type { IdolPage, IdolResponse } from './generated/schema';
 import { FOLLOWING_FEED_TAG } from './posts';
 
-const idolsApi = api.enhanceEndpoints({ addTagTypes: ['Idol', 'Post', 'User'] }).injectEndpoints({
+const idolsApi = api.injectEndpoints({
   endpoints: (build) => ({
     // The server returns the whole directory as one page.
     listIdols: build.query<IdolResponse[], void>({

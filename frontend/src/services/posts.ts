@@ -25,57 +25,55 @@ type CacheThunk<Result = void> = ThunkAction<Result, ApiState, unknown, UnknownA
 
 export const FOLLOWING_FEED_TAG = { type: 'Post', id: 'following' } as const;
 
-export const postsApi = api
-  .enhanceEndpoints({ addTagTypes: ['Post', 'User', 'Oc', 'OcGallery', 'Card', 'Fanfic'] })
-  .injectEndpoints({
-    endpoints: (build) => ({
-      listPosts: build.infiniteQuery<PostPage, PostListSource, Cursor>({
-        infiniteQueryOptions: CURSOR_PAGINATION,
-        query: ({ queryArg: { path, ...filters }, pageParam }) => ({ path, params: { ...filters, cursor: pageParam } }),
-        providesTags: (_pages, _error, { tab }) => [tab === 'following' ? FOLLOWING_FEED_TAG : 'Post'],
-      }),
-      getPost: build.query<PostResponse, string>({
-        query: (postId) => ({ path: `/posts/${postId}` }),
-        providesTags: ['Post'],
-        async onQueryStarted(postId, { dispatch, queryFulfilled, getCacheEntry }) {
-          try {
-            const { data } = await queryFulfilled;
-            dispatch(updateCachedPost(postId, (post) => Object.assign(post, data)));
-          } catch {
-            if (hasErrorCode(getCacheEntry().error, 'not_found')) dispatch(removePostFromLists(postId));
-          }
-        },
-      }),
-      createFanArt: build.mutation<PostResponse, FanArtRequest>({
-        query: (body) => ({ method: 'POST', path: '/posts', body }),
-        invalidatesTags: (post) => (post ? ['Post', 'User', 'OcGallery'] : []),
-      }),
-      createIdolPost: build.mutation<PostResponse, IdolPostRequest & { idolId: string }>({
-        query: ({ idolId, ...body }) => ({ method: 'POST', path: `/idols/${idolId}/posts`, body }),
-        invalidatesTags: (post) => (post ? ['Post'] : []),
-      }),
-      deletePost: build.mutation<void, string>({
-        query: (postId) => ({ method: 'DELETE', path: `/posts/${postId}` }),
-        invalidatesTags: (_result, error) => (error ? [] : ['User', 'Oc', 'OcGallery', 'Card', 'Fanfic']),
-        async onQueryStarted(postId, { dispatch, queryFulfilled }) {
-          const restorePost = dispatch(removePostFromLists(postId));
-          await queryFulfilled.catch(restorePost);
-        },
-      }),
-      setPostLike: build.mutation<LikeResponse, { postId: string; isLiked: boolean }>({
-        query: ({ postId, isLiked }) => ({ method: isLiked ? 'POST' : 'DELETE', path: `/posts/${postId}/like` }),
-        async onQueryStarted({ postId, isLiked }, { dispatch, queryFulfilled }) {
-          dispatch(updateCachedPost(postId, (post) => applyLike(post, isLiked)));
-          try {
-            const { data } = await queryFulfilled;
-            dispatch(updateCachedPost(postId, (post) => Object.assign(post, data)));
-          } catch {
-            dispatch(updateCachedPost(postId, (post) => applyLike(post, !isLiked)));
-          }
-        },
-      }),
+export const postsApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    listPosts: build.infiniteQuery<PostPage, PostListSource, Cursor>({
+      infiniteQueryOptions: CURSOR_PAGINATION,
+      query: ({ queryArg: { path, ...filters }, pageParam }) => ({ path, params: { ...filters, cursor: pageParam } }),
+      providesTags: (_pages, _error, { tab }) => [tab === 'following' ? FOLLOWING_FEED_TAG : 'Post'],
     }),
-  });
+    getPost: build.query<PostResponse, string>({
+      query: (postId) => ({ path: `/posts/${postId}` }),
+      providesTags: ['Post'],
+      async onQueryStarted(postId, { dispatch, queryFulfilled, getCacheEntry }) {
+        try {
+          const { data } = await queryFulfilled;
+          dispatch(updateCachedPost(postId, (post) => Object.assign(post, data)));
+        } catch {
+          if (hasErrorCode(getCacheEntry().error, 'not_found')) dispatch(removePostFromLists(postId));
+        }
+      },
+    }),
+    createFanArt: build.mutation<PostResponse, FanArtRequest>({
+      query: (body) => ({ method: 'POST', path: '/posts', body }),
+      invalidatesTags: (post) => (post ? ['Post', 'User', 'OcGallery'] : []),
+    }),
+    createIdolPost: build.mutation<PostResponse, IdolPostRequest & { idolId: string }>({
+      query: ({ idolId, ...body }) => ({ method: 'POST', path: `/idols/${idolId}/posts`, body }),
+      invalidatesTags: (post) => (post ? ['Post'] : []),
+    }),
+    deletePost: build.mutation<void, string>({
+      query: (postId) => ({ method: 'DELETE', path: `/posts/${postId}` }),
+      invalidatesTags: (_result, error) => (error ? [] : ['User', 'Oc', 'OcGallery', 'Card', 'Fanfic']),
+      async onQueryStarted(postId, { dispatch, queryFulfilled }) {
+        const restorePost = dispatch(removePostFromLists(postId));
+        await queryFulfilled.catch(restorePost);
+      },
+    }),
+    setPostLike: build.mutation<LikeResponse, { postId: string; isLiked: boolean }>({
+      query: ({ postId, isLiked }) => ({ method: isLiked ? 'POST' : 'DELETE', path: `/posts/${postId}/like` }),
+      async onQueryStarted({ postId, isLiked }, { dispatch, queryFulfilled }) {
+        dispatch(updateCachedPost(postId, (post) => applyLike(post, isLiked)));
+        try {
+          const { data } = await queryFulfilled;
+          dispatch(updateCachedPost(postId, (post) => Object.assign(post, data)));
+        } catch {
+          dispatch(updateCachedPost(postId, (post) => applyLike(post, !isLiked)));
+        }
+      },
+    }),
+  }),
+});
 
 function applyLike(post: PostResponse, isLiked: boolean): void {
   post.likeCount += Number(isLiked) - Number(post.isLiked);

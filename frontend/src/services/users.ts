@@ -3,7 +3,7 @@ import { applyFollow } from './follows';
 import type { UserProfileResponse } from './generated/schema';
 import { FOLLOWING_FEED_TAG } from './posts';
 
-const usersApi = api.enhanceEndpoints({ addTagTypes: ['User', 'Post'] }).injectEndpoints({
+const usersApi = api.injectEndpoints({
   endpoints: (build) => ({
     getUserProfile: build.query<UserProfileResponse, string>({
       query: (userId) => ({ path: `/users/${userId}` }),

@@ -1,1 +1,15 @@
-export const idols = {};
+export const idols = {
+  title: 'Idols',
+  search: 'Search idols',
+  followers_one: '{{formattedCount}} follower',
+  followers_other: '{{formattedCount}} followers',
+  noMatch: 'No idol by that name',
+  noMatchDescription: 'Check the spelling, or look through the whole list.',
+  clearSearch: 'Clear search',
+  empty: 'No idols have debuted yet',
+  notFound: "This idol isn't available",
+  tabs: { idol_post: 'Posts', fan_art: 'Fan art' },
+  postsEmpty: "{{name}} hasn't posted yet",
+  postsEmptyDescription: 'Followers see new posts on Home.',
+  fanArtEmpty: 'No fan art of {{name}} yet',
+};

@@ -4,7 +4,7 @@ export const profiles = {
   following: 'フォロー中',
   followName: '{{name}}をフォロー',
   followingName: '{{name}}をフォロー中',
-  counts: { works_other: '作品', followers_other: 'フォロワー', following: 'フォロー中' },
+  counts: { postCount_other: '作品', followerCount_other: 'フォロワー', followingCount: 'フォロー中' },
   editProfile: 'プロフィールを編集',
   settings: '設定',
   library: { generations: '生成履歴', cards: 'カード', stories: '小説' },
