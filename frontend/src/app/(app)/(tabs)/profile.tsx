@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { OwnProfileScreen as default } from '@/features/profiles/OwnProfileScreen';

@@ -1,0 +1,1 @@
+export { IdolProfileScreen as default } from '@/features/idols/IdolProfileScreen';

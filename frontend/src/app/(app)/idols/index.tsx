@@ -1,0 +1,1 @@
+export { IdolDirectoryScreen as default } from '@/features/idols/IdolDirectoryScreen';

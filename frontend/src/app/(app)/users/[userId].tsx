@@ -1,0 +1,1 @@
+export { CreatorProfileScreen as default } from '@/features/profiles/CreatorProfileScreen';

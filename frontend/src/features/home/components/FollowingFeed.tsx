@@ -1,0 +1,21 @@
+import { PaginatedList } from '@/components/PaginatedList';
+import { POST_CARD_LAYOUT, type PostListLayout } from '@/components/posts/postListLayouts';
+import { useListPostsInfiniteQuery } from '@/services/posts';
+
+import { FollowingEmptyState } from './FollowingEmptyState';
+import { IdolRail } from './IdolRail';
+
+export function FollowingFeed({ ref }: Pick<PostListLayout, 'ref'>) {
+  const postsQuery = useListPostsInfiniteQuery({ path: '/feed', tab: 'following' });
+  const isEmpty = postsQuery.currentData?.pages.every((page) => page.items.length === 0);
+
+  return (
+    <PaginatedList
+      {...POST_CARD_LAYOUT}
+      ref={ref}
+      query={postsQuery}
+      ListHeaderComponent={isEmpty ? null : <IdolRail />}
+      emptyState={<FollowingEmptyState />}
+    />
+  );
+}

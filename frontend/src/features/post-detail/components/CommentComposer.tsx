@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { TextField } from '@/components/forms/TextField';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { IconButton } from '@/components/IconButton';
+import { Notice } from '@/components/Notice';
+import { ScreenFooter } from '@/components/screen/ScreenFooter';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useCreateCommentMutation } from '@/services/comments';
+import { getErrorMessage } from '@/services/errorMessages';
+import { API_CONSTRAINTS } from '@/services/generated/constraints';
+import { playLightHaptic } from '@/utils/haptics';
+import { countCharacters } from '@/utils/textValidation';
+
+const { maxLength } = API_CONSTRAINTS.CommentRequest.body;
+
+/** Each text has its own request id, so that a retry cannot post it twice. */
+function createDraft(body = '') {
+  return { body, clientRequestId: randomUUID() };
+}
+
+type Props = { postId: string; onSent: () => void };
+
+export function CommentComposer({ postId, onSent }: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const [draft, setDraft] = useState(createDraft);
+  const [createComment, { error, isLoading }] = useCreateCommentMutation();
+  const characterCount = countCharacters(draft.body);
+  useDiscardConfirmation(characterCount > 0);
+
+  async function sendComment(): Promise<void> {
+    playLightHaptic();
+    const { data: comment } = await createComment({ postId, ...draft });
+    if (!comment) return;
+    // Text typed during the request is kept.
+    setDraft((currentDraft) => (currentDraft === draft ? createDraft() : currentDraft));
+    Keyboard.dismiss();
+    onSent();
+  }
+
+  return (
+    <ScreenFooter>
+      {!isOnline && <Notice tone="muted" icon="cloud-offline-outline" message={t('posts.comments.offline')} />}
+      {isOnline && error && <Notice message={getErrorMessage(error)} />}
+      <View className="flex-row items-end gap-2">
+        <View className="flex-1">
+          <TextField
+            label={t('posts.comments.placeholder')}
+            isLabelHidden
+            placeholder={t('posts.comments.placeholder')}
+            value={draft.body}
+            onChangeText={(body) => setDraft(createDraft(body))}
+            errorMessage={characterCount > maxLength ? t('common.tooLong', { maxLength }) : undefined}
+          />
+        </View>
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          accessibilityLabel={t('posts.comments.send')}
+          isBusy={isLoading}
+          isDisabled={!isOnline || characterCount === 0 || characterCount > maxLength}
+          onPress={sendComment}
+        />
+      </View>
+    </ScreenFooter>
+  );
+}
