@@ -1,36 +1,16 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Pressable, View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 
-import { GUTTER } from '@/constants/theme';
-import { useTheme } from '@/hooks/useTheme';
 import type { OcSummary } from '@/services/generated/schema';
 import { useGetOcQuery, useListOcsInfiniteQuery } from '@/services/ocs';
 import { flattenPages } from '@/services/pagination';
 
-import { AppText } from '../AppText';
-import { Avatar } from '../Avatar';
+import { AvatarOption, AvatarOptionList, PickerOption, PickerSkeleton } from '../AvatarPickerParts';
 import { Icon } from '../Icon';
 import { SectionHeader } from '../SectionHeader';
 import { ErrorNotice } from '../states/ErrorNotice';
-import { Skeleton, SkeletonBlock } from '../states/Skeleton';
-
-const AVATAR_SIZE = 60;
-
-type OptionProps = Omit<PressableProps, 'children'> & { caption: string; children: ReactNode };
-
-function PickerOption({ caption, children, ...pressableProps }: OptionProps) {
-  return (
-    <Pressable className="w-[60px] items-center gap-1 active:opacity-70" {...pressableProps}>
-      {children}
-      <AppText variant="badge" color={pressableProps['aria-checked'] ? 'foreground' : 'muted'} numberOfLines={1}>
-        {caption}
-      </AppText>
-    </Pressable>
-  );
-}
 
 function CreateOption() {
   const { t } = useTranslation();
@@ -49,16 +29,6 @@ function CreateOption() {
   );
 }
 
-function PickerSkeleton() {
-  return (
-    <Skeleton className="h-20 flex-row gap-4 p-1">
-      {Array.from({ length: 4 }, (_, index) => (
-        <SkeletonBlock key={index} className="h-[52px] w-[52px] rounded-full" />
-      ))}
-    </Skeleton>
-  );
-}
-
 type Props = {
   label: string;
   selectedOcId: string | null | undefined;
@@ -67,52 +37,32 @@ type Props = {
   isOptional?: boolean;
 };
 
-/** A row of the user's OCs. It scrolls into the gutters of the screen. */
+/** A row of the user's OCs, followed by a button that creates one. */
 export function OcPicker({ label, selectedOcId, onChange, isOptional = false }: Props) {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { data, error, hasNextPage, fetchNextPage, refetch } = useListOcsInfiniteQuery();
   const listedOcs = flattenPages<OcSummary>(data);
   // A preselected OC can be on a page that has not loaded.
   const isSelectionUnlisted = hasNextPage && !listedOcs.some((oc) => oc.id === selectedOcId);
   const unlistedOc = useGetOcQuery(selectedOcId && isSelectionUnlisted ? selectedOcId : skipToken).currentData;
 
-  function renderOption(oc: OcSummary) {
-    const isSelected = oc.id === selectedOcId;
-    return (
-      <PickerOption
-        role="radio"
-        aria-label={oc.name}
-        aria-checked={isSelected}
-        caption={oc.name}
-        onPress={() => onChange(isSelected && isOptional ? null : oc)}
-      >
-        <Avatar
-          name={oc.name}
-          media={oc.image}
-          size={AVATAR_SIZE}
-          ringColor={isSelected ? colors.brand : 'transparent'}
-        />
-      </PickerOption>
-    );
-  }
-
   return (
     <View className="gap-2">
       <SectionHeader title={label} detail={isOptional ? t('common.optional') : undefined} />
       {data && (
-        <FlatList
-          horizontal
-          role="radiogroup"
+        <AvatarOptionList
           aria-label={label}
           data={unlistedOc ? [unlistedOc, ...listedOcs] : listedOcs}
-          renderItem={({ item }) => renderOption(item)}
+          renderItem={({ item: oc }) => (
+            <AvatarOption
+              name={oc.name}
+              media={oc.image}
+              isSelected={oc.id === selectedOcId}
+              onPress={() => onChange(oc.id === selectedOcId && isOptional ? null : oc)}
+            />
+          )}
           ListFooterComponent={CreateOption}
           onEndReached={hasNextPage ? () => fetchNextPage() : undefined}
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          style={{ marginHorizontal: -GUTTER }}
-          contentContainerStyle={{ gap: GUTTER / 2, paddingHorizontal: GUTTER }}
         />
       )}
       {!data && (error ? <ErrorNotice error={error} onRetry={refetch} /> : <PickerSkeleton />)}

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { FormTraitsField } from '@/components/forms/FormTraitsField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { AvatarField } from '@/components/media/AvatarField';
 import { MediaField } from '@/components/media/MediaField';
@@ -12,11 +13,11 @@ import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/errorMessages';
 import type { OcCreateRequest, OcResponse } from '@/services/generated/schema';
+import { resolveTraits } from '@/utils/traits';
 
-import { EMPTY_OC_VALUES, mergeTraits, OC_CONSTRAINTS, ocSchema } from '../ocSchema';
+import { buildOcValues, OC_CONSTRAINTS, ocSchema } from '../ocSchema';
 import { OcSettingsFields } from './OcSettingsFields';
 import { OcTextField } from './OcTextField';
-import { TraitsField } from './TraitsField';
 
 type Props = {
   /** The OC to edit. Without it, the form starts empty. */
@@ -28,7 +29,7 @@ type Props = {
 export function OcForm({ oc, saveOc, onSaved }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const form = useForm({ resolver: zodResolver(ocSchema), defaultValues: { ...EMPTY_OC_VALUES, ...oc } });
+  const form = useForm({ resolver: zodResolver(ocSchema), defaultValues: buildOcValues(oc) });
   const { control, formState } = form;
   const name = useWatch({ control, name: 'name' });
   const mainImage = useMediaUploads({ maxCount: 1, initialMedia: oc?.mainImage ? [oc.mainImage] : [] });
@@ -40,11 +41,11 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
   const areUploadsComplete = mainImage.isComplete && referenceImages.isComplete;
   const submitErrorMessage = formState.errors.root?.message;
 
-  const submitForm = form.handleSubmit(async ({ traits, traitDraft, ...values }) => {
+  const submitForm = form.handleSubmit(async ({ personality, ...values }) => {
     try {
       const savedOc = await saveOc({
         ...values,
-        traits: mergeTraits(traits, traitDraft),
+        traits: resolveTraits(personality),
         mainMediaId: mainImage.mediaIds[0] ?? null,
         referenceMediaIds: referenceImages.mediaIds,
       });
@@ -77,7 +78,13 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
       <MediaField label={t('ocs.fields.referenceImages')} uploads={referenceImages} />
       <OcTextField control={control} name="name" autoCapitalize="words" autoCorrect={false} />
       <OcTextField control={control} name="appearance" multiline />
-      <TraitsField form={form} />
+      <FormTraitsField
+        control={control}
+        name="personality"
+        label={t('ocs.fields.traits')}
+        constraints={OC_CONSTRAINTS.traits}
+        suggestions={Object.values(t('ocs.traits.suggestions', { returnObjects: true }))}
+      />
       <OcTextField control={control} name="backstory" multiline minLineCount={4} />
       <OcTextField control={control} name="speakingStyle" multiline />
       <OcTextField control={control} name="greeting" multiline hint={t('ocs.editor.greetingHint')} />

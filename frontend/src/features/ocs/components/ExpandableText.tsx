@@ -5,7 +5,7 @@ import { Pressable } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { countCharacters } from '@/utils/textValidation';
 
-const EXCERPT_LENGTH = 88;
+const EXCERPT_LENGTH = 80;
 // The margin over EXCERPT_LENGTH prevents collapsing just a few words.
 const MAX_UNCOLLAPSED_LENGTH = 130;
 const TRAILING_WORD_FRAGMENT = /[.,]?\s\S{0,15}$/;
