@@ -92,6 +92,15 @@ async def test_removed_member_receives_a_departure_event(client, session, integr
     assert get_departure_reasons(integrations, other_user) == ["removed"]
 
 
+async def test_removed_member_finds_a_notification(client, other_client, session, user, other_user):
+    room = await create_room(session, user, [other_user])
+
+    await client.delete(f"/rooms/{room.id}/members/{other_user.id}")
+
+    [notification] = (await other_client.get("/notifications")).json()["items"]
+    assert (notification["kind"], notification["subject"]) == ("room_removal", room.name)
+
+
 @pytest.mark.parametrize("path", ["/rooms/{room.id}/join", "/invites/{room.invite_code}/accept"])
 async def test_removed_member_cannot_rejoin(client, other_client, session, user, other_user, path):
     room = await create_room(session, user, [other_user])
