@@ -4,6 +4,7 @@ import { monitorConnectivity } from './connectivityEffects';
 import { applyLanguagePreference } from './languageEffects';
 import { synchronizeNotifications } from './notificationEffects';
 import { synchronizeOcList } from './ocEffects';
+import { applyPartyEvents } from './partyEffects';
 import { maintainRealtimeConnection } from './realtimeEffects';
 import type { StoreEffect } from './types';
 
@@ -16,6 +17,7 @@ export const ACCOUNT_EFFECTS: StoreEffect[] = [
   persistApiCache,
   synchronizeOcList,
   synchronizeNotifications,
+  applyPartyEvents,
   // Last, so that every event handler is registered before the socket connects.
   maintainRealtimeConnection,
 ];

@@ -4,11 +4,19 @@ import { api } from '@/services/api';
 
 import { connectivitySlice } from './connectivity';
 import { currentUserSlice } from './currentUser';
+import { partyPersonasSlice } from './partyPersonas';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
 
-export const rootReducer = combineSlices(api, connectivitySlice, currentUserSlice, preferencesSlice, sessionSlice);
+export const rootReducer = combineSlices(
+  api,
+  connectivitySlice,
+  currentUserSlice,
+  partyPersonasSlice,
+  preferencesSlice,
+  sessionSlice,
+);
 
 export type RootState = ReturnType<typeof rootReducer>;
 
-export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'preferences'];
+export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = ['currentUser', 'partyPersonas', 'preferences'];

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { PartyListScreen as default } from '@/features/party/PartyListScreen';

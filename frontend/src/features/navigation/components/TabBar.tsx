@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { BRAND_GLOW, BRAND_GRADIENT, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useGetOcUnreadCountQuery } from '@/services/ocs';
+import { usePartyUnreadCount } from '@/services/partyRooms';
 
 import { CreateMenu } from './CreateMenu';
 import { TabButton, type TabName } from './TabButton';
@@ -16,6 +17,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
   const ocUnreadCount = useGetOcUnreadCountQuery().data?.unreadCount;
+  const partyUnreadCount = usePartyUnreadCount();
   const [isCreateMenuOpen, setIsCreateMenuOpen] = useState(false);
 
   function buildTabProps(name: TabName) {
@@ -54,7 +56,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
         </View>
       </Pressable>
       <View className="h-full flex-1 flex-row">
-        <TabButton {...buildTabProps('party')} />
+        <TabButton {...buildTabProps('party')} unreadCount={partyUnreadCount} />
         <TabButton {...buildTabProps('profile')} />
       </View>
       <CreateMenu isOpen={isCreateMenuOpen} onClose={() => setIsCreateMenuOpen(false)} />

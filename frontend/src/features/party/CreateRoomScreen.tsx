@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useCreateRoomMutation } from '@/services/partyRooms';
+
+import { RoomForm } from './components/RoomForm';
+import type { RoomValues } from './roomSchema';
+
+const DEFAULT_VALUES: RoomValues = {
+  name: '',
+  topic: '',
+  cover: 'stage',
+  isPublic: false,
+  memberCap: 12,
+  allowsPersonas: true,
+};
+
+export function CreateRoomScreen() {
+  const { t } = useTranslation();
+  const [createRoom] = useCreateRoomMutation();
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('party.form.createTitle')} backKind="close" />
+      <RoomForm
+        defaultValues={DEFAULT_VALUES}
+        memberCount={1}
+        submitLabel={t('party.createRoom')}
+        saveRoom={createRoom}
+        onSaved={(room) => router.replace(`/rooms/${room.id}`)}
+      />
+    </Screen>
+  );
+}

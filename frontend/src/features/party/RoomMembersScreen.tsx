@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MenuRow } from '@/components/MenuRow';
+import { Panel } from '@/components/Panel';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { SectionHeader } from '@/components/SectionHeader';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { PartyRoomResponse } from '@/services/generated/schema';
+
+import { MemberList } from './components/MemberList';
+import { RoomExitActions } from './components/RoomExitActions';
+import { RoomOverview } from './components/RoomOverview';
+import { RoomSubscreen } from './components/RoomSubscreen';
+
+export function RoomMembersScreen() {
+  const { t } = useTranslation();
+
+  return <RoomSubscreen title={t('party.members.title')}>{(room) => <RoomDetails room={room} />}</RoomSubscreen>;
+}
+
+function RoomDetails({ room }: { room: PartyRoomResponse }) {
+  const { t } = useTranslation();
+  const isHost = useCurrentUser().id === room.hostId;
+
+  return (
+    <ScreenScrollView>
+      <RoomOverview room={room} />
+      {isHost && (
+        <Panel>
+          <MenuRow
+            label={t('party.invite.title')}
+            icon="person-add-outline"
+            trailingIcon="chevron-forward"
+            onPress={() => router.push(`/rooms/${room.id}/invite`)}
+          />
+          <MenuRow
+            label={t('party.form.editTitle')}
+            icon="create-outline"
+            trailingIcon="chevron-forward"
+            onPress={() => router.push(`/rooms/${room.id}/edit`)}
+          />
+        </Panel>
+      )}
+      <View className="gap-2">
+        <SectionHeader title={t('party.members.heading')} />
+        <MemberList room={room} />
+      </View>
+      {!isHost && (
+        <Panel>
+          <MenuRow
+            label={t('party.members.reportRoom')}
+            icon="flag-outline"
+            trailingIcon="chevron-forward"
+            onPress={() => router.push({ pathname: '/report', params: { targetType: 'room', targetId: room.id } })}
+          />
+        </Panel>
+      )}
+      <RoomExitActions room={room} isHost={isHost} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,24 @@
+import { buildMembershipTags, buildRoomTags, JOINED_ROOMS_TAG, partyRoomsApi } from '@/services/partyRooms';
+
+import { addRoomMessages, invalidateRoomMessages, removeRoomMessage } from './partyMessageCache';
+import { recordRoomActivity, updateUnreadCount } from './partyRoomCache';
+import type { StoreEffect } from './types';
+
+const { invalidateTags } = partyRoomsApi.util;
+
+export const applyPartyEvents: StoreEffect = ({ dispatch, integrations: { realtimeClient } }) => [
+  realtimeClient.onEvent('message', (message) => {
+    dispatch(addRoomMessages(message.roomId, [message]));
+    dispatch(recordRoomActivity(message));
+  }),
+  realtimeClient.onEvent('read', ({ roomId }) => dispatch(updateUnreadCount(roomId, () => 0))),
+  realtimeClient.onEvent('message_hidden', ({ roomId, messageId }) => {
+    dispatch(removeRoomMessage(roomId, messageId));
+    dispatch(invalidateTags([JOINED_ROOMS_TAG]));
+  }),
+  realtimeClient.onEvent('room_update', ({ roomId }) => dispatch(invalidateTags([...buildRoomTags(roomId)]))),
+  realtimeClient.onEvent('room_departure', ({ roomId }) => {
+    dispatch(invalidateTags(buildMembershipTags(roomId)));
+    dispatch(invalidateRoomMessages(roomId));
+  }),
+];
