@@ -317,6 +317,7 @@ def upgrade() -> None:
         sa.Column("appearance", sa.Text(), nullable=False),
         sa.Column("main_media_id", sa.Uuid(), nullable=True),
         sa.Column("reference_media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("former_main_media_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("traits", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("backstory", sa.Text(), nullable=False),
         sa.Column("speaking_style", sa.Text(), nullable=False),
@@ -339,6 +340,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["owner_id"], ["users.id"], name=op.f("fk_ocs_owner_id"), ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_ocs")),
         sa.UniqueConstraint("owner_id", "client_request_id", name=op.f("uq_ocs_owner_id_client_request_id")),
+    )
+    op.create_index(
+        op.f("ix_ocs_former_main_media_ids"), "ocs", ["former_main_media_ids"], unique=False, postgresql_using="gin"
     )
     op.create_index(op.f("ix_ocs_main_media_id"), "ocs", ["main_media_id"], unique=False)
     op.create_index(
@@ -713,6 +717,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_ocs_reference_media_ids"), table_name="ocs", postgresql_using="gin")
     op.drop_index(op.f("ix_ocs_owner_id_last_activity_at_id"), table_name="ocs")
     op.drop_index(op.f("ix_ocs_main_media_id"), table_name="ocs")
+    op.drop_index(op.f("ix_ocs_former_main_media_ids"), table_name="ocs", postgresql_using="gin")
     op.drop_table("ocs")
     op.drop_table("idols")
     op.drop_table("fanfic_snapshots")

@@ -19,6 +19,7 @@ class Oc(Entity):
     __table_args__ = (
         Index(None, "owner_id", "last_activity_at", "id"),
         Index(None, "reference_media_ids", postgresql_using="gin"),
+        Index(None, "former_main_media_ids", postgresql_using="gin"),
         UniqueConstraint("owner_id", "client_request_id"),
     )
 
@@ -28,6 +29,8 @@ class Oc(Entity):
     appearance: Mapped[str] = mapped_column(default="")
     main_media_id: Mapped[UUID | None] = mapped_column(ForeignKey("media.id", ondelete="SET NULL"), index=True)
     reference_media_ids: Mapped[list[UUID]] = mapped_column(default=list)
+    # Uploaded main images that were replaced. They remain in the gallery that the owner sees.
+    former_main_media_ids: Mapped[list[UUID]] = mapped_column(default=list)
     traits: Mapped[list[str]] = mapped_column(default=list)
     backstory: Mapped[str] = mapped_column(default="")
     speaking_style: Mapped[str] = mapped_column(default="")

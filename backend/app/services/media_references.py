@@ -21,6 +21,7 @@ IS_MEDIA_REFERENCED = or_(
     exists().where(or_(Idol.avatar_media_id == Media.id, Idol.banner_media_id == Media.id)),
     exists().where(Oc.main_media_id == Media.id),
     exists().where(Oc.reference_media_ids.contains(array([Media.id]))),
+    exists().where(Oc.former_main_media_ids.contains(array([Media.id]))),
     exists().where(GenJob.result_media_ids.contains(array([Media.id]))),
     exists().where(Card.media_id == Media.id),
     exists().where(Post.media_ids.contains(array([Media.id]))),

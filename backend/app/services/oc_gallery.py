@@ -2,8 +2,8 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import ColumnElement, Uuid, and_, exists, func, literal, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.db.pagination import fetch_scalar_page
@@ -42,8 +42,8 @@ async def list_gallery(
 
 def _is_media_in_gallery(oc: Oc, viewer: User) -> ColumnElement[bool]:
     result_ids = select(func.unnest(GenJob.result_media_ids)).where(GenJob.oc_id == oc.id)
-    profile_ids = select(func.unnest(func.array_append(Oc.reference_media_ids, Oc.main_media_id))).where(Oc.id == oc.id)
-    is_in_owner_gallery = and_(Media.id.in_(result_ids.union_all(profile_ids)), IS_MEDIA_AVAILABLE)
+    attached_ids = select(func.unnest(literal([*oc.profile_media_ids, *oc.former_main_media_ids], ARRAY(Uuid))))
+    is_in_owner_gallery = and_(Media.id.in_(result_ids.union_all(attached_ids)), IS_MEDIA_AVAILABLE)
     if oc.owner_id == viewer.id:
         return is_in_owner_gallery
     return and_(is_in_owner_gallery, or_(Media.id.in_(oc.profile_media_ids), _IS_MEDIA_PUBLISHED))

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ConflictError, ErrorCode
 from app.integrations.container import Integrations
+from app.models.media import Media
 from app.models.ocs import Oc, OcVisibility
 from app.models.posts import PostKind
 from app.models.users import User
@@ -63,6 +64,8 @@ async def update_oc(
     oc = await _validate_changes_and_lock_oc(session, integrations, user, oc_id, changes)
 
     previous_greeting, previous_visibility, previous_media_ids = oc.greeting, oc.visibility, oc.profile_media_ids
+    if changes.get("main_media_id") not in (None, oc.main_media_id):
+        await _retain_replaced_main_image(session, oc, changes["main_media_id"])
     for field_name, value in changes.items():
         setattr(oc, field_name, value)
     oc.updated_at = integrations.clock.get_time()
@@ -84,7 +87,7 @@ async def delete_oc(session: AsyncSession, integrations: Integrations, user: Use
     oc = await lock_owned_oc(session, user, oc_id)
     await delete_post_by_ref_id(session, oc.id)
     await session.delete(oc)
-    await release_media(session, integrations, oc.profile_media_ids)
+    await release_media(session, integrations, [*oc.profile_media_ids, *oc.former_main_media_ids])
     await session.commit()
 
 
@@ -127,6 +130,15 @@ async def _require_safe_profile(session: AsyncSession, integrations: Integration
 
 def _collect_media_ids(values: OcValues) -> list[UUID]:
     return [media_id for media_id in (values.get("main_media_id"), *values.get("reference_media_ids", ())) if media_id]
+
+
+async def _retain_replaced_main_image(session: AsyncSession, oc: Oc, replacement_id: UUID) -> None:
+    """Keep an uploaded main image in the gallery. A generated result or a reference image is already there."""
+    retained_ids = [media_id for media_id in oc.former_main_media_ids if media_id != replacement_id]
+    main_image = await session.get(Media, oc.main_media_id) if oc.main_media_id else None
+    if main_image and not main_image.is_ai_generated and main_image.id not in oc.reference_media_ids:
+        retained_ids.append(main_image.id)
+    oc.former_main_media_ids = retained_ids
 
 
 async def _apply_visibility(session: AsyncSession, integrations: Integrations, user: User, oc: Oc) -> None:

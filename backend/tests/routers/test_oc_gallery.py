@@ -47,6 +47,29 @@ async def test_gallery_lists_a_result_that_is_also_the_main_image_once(client, o
     assert await list_gallery_ids(client, oc) == [str(result.id)]
 
 
+async def test_gallery_keeps_a_replaced_upload_for_the_owner_only(
+    client, other_client, session, integrations, user, create_result
+):
+    upload = await create_image_media(session, integrations, user)
+    oc = await create_oc(session, user, visibility="public", main_media_id=upload.id)
+    result = await create_result(oc)
+
+    await client.patch(f"/oc/{oc.id}", json={"mainMediaId": str(result.id)})
+
+    assert await list_gallery_ids(client, oc) == [str(result.id), str(upload.id)]
+    assert await list_gallery_ids(other_client, oc) == [str(result.id)]
+
+
+async def test_gallery_omits_a_restored_upload_after_its_removal(client, session, integrations, user):
+    upload = await create_image_media(session, integrations, user)
+    oc = await create_oc(session, user, former_main_media_ids=[upload.id])
+    await client.patch(f"/oc/{oc.id}", json={"mainMediaId": str(upload.id)})
+
+    await client.patch(f"/oc/{oc.id}", json={"mainMediaId": None})
+
+    assert await list_gallery_ids(client, oc) == []
+
+
 async def test_gallery_omits_a_hidden_result(client, session, integrations, oc, create_result):
     result = await create_result(oc)
     result.hidden_at = integrations.clock.get_time()
