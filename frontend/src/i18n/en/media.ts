@@ -8,7 +8,7 @@ export const media = {
   removePhoto: 'Remove photo',
   remove: 'Remove file {{number}}',
   uploading: 'Uploading',
-  uploadIncomplete: 'Wait for your uploads to finish, or remove them.',
+  uploadIncomplete: 'Finish or remove your uploads to continue.',
   pickFailed: "We couldn't open that file. Try another one.",
   tooManyPictures: 'You can add up to {{maxCount}} pictures',
   picture: 'Picture {{number}}',

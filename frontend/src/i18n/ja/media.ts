@@ -8,7 +8,7 @@ export const media = {
   removePhoto: '写真を削除',
   remove: '{{number}}件目のファイルを削除',
   uploading: 'アップロード中',
-  uploadIncomplete: 'アップロードの完了を待つか、ファイルを削除してください。',
+  uploadIncomplete: 'アップロードを完了するか、ファイルを削除してください。',
   pickFailed: 'ファイルを開けませんでした。別のものをお試しください。',
   tooManyPictures: '追加できる画像は{{maxCount}}枚までです',
   picture: '画像{{number}}',

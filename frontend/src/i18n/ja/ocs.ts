@@ -1,5 +1,5 @@
 export const ocs = {
-  newCharacter: '新しいキャラクター',
+  newCharacter: '新しいキャラ',
   notFound: 'このキャラクターは表示できません',
   chat: 'チャット',
   generate: '生成',
@@ -15,7 +15,7 @@ export const ocs = {
     backstory: '生い立ち',
     speakingStyle: '話し方',
     greeting: '最初のあいさつ',
-    proactiveEnabled: 'キャラからのメッセージ',
+    proactiveEnabled: 'キャラからの連絡',
     visibility: '公開設定',
   },
   list: {
@@ -59,7 +59,7 @@ export const ocs = {
     mainImageSet: '{{name}}の画像を変更しました',
   },
   editor: {
-    editTitle: 'キャラクターを編集',
+    editTitle: 'キャラを編集',
     save: 'キャラクターを保存',
     saved: 'キャラクターを保存しました',
     offline: 'オフラインです。保存するには接続してください。',
@@ -73,7 +73,7 @@ export const ocs = {
     greetingHint: '任意。チャットの最初のひとことです。しぐさは *アスタリスク* で囲みます。',
     proactiveHint: '留守のあいだにメッセージが届きます。夜間は届きません。',
     visibilityHints: {
-      private: 'このキャラクターはあなたにだけ表示されます。',
+      private: 'このキャラはあなたにだけ表示されます。',
       public: 'プロフィールが全員に公開されます。チャットとメモリーは非公開のままです。',
     },
   },

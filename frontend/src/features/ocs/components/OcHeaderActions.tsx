@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
+import { buildBlockAction, buildReportAction } from '@/components/moderation/menuActions';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import type { OcResponse } from '@/services/generated/schema';
@@ -72,17 +73,8 @@ export function VisitorActions({ oc: { id, name, owner }, variant }: Props) {
           icon: 'person-outline',
           onPress: () => router.push(`/users/${owner.id}`),
         },
-        {
-          label: t('common.report'),
-          icon: 'flag-outline',
-          onPress: () => router.push(`/report?targetType=oc&targetId=${id}`),
-        },
-        {
-          label: t('common.block', { handle: owner.handle }),
-          icon: 'ban-outline',
-          isDestructive: true,
-          onPress: () => router.push(`/block?userId=${owner.id}&handle=${owner.handle}`),
-        },
+        buildReportAction('oc', id, owner),
+        buildBlockAction(owner),
       ],
     });
   }
