@@ -7,6 +7,7 @@ import { browserPhotoLibrary } from './standIns/browserPhotoLibrary';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { browserViewCapturer } from './standIns/browserViewCapturer';
 import { createConsolePushService } from './standIns/consolePushService';
+import { IframeEditorView } from './standIns/IframeEditorView';
 import { createStubBillingService } from './standIns/stubBillingService';
 
 export function createBrowserIntegrations(apiUrl: string): Integrations {
@@ -14,6 +15,7 @@ export function createBrowserIntegrations(apiUrl: string): Integrations {
   return {
     ...portableIntegrations,
     billingService: createStubBillingService(),
+    EditorView: IframeEditorView,
     mediaPicker: browserMediaPicker,
     networkMonitor: browserNetworkMonitor,
     photoLibrary: browserPhotoLibrary,

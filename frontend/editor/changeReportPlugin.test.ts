@@ -2,7 +2,7 @@
 import { mountEditorPage } from '@test/editorPage';
 import { buildDocument } from '@test/factories/storyDocuments';
 
-import { acceptContinuation, cancelContinuation, setContinuationText, startContinuation } from './continuationCommands';
+import { acceptContinuation, cancelContinuation, streamContinuation, startContinuation } from './continuationCommands';
 import type { PageEvent } from './protocol';
 
 beforeEach(() => jest.useFakeTimers());
@@ -37,7 +37,7 @@ test('reports a finished continuation with its range', () => {
 test('reports nothing for a cancelled request', () => {
   const page = mountEditorPage(buildDocument('She left.'));
   startContinuation(page.view);
-  setContinuationText(page.view, 'It rained.');
+  streamContinuation(page.view, 'It rained.');
   jest.runAllTimers();
 
   cancelContinuation(page.view);

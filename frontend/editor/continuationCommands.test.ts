@@ -15,7 +15,7 @@ import {
   acceptContinuation,
   cancelContinuation,
   getPrecedingText,
-  setContinuationText,
+  streamContinuation,
   startContinuation,
   undoContinuation,
 } from './continuationCommands';
@@ -34,7 +34,7 @@ describe('inserting', () => {
     page.continueStory('It rained.');
 
     expect(page.getText()).toBe('She left. It rained. He stayed.');
-    expect(page.getHighlightedTexts()).toEqual([' It rained.']);
+    expect(page.getHighlightedTexts()).toEqual(['It rained.']);
   });
 
   test('keeps selected text', () => {
@@ -58,7 +58,7 @@ describe('inserting', () => {
     const page = mountEditorPage(buildDocument('She left.'));
     startContinuation(page.view);
 
-    ['It', 'It rained.', 'It rained.'].forEach((text) => setContinuationText(page.view, text));
+    ['It', 'It rained.', 'It rained.'].forEach((text) => streamContinuation(page.view, text));
 
     expect(page.getText()).toBe('She left. It rained.');
   });
@@ -95,7 +95,7 @@ describe('the context', () => {
     const page = mountEditorPage(buildDocument('She left. She stayed.'));
     page.moveCursor(10);
     startContinuation(page.view);
-    setContinuationText(page.view, 'She ran.');
+    streamContinuation(page.view, 'She ran.');
 
     cancelContinuation(page.view);
 
@@ -182,10 +182,10 @@ describe('Regenerate', () => {
   test('restores the previous attempt after a failure', () => {
     const page = mountPendingStory();
     startContinuation(page.view);
-    setContinuationText(page.view, 'One.\nTwo.');
+    streamContinuation(page.view, 'One.\nTwo.');
 
     cancelContinuation(page.view);
 
-    expect([page.getText(), page.getHighlightedTexts()]).toEqual(['She left. It rained.', [' It rained.']]);
+    expect([page.getText(), page.getHighlightedTexts()]).toEqual(['She left. It rained.', ['It rained.']]);
   });
 });

@@ -22,21 +22,22 @@ export function startContinuation(view: EditorView): void {
   view.dispatch(setContinuation(state.tr, { stateBeforeRequest: state, ...getTargetRange(state) }));
 }
 
-export function setContinuationText(view: EditorView, text: string): void {
+export function streamContinuation(view: EditorView, text: string): void {
   const continuation = getContinuation(view.state);
-  if (!continuation) return;
+  if (!continuation?.stateBeforeRequest) return;
   const transaction = view.state.tr;
   const range = replaceRange(transaction, continuation, text);
   view.dispatch(setContinuation(transaction, { ...continuation, ...range }));
 }
 
 export function finishContinuation(view: EditorView, text: string): void {
-  const previousState = view.state;
-  setContinuationText(view, text);
   const continuation = getContinuation(view.state);
-  const isRejectedByLimits = view.state === previousState;
-  if (!continuation || isRejectedByLimits) return cancelContinuation(view);
-  view.dispatch(setContinuation(view.state.tr, { from: continuation.from, to: continuation.to }));
+  if (!continuation) return;
+  const transaction = view.state.tr;
+  const range = replaceRange(transaction, continuation, text);
+  view.dispatch(setContinuation(transaction, range));
+  // The request is still open only if the limits plugin rejected the transaction.
+  cancelContinuation(view);
 }
 
 export function cancelContinuation(view: EditorView): void {

@@ -71,7 +71,10 @@ function serializeInlineContent(doc: DocumentNode, range: TextRange): string {
 function createDecorations(state: EditorState): DecorationSet | null {
   const continuation = getContinuation(state);
   if (!continuation) return null;
-  const decorations = [Decoration.inline(continuation.from, continuation.to, { class: 'continuation' })];
+  const joiningSpaceLength = getRangeText(state.doc, continuation).startsWith(' ') ? 1 : 0;
+  const decorations = [
+    Decoration.inline(continuation.from + joiningSpaceLength, continuation.to, { class: 'continuation' }),
+  ];
   if (continuation.stateBeforeRequest) {
     decorations.push(Decoration.widget(continuation.to, createStreamCursor, { key: 'stream-cursor' }));
   }

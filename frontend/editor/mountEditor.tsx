@@ -21,6 +21,7 @@ import { createContinuationPlugin } from './continuationPlugin';
 import { createLimitsPlugin } from './limitsPlugin';
 import type { PageConfig } from './protocol';
 import { createScrollPlugin } from './scrollPlugin';
+import { sendPageEvent } from './sendPageEvent';
 import { applyTheme, StoryBridge } from './storyBridge';
 
 // These define the document schema, which must match backend/app/schemas/story_documents.py.
@@ -58,8 +59,9 @@ function StoryEditor({ container, config }: Props) {
     editor.registerPlugin(createLimitsPlugin());
     editor.registerPlugin(createScrollPlugin(container));
     editor.registerPlugin(createChangeReportPlugin());
-    // The transaction also makes tentap send its first state update, which tells the app that the page is ready.
+    // The transaction also makes tentap send its first state update.
     editor.view.dispatch(editor.state.tr.setSelection(Selection.atEnd(editor.state.doc)));
+    sendPageEvent({ type: 'page-ready' });
   }, [editor, container, config]);
 
   return null;

@@ -30,8 +30,8 @@ export type PageConfig = StoryContent & {
 export type PageCommand =
   /** Makes the editor read-only and opens a pending range at the cursor, unless one exists. */
   | { type: 'start-continuation' }
-  /** Replaces the pending range with payload. Idempotent. */
-  | { type: 'set-continuation-text'; payload: string }
+  /** Replaces the pending range with payload, all the text so far. Ignored once the request has ended. */
+  | { type: 'stream-continuation'; payload: string }
   /** Replaces the pending range with payload and makes the editor editable. */
   | { type: 'finish-continuation'; payload: string }
   /** Restores the state that preceded start-continuation. */
@@ -41,6 +41,7 @@ export type PageCommand =
   | { type: 'set-theme'; payload: PageTheme };
 
 export type PageEvent =
+  | { type: 'page-ready' }
   /** The reply to start-continuation. */
   | { type: 'continuation-started'; payload: { precedingText: string } }
   /** The story has an edit that the next story-changed event reports. */

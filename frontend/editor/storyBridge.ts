@@ -6,7 +6,7 @@ import {
   cancelContinuation,
   finishContinuation,
   getPrecedingText,
-  setContinuationText,
+  streamContinuation,
   startContinuation,
   undoContinuation,
 } from './continuationCommands';
@@ -27,8 +27,8 @@ export const StoryBridge = new BridgeExtension<unknown, unknown, PageCommand>({
         startContinuation(view);
         sendPageEvent({ type: 'continuation-started', payload: { precedingText: getPrecedingText(view.state) } });
         break;
-      case 'set-continuation-text':
-        setContinuationText(view, command.payload);
+      case 'stream-continuation':
+        streamContinuation(view, command.payload);
         break;
       case 'finish-continuation':
         finishContinuation(view, command.payload);

@@ -40,6 +40,15 @@ main {
   overflow-y: auto;
 }
 
+/* Fades the text where it scrolls out of view. */
+body::after {
+  content: '';
+  position: fixed;
+  inset: 0;
+  background: linear-gradient(var(--background), transparent 12px calc(100% - 12px), var(--background));
+  pointer-events: none;
+}
+
 .ProseMirror {
   box-sizing: border-box;
   min-height: 100%;

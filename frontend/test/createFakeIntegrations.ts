@@ -1,4 +1,5 @@
 import { FakeBillingService } from './fakes/FakeBillingService';
+import { createFakeEditorPage } from './fakes/FakeEditorPage';
 import { FakeHttpClient } from './fakes/FakeHttpClient';
 import { FakeMediaPicker } from './fakes/FakeMediaPicker';
 import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
@@ -10,6 +11,7 @@ import { createInMemoryKeyValueStorage, createInMemoryTokenStorage } from './fak
 
 export function createFakeIntegrations() {
   return {
+    ...createFakeEditorPage(),
     apiUrl: 'https://api.test',
     billingService: new FakeBillingService(),
     httpClient: new FakeHttpClient(),

@@ -5,26 +5,17 @@ import { act } from 'react';
 import type { PendingContinuation } from '@/services/generated/schema';
 import type { StoryDocument } from '@/utils/storyDocuments';
 
-import { finishContinuation, startContinuation } from '../editor/continuationCommands';
-import { mountEditor } from '../editor/mountEditor';
-import type { PageEvent, PageTheme } from '../editor/protocol';
+import { finishContinuation, startContinuation } from '@editor/continuationCommands';
+import { mountEditor } from '@editor/mountEditor';
+import type { PageEvent } from '@editor/protocol';
 
-const PAGE_THEME: PageTheme = {
-  background: 'black',
-  foreground: 'white',
-  muted: 'gray',
-  brand: 'pink',
-  aiAccent: 'violet',
-  aiHighlight: 'indigo',
-  fontScale: 1,
-};
+import { buildPageConfig } from './factories/storyDocuments';
 
 export function mountEditorPage(bodyJson: StoryDocument, pendingContinuation: PendingContinuation | null = null) {
   const events: PageEvent[] = [];
   window.ReactNativeWebView = { postMessage: (data) => events.push(JSON.parse(data)) };
   const container = document.createElement('main');
-  const labels = { language: 'en', placeholder: '', accessibilityLabel: 'Story' };
-  act(() => mountEditor(container, { bodyJson, pendingContinuation, theme: PAGE_THEME, ...labels }));
+  act(() => mountEditor(container, buildPageConfig(bodyJson, pendingContinuation)));
   const view = container.querySelector<HTMLElement & { editor: { view: EditorView } }>('.ProseMirror')!.editor.view;
 
   return {

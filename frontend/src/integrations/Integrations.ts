@@ -1,4 +1,7 @@
+import type { ComponentType } from 'react';
+
 import type { BillingService } from './billingService';
+import type { EditorViewProps } from './EditorView';
 import type { HttpClient } from './httpClient';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { MediaPicker } from './mediaPicker';
@@ -14,6 +17,7 @@ export type Integrations = {
   apiUrl: string;
   /** Null if purchases are unavailable. */
   billingService: BillingService | null;
+  EditorView: ComponentType<EditorViewProps>;
   httpClient: HttpClient;
   keyValueStorage: KeyValueStorage;
   mediaPicker: MediaPicker;

@@ -1,4 +1,5 @@
 import { createPortableIntegrations } from './createPortableIntegrations';
+import { RichTextEditorView } from './EditorView';
 import type { Integrations } from './Integrations';
 import { systemMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
@@ -13,6 +14,7 @@ export function createDeviceIntegrations(apiUrl: string): Integrations {
     ...portableIntegrations,
     // The app includes no billing library.
     billingService: null,
+    EditorView: RichTextEditorView,
     mediaPicker: systemMediaPicker,
     networkMonitor: createNetworkMonitor(apiUrl),
     photoLibrary: devicePhotoLibrary,

@@ -1,11 +1,11 @@
 import { api } from './api';
 import type { FanficSnapshotResponse } from './generated/schema';
 
-const fanficSnapshotsApi = api.enhanceEndpoints({ addTagTypes: ['FanficSnapshot'] }).injectEndpoints({
+const fanficSnapshotsApi = api.injectEndpoints({
   endpoints: (build) => ({
     getFanficSnapshot: build.query<FanficSnapshotResponse, string>({
       query: (snapshotId) => ({ path: `/fanfic-snapshots/${snapshotId}` }),
-      providesTags: ['FanficSnapshot'],
+      providesTags: ['Fanfic'],
     }),
   }),
 });

@@ -1,6 +1,7 @@
 import { maintainAccount } from './accountEffects';
 import { persistApiCache } from './apiCachePersistence';
 import { monitorConnectivity } from './connectivityEffects';
+import { autosaveFanficDrafts, persistFanficDrafts } from './fanficDraftEffects';
 import { applyLanguagePreference } from './languageEffects';
 import { synchronizeNotifications } from './notificationEffects';
 import { synchronizeOcList } from './ocEffects';
@@ -15,6 +16,8 @@ export const DEVICE_EFFECTS: StoreEffect[] = [applyLanguagePreference, monitorCo
 export const ACCOUNT_EFFECTS: StoreEffect[] = [
   maintainAccount,
   persistApiCache,
+  persistFanficDrafts,
+  autosaveFanficDrafts,
   synchronizeOcList,
   synchronizeNotifications,
   applyPartyEvents,

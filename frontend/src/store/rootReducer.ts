@@ -4,6 +4,7 @@ import { api } from '@/services/api';
 
 import { connectivitySlice } from './connectivity';
 import { currentUserSlice } from './currentUser';
+import { fanficDraftsSlice } from './fanficDrafts';
 import { partyPersonasSlice } from './partyPersonas';
 import { preferencesSlice } from './preferences';
 import { sessionSlice } from './session';
@@ -12,6 +13,7 @@ export const rootReducer = combineSlices(
   api,
   connectivitySlice,
   currentUserSlice,
+  fanficDraftsSlice,
   partyPersonasSlice,
   preferencesSlice,
   sessionSlice,

@@ -1,12 +1,20 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 export type Unsubscribe = () => void;
 
-export function onAppForeground(handler: () => void): Unsubscribe {
+function onAppState(expectedState: AppStateStatus, handler: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') handler();
+    if (appState === expectedState) handler();
   });
   return () => subscription.remove();
+}
+
+export function onAppForeground(handler: () => void): Unsubscribe {
+  return onAppState('active', handler);
+}
+
+export function onAppBackground(handler: () => void): Unsubscribe {
+  return onAppState('background', handler);
 }
 
 export function startInterval(handler: () => void, intervalMs: number): Unsubscribe {

@@ -1,5 +1,6 @@
-import type { StoryMark, StoryParagraph, StoryText } from '@/services/generated/schema';
+import type { PendingContinuation, StoryMark, StoryParagraph, StoryText } from '@/services/generated/schema';
 import type { StoryBlock, StoryDocument } from '@/utils/storyDocuments';
+import type { PageConfig } from '@editor/protocol';
 
 export function buildText(text: string, markType: StoryMark['type']): StoryText {
   return { type: 'text', marks: [{ type: markType }], text };
@@ -31,4 +32,17 @@ export function buildList(...itemTexts: string[]): StoryBlock {
 /** A string becomes a paragraph. */
 export function buildDocument(...blocks: (string | StoryBlock)[]): StoryDocument {
   return { type: 'doc', content: blocks.map((block) => (typeof block === 'string' ? buildParagraph(block) : block)) };
+}
+
+export function buildPageConfig(bodyJson: StoryDocument, pendingContinuation: PendingContinuation | null): PageConfig {
+  const theme = {
+    background: 'black',
+    foreground: 'white',
+    muted: 'gray',
+    brand: 'pink',
+    aiAccent: 'violet',
+    aiHighlight: 'indigo',
+    fontScale: 1,
+  };
+  return { bodyJson, pendingContinuation, theme, language: 'en', placeholder: '', accessibilityLabel: 'Story' };
 }

@@ -1,0 +1,1 @@
+export { FanficEditorScreen as default } from '@/features/fanfic/FanficEditorScreen';

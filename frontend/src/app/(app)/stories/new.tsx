@@ -1,0 +1,1 @@
+export { NewFanficScreen as default } from '@/features/fanfic/NewFanficScreen';
