@@ -6,7 +6,8 @@ import httpx
 from pydantic import BaseModel, JsonValue
 
 from app.core.config import TextModelSettings
-from app.integrations.chat_completions import build_model_error, open_chat_completion
+from app.integrations.chat_completions import open_chat_completion
+from app.integrations.model_server import build_model_error
 from app.integrations.text_model import ChatContext, ModelOutput, ModelStream, StoryContext
 from app.integrations.text_prompts import (
     PromptMessage,

@@ -7,7 +7,8 @@ import httpx
 from pydantic import BaseModel, Field, JsonValue
 
 from app.core.config import ModelSettings
-from app.integrations.chat_completions import build_model_error, open_chat_completion
+from app.integrations.chat_completions import open_chat_completion
+from app.integrations.model_server import build_model_error
 from app.integrations.safety_filter import SafetyVerdict
 
 TIMEOUT_SECONDS = 15
