@@ -9,6 +9,8 @@ from app.schemas.base import ApiModel, Page, TrimmedText
 from app.schemas.media import MediaResponse
 from app.schemas.ocs import OcSummary
 
+ResultCount = Literal[1, 2, 4]
+
 
 class GenJobRequest(ApiModel):
     client_request_id: UUID
@@ -16,7 +18,7 @@ class GenJobRequest(ApiModel):
     prompt: Annotated[TrimmedText, Field(min_length=1, max_length=500)]
     style: GenJobStyle
     oc_id: UUID | None = None
-    result_count: Literal[1, 2, 4] = 1
+    result_count: ResultCount = 1
     source: GenJobSource = GenJobSource.STANDALONE
     confirmed_credit_cost: int = Field(default=0, ge=0, description="The most credits that the user agreed to spend.")
 
@@ -30,7 +32,6 @@ class GenJobRequest(ApiModel):
 class GenJobListQuery(ApiModel):
     oc_id: UUID | None = None
     source: GenJobSource | None = None
-    active_only: bool = False
     cursor: str | None = Field(default=None, max_length=200)
 
 
@@ -42,7 +43,7 @@ class GenJobResponse(ApiModel):
     source: GenJobSource
     prompt: str
     style: GenJobStyle
-    result_count: int
+    result_count: ResultCount
     status: GenJobStatus
     version: int = Field(description="Increases with each change of status.")
     result_media_ids: list[UUID]

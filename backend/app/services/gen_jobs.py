@@ -17,7 +17,7 @@ from app.services.gen_job_responses import (
     build_gen_job_responses,
     publish_job_update,
 )
-from app.services.gen_job_transitions import ACTIVE_STATUSES, IS_JOB_ACTIVE, finish_jobs
+from app.services.gen_job_transitions import ACTIVE_STATUSES, finish_jobs
 from app.services.media_references import release_media
 from app.services.oc_access import get_owned_oc
 
@@ -35,8 +35,6 @@ async def list_gen_jobs(
         statement = statement.where(GenJob.oc_id == oc.id)
     if query.source:
         statement = statement.where(GenJob.source == query.source)
-    if query.active_only:
-        statement = statement.where(IS_JOB_ACTIVE)
     rows, next_cursor = await fetch_row_page(session, statement, (GenJob.created_at, GenJob.id), query.cursor)
     return GenJobPage(items=await build_gen_job_responses(session, integrations, rows), next_cursor=next_cursor)
 

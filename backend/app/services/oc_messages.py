@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.db.pagination import fetch_scalar_page
 from app.integrations.container import Integrations
+from app.models.gen_jobs import GenJob, GenJobSource
 from app.models.notifications import Notification
 from app.models.oc_messages import OcMessage
 from app.models.ocs import Oc
@@ -59,10 +60,11 @@ async def delete_message(
 
 
 async def clear_chat(session: AsyncSession, integrations: Integrations, user: User, oc_id: UUID) -> OcMessagePage:
-    """Delete every message and restart from the greeting. Memories are kept."""
+    """Delete every message and restart from the greeting. Memories and generated results are kept."""
     async with lock_conversation(integrations, user.id, oc_id):
         oc = await lock_owned_oc(session, user, oc_id)
         await session.execute(delete(OcMessage).where(OcMessage.oc_id == oc.id))
+        await session.execute(update(GenJob).where(GenJob.oc_id == oc.id).values(source=GenJobSource.STANDALONE))
         await recompute_last_activity(session, oc)
         add_greeting(session, oc, integrations.clock.get_time())
         await session.commit()

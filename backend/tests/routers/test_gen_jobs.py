@@ -41,11 +41,14 @@ async def test_list_filters_by_oc_and_source(client, session, user):
     assert await list_job_ids(client, ocId=str(oc.id), source="chat") == [str(chat_job.id)]
 
 
-async def test_list_filters_active_jobs(client, session, user, result):
-    running_job = await create_gen_job(session, user, status=GenJobStatus.RUNNING)
-    await create_gen_job(session, user, results=[result])
+async def test_clearing_chat_removes_job_from_conversation_only(client, session, user):
+    oc = await create_oc(session, user)
+    job = await create_gen_job(session, user, oc_id=oc.id, source=GenJobSource.CHAT)
 
-    assert await list_job_ids(client, activeOnly=True) == [str(running_job.id)]
+    await client.delete(f"/oc/{oc.id}/messages")
+
+    assert await list_job_ids(client, ocId=str(oc.id), source="chat") == []
+    assert await list_job_ids(client) == [str(job.id)]
 
 
 async def test_list_executes_three_statements(client, session, user, result, sql_statements):
