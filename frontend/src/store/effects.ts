@@ -2,6 +2,7 @@ import { maintainAccount } from './accountEffects';
 import { persistApiCache } from './apiCachePersistence';
 import { monitorConnectivity } from './connectivityEffects';
 import { autosaveFanficDrafts, persistFanficDrafts } from './fanficDraftEffects';
+import { synchronizeGenJobs } from './genJobEffects';
 import { applyLanguagePreference } from './languageEffects';
 import { synchronizeNotifications } from './notificationEffects';
 import { synchronizeOcList } from './ocEffects';
@@ -19,6 +20,7 @@ export const ACCOUNT_EFFECTS: StoreEffect[] = [
   persistFanficDrafts,
   autosaveFanficDrafts,
   synchronizeOcList,
+  synchronizeGenJobs,
   synchronizeNotifications,
   applyPartyEvents,
   // Last, so that every event handler is registered before the socket connects.

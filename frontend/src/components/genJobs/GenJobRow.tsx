@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import type { GenJobResponse } from '@/services/generated/schema';
+import { isGenJobActive } from '@/utils/genJobs';
+
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { MediaImage } from '../MediaImage';
+import { CancelGenJobButton } from './CancelGenJobButton';
+import { GenJobProgress } from './GenJobProgress';
+import { GenJobStatusIcon } from './GenJobStatusIcon';
+import { RetryGenJobButton } from './RetryGenJobButton';
+
+type Props = {
+  job: GenJobResponse;
+  /** The two lines of a succeeded job. Other jobs show their prompt and their progress or failure. */
+  successTitle: string;
+  successDetail: string;
+};
+
+/** Opens the job's results, and offers to cancel a queued job or retry a failed one. */
+export function GenJobRow({ job, successTitle, successDetail }: Props) {
+  const { t } = useTranslation();
+  const [firstResult] = job.results;
+  const hasSucceeded = job.status === 'succeeded';
+
+  return (
+    <View>
+      <View className="flex-row items-center pr-1">
+        <Pressable
+          role="link"
+          onPress={() => router.push(`/generations/${job.id}`)}
+          className="flex-1 flex-row items-center gap-3 py-2 pl-3 pr-2 active:opacity-70"
+        >
+          {firstResult ? (
+            <MediaImage media={firstResult} className="h-12 w-12 rounded-thumbnail" />
+          ) : (
+            <GenJobStatusIcon job={job} size={48} />
+          )}
+          <View className="flex-1 gap-0.5">
+            <AppText font="semibold" numberOfLines={1}>
+              {hasSucceeded ? successTitle : job.prompt}
+            </AppText>
+            {isGenJobActive(job) && <GenJobProgress job={job} />}
+            {hasSucceeded && (
+              <AppText variant="caption" color="muted" numberOfLines={1}>
+                {successDetail}
+              </AppText>
+            )}
+            {job.status === 'failed' && job.error && (
+              <AppText variant="caption" color="muted">
+                {t(`generation.failureReasons.${job.error}`)}
+              </AppText>
+            )}
+          </View>
+          {!isGenJobActive(job) && <Icon name="chevron-forward" size={16} color="muted" />}
+        </Pressable>
+        {job.status === 'queued' && <CancelGenJobButton jobId={job.id} />}
+      </View>
+      {job.status === 'failed' && job.error !== 'cancelled' && (
+        <RetryGenJobButton job={job} variant="secondary" size="small" className="mx-3 mb-2" />
+      )}
+    </View>
+  );
+}
