@@ -1,7 +1,7 @@
 import { api } from './api';
 import type { MeResponse, MeUpdateRequest } from './generated/schema';
 
-export const meApi = api.enhanceEndpoints({ addTagTypes: ['User', 'Post'] }).injectEndpoints({
+export const meApi = api.injectEndpoints({
   endpoints: (build) => ({
     // A mutation, because the result is kept in the currentUser slice and not in the query cache.
     refreshMe: build.mutation<MeResponse, void>({ query: () => ({ path: '/me' }) }),

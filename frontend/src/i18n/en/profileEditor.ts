@@ -2,7 +2,6 @@ export const profileEditor = {
   setupTitle: 'Welcome to Penlight',
   setupDescription: 'Choose how other fans will see you. You can change it any time.',
   editTitle: 'Edit profile',
-  avatar: 'Profile picture',
   displayName: 'Display name',
   displayNamePlaceholder: 'What should we call you?',
   handle: 'Handle',

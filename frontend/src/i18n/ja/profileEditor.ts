@@ -2,7 +2,6 @@ export const profileEditor = {
   setupTitle: 'Penlightへようこそ',
   setupDescription: 'ほかのファンに表示されるプロフィールを決めましょう。あとから変更できます。',
   editTitle: 'プロフィールを編集',
-  avatar: 'プロフィール画像',
   displayName: '表示名',
   displayNamePlaceholder: 'なんて呼べばいい？',
   handle: 'ユーザー名',

@@ -1,13 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { AvatarField } from '@/components/media/AvatarField';
+import { useMediaUploads } from '@/components/media/useMediaUploads';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { getErrorMessage } from '@/services/errorMessages';
 import { useUpdateMeMutation } from '@/services/me';
@@ -29,11 +32,14 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
     resolver: zodResolver(profileSchema),
     defaultValues,
   });
-  const { allowNavigation } = useDiscardConfirmation(formState.isDirty);
+  const displayName = useWatch({ control, name: 'displayName' });
+  const { avatar } = useCurrentUser();
+  const avatarUploads = useMediaUploads({ maxCount: 1, initialMedia: avatar ? [avatar] : [] });
+  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || avatarUploads.isDirty);
   const submitErrorMessage = formState.errors.root?.message;
 
   const saveProfile = handleSubmit(async (values) => {
-    const { error } = await updateMe(values);
+    const { error } = await updateMe({ ...values, avatarMediaId: avatarUploads.mediaIds[0] ?? null });
     if (error)
       return setError(hasErrorCode(error, 'handle_taken') ? 'handle' : 'root', { message: getErrorMessage(error) });
     allowNavigation();
@@ -45,11 +51,17 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
       footer={
         <>
           {submitErrorMessage ? <Notice message={submitErrorMessage} /> : null}
-          <Button label={submitLabel} isBusy={formState.isSubmitting} onPress={saveProfile} />
+          <Button
+            label={submitLabel}
+            isBusy={formState.isSubmitting}
+            isDisabled={!avatarUploads.isComplete}
+            onPress={saveProfile}
+          />
         </>
       }
     >
       {header}
+      <AvatarField name={displayName} uploads={avatarUploads} />
       <FormTextField
         control={control}
         name="displayName"
