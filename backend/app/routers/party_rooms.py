@@ -23,6 +23,7 @@ from app.services import (
     party_history,
     party_invites,
     party_members,
+    party_room_lists,
     party_rooms,
     party_unread,
 )
@@ -43,12 +44,12 @@ async def create_room(
 async def list_joined_rooms(
     user: AuthenticatedUser, session: DatabaseSession, cursor: Cursor = None
 ) -> JoinedPartyRoomPage:
-    return await party_rooms.list_joined_rooms(session, user, cursor)
+    return await party_room_lists.list_joined_rooms(session, user, cursor)
 
 
 @router.get("/rooms/public")
 async def list_public_rooms(user: AuthenticatedUser, session: DatabaseSession, cursor: Cursor = None) -> PartyRoomPage:
-    return await party_rooms.list_public_rooms(session, user, cursor)
+    return await party_room_lists.list_public_rooms(session, user, cursor)
 
 
 @router.get("/rooms/unread-counts")

@@ -11,7 +11,7 @@ from app.core.errors import ErrorCode, ForbiddenError, NotFoundError
 from app.models.party import PartyMember, PartyMessage, PartyRoom
 from app.models.users import User
 from app.schemas.party_rooms import PartyRoomResponse
-from app.services.visibility import is_user_visible
+from app.services.visibility import UserIdExpression, is_user_visible
 
 # The alias prevents correlation with an enclosing query over party_members.
 _member = aliased(PartyMember)
@@ -30,14 +30,14 @@ ROOM_RESPONSE_COLUMNS: Bundle[Any] = Bundle(
 )
 
 
-def is_room_joined(user_id: UUID) -> ColumnElement[bool]:
+def is_room_joined(user_id: UUID | UserIdExpression) -> ColumnElement[bool]:
     """True for a PartyRoom that is not hidden and has user_id as a member."""
     return and_(
         PartyRoom.hidden_at.is_(None), exists().where(_member.room_id == PartyRoom.id, _member.user_id == user_id)
     )
 
 
-def is_message_visible(viewer_id: UUID) -> ColumnElement[bool]:
+def is_message_visible(viewer_id: UUID | UserIdExpression) -> ColumnElement[bool]:
     return and_(PartyMessage.hidden_at.is_(None), is_user_visible(PartyMessage.user_id, viewer_id))
 
 

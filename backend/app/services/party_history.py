@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import Select, exists, select
+from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
@@ -16,8 +16,21 @@ from app.schemas.party_messages import PartyMessagePage, PartyMessageResponse, P
 from app.services.media_access import load_media_responses
 from app.services.party_access import get_joined_room, is_message_visible, is_room_joined
 from app.services.user_summaries import build_user_summary
+from app.services.visibility import VIEWER_ID
 
 MESSAGE_PAGE_SIZE = 30
+
+_ROOM_ID = bindparam("room_id", type_=Uuid())
+_READABLE_MESSAGES_STATEMENT = (
+    select(PartyMessage, User)
+    .join(User, User.id == PartyMessage.user_id)
+    .options(load_only(User.handle, User.display_name, User.avatar_media_id))
+    .where(
+        PartyMessage.room_id == _ROOM_ID,
+        is_message_visible(VIEWER_ID),
+        exists().where(PartyRoom.id == _ROOM_ID, is_room_joined(VIEWER_ID)),
+    )
+)
 
 
 async def list_messages(
@@ -25,7 +38,7 @@ async def list_messages(
 ) -> PartyMessagePage:
     """List the messages of room_id, newest first."""
     sort_key = (PartyMessage.created_at, PartyMessage.id)
-    statement = _select_readable_messages(user, room_id)
+    statement = _READABLE_MESSAGES_STATEMENT.params(viewer_id=user.id, room_id=room_id)
     rows, next_cursor = await fetch_row_page(session, statement, sort_key, cursor, MESSAGE_PAGE_SIZE)
     if not rows:
         # Distinguishes an empty room from one that user has not joined.
@@ -42,7 +55,7 @@ async def list_messages_after(
     if previous_message is None or previous_message.room_id != room_id:
         raise NotFoundError("PartyMessage", message_id)
     result = await session.execute(
-        _select_readable_messages(user, room_id)
+        _READABLE_MESSAGES_STATEMENT.params(viewer_id=user.id, room_id=room_id)
         .where(PartyMessage.sequence_number > previous_message.sequence_number)
         .order_by(PartyMessage.sequence_number)
         .limit(MESSAGE_PAGE_SIZE + 1)
@@ -75,16 +88,3 @@ async def build_message_responses(
         )
         for message, _ in rows
     ]
-
-
-def _select_readable_messages(user: User, room_id: UUID) -> Select[PartyMessage, User]:
-    return (
-        select(PartyMessage, User)
-        .join(User, User.id == PartyMessage.user_id)
-        .options(load_only(User.handle, User.display_name, User.avatar_media_id))
-        .where(
-            PartyMessage.room_id == room_id,
-            is_message_visible(user.id),
-            exists().where(PartyRoom.id == room_id, is_room_joined(user.id)),
-        )
-    )

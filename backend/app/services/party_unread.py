@@ -2,10 +2,11 @@
 
 from uuid import UUID
 
-from sqlalchemy import Label, func, select, update
+from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import NotFoundError
+from app.db.pagination import build_literal_limit
 from app.integrations.container import Integrations
 from app.models.party import PartyMember, PartyMessage, PartyRoom
 from app.models.users import User
@@ -13,34 +14,34 @@ from app.schemas.party_messages import PartyReadEvent
 from app.schemas.party_rooms import PartyUnreadCountsResponse
 from app.services.party_access import is_message_visible
 from app.services.party_rate_limits import enforce_event_limit
+from app.services.visibility import VIEWER_ID
 
 # Badges show at most "99+", so counting stops here and its cost does not grow with a room's history.
 MAX_UNREAD_COUNT = 100
 
-
-def build_unread_count(user_id: UUID) -> Label[int]:
-    """The enclosing query must select the PartyMember rows of user_id."""
-    unread_messages = (
-        select(PartyMessage.id)
-        .where(
-            PartyMessage.room_id == PartyMember.room_id,
-            PartyMessage.created_at > PartyMember.last_read_at,
-            PartyMessage.user_id != user_id,
-            is_message_visible(user_id),
-        )
-        .order_by(PartyMessage.created_at)
-        .limit(MAX_UNREAD_COUNT)
-        .correlate(PartyMember)
-        .subquery()
+_unread_messages = (
+    select(PartyMessage.id)
+    .where(
+        PartyMessage.room_id == PartyMember.room_id,
+        PartyMessage.created_at > PartyMember.last_read_at,
+        PartyMessage.user_id != VIEWER_ID,
+        is_message_visible(VIEWER_ID),
     )
-    return select(func.count()).select_from(unread_messages).scalar_subquery().label("unread_count")
+    .order_by(PartyMessage.created_at)
+    .limit(build_literal_limit(MAX_UNREAD_COUNT))
+    .correlate(PartyMember)
+    .subquery()
+)
+# The enclosing query must select the PartyMember rows of VIEWER_ID.
+UNREAD_COUNT = select(func.count()).select_from(_unread_messages).scalar_subquery()
 
 
 async def get_unread_counts(session: AsyncSession, user: User) -> PartyUnreadCountsResponse:
     rows = await session.execute(
-        select(PartyMember.room_id, build_unread_count(user.id))
+        select(PartyMember.room_id, UNREAD_COUNT)
         .join(PartyRoom)
-        .where(PartyMember.user_id == user.id, PartyRoom.hidden_at.is_(None))
+        .where(PartyMember.user_id == VIEWER_ID, PartyRoom.hidden_at.is_(None))
+        .params(viewer_id=user.id)
     )
     return PartyUnreadCountsResponse(counts_by_room_id={room_id: count for room_id, count in rows if count})
 

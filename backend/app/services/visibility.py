@@ -2,13 +2,16 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, bindparam, or_, select
 from sqlalchemy.orm import aliased
 
 from app.models.blocks import Block
 from app.models.users import User
 
 UserIdExpression = SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None]
+
+# The viewer of a statement that is built once, at import. Bind it with params(viewer_id=...).
+VIEWER_ID = bindparam("viewer_id", type_=Uuid())
 
 # The aliases prevent correlation with an enclosing query over the same tables.
 _block = aliased(Block)
