@@ -2,9 +2,9 @@ import { clsx } from 'clsx';
 import { Image } from 'expo-image';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
+import { ROOM_COVER_IMAGES } from '@/constants/roomCovers';
 import type { PartyRoomCover } from '@/services/generated/schema';
 
-import { ROOM_COVER_IMAGES } from '@/constants/roomCovers';
 
 type Props = Pick<ViewProps, 'className' | 'children'> & { cover: PartyRoomCover };
 

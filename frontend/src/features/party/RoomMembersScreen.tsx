@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MenuRow } from '@/components/MenuRow';
+import { buildReportAction } from '@/components/moderation/menuActions';
 import { Panel } from '@/components/Panel';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -50,10 +51,9 @@ function RoomDetails({ room }: { room: PartyRoomResponse }) {
       {!isHost && (
         <Panel>
           <MenuRow
+            {...buildReportAction('room', room.id)}
             label={t('party.members.reportRoom')}
-            icon="flag-outline"
             trailingIcon="chevron-forward"
-            onPress={() => router.push({ pathname: '/report', params: { targetType: 'room', targetId: room.id } })}
           />
         </Panel>
       )}

@@ -7,12 +7,12 @@ import { Button } from '@/components/Button';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { Panel } from '@/components/Panel';
+import { RoomCover } from '@/components/party/RoomCover';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 import { useGetRoomInviteQuery, useResetRoomInviteMutation } from '@/services/partyRooms';
 
-import { RoomCover } from '@/components/party/RoomCover';
 import { RoomOverviewSkeleton } from './components/RoomOverview';
 import { RoomSubscreen } from './components/RoomSubscreen';
 import { buildInviteUrl, formatInviteCode } from './inviteCodes';

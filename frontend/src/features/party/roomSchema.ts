@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
+import { ROOM_COVERS } from '@/constants/roomCovers';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import { buildTextSchema } from '@/utils/textValidation';
 
-import { ROOM_COVERS } from '@/constants/roomCovers';
 
 export const ROOM_CONSTRAINTS = API_CONSTRAINTS.PartyRoomCreateRequest;
 

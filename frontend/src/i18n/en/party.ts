@@ -2,7 +2,6 @@ export const party = {
   createRoom: 'Create Room',
   memberCount_one: '{{count}} member',
   memberCount_other: '{{count}} members',
-  occupancy: '{{memberCount}}/{{memberCap}} members',
   unavailable: "You're not in this room",
   needsConnection: "You're offline. Reconnect to continue.",
   list: {
@@ -37,7 +36,7 @@ export const party = {
     publicHint: 'Anyone can find it and join',
     privateHint: 'Only people with your invite can join',
     allowsPersonas: 'OC personas',
-    personasHint: 'Members can speak as their own characters',
+    personasHint: 'Members can speak as their OCs',
   },
   covers: {
     stage: 'Stage',

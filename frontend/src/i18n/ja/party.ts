@@ -1,7 +1,6 @@
 export const party = {
   createRoom: 'ルーム作成',
   memberCount_other: 'メンバー{{count}}人',
-  occupancy: '{{memberCount}}/{{memberCap}}人',
   unavailable: 'このルームには参加していません',
   needsConnection: 'オフラインです。接続してから続けてください。',
   list: {
@@ -10,7 +9,7 @@ export const party = {
     noJoinedRooms: '仲間を見つけよう',
     noJoinedRoomsDetail: '下の公開ルームに参加するか、ルームを作って友だちを招待しましょう。',
     noPublicRooms: 'いま参加できるルームはありません',
-    noPublicRoomsDetail: '公開ルームを作ると、ほかのファンのここに表示されます。',
+    noPublicRoomsDetail: '公開ルームを作ると、ほかのファンが見つけて参加できます。',
     noMessages: 'まだメッセージはありません',
     lastMessage: '{{name}}：{{body}}',
     you: 'あなた',

@@ -2,10 +2,10 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
 
+import { RoomCover } from '@/components/party/RoomCover';
+import { ROOM_COVERS } from '@/constants/roomCovers';
 import type { PartyRoomCover } from '@/services/generated/schema';
 
-import { ROOM_COVERS } from '@/constants/roomCovers';
-import { RoomCover } from '@/components/party/RoomCover';
 
 type Props = { value: PartyRoomCover; onChange: (cover: PartyRoomCover) => void };
 
@@ -14,7 +14,7 @@ export function CoverPicker({ value, onChange }: Props) {
 
   return (
     <View className="gap-2.5">
-      <RoomCover cover={value} className="h-36 rounded-card" />
+      <RoomCover cover={value} className="h-32 rounded-card" />
       <ScrollView
         horizontal
         role="radiogroup"

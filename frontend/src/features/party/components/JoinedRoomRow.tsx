@@ -1,3 +1,4 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,16 +6,19 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { CountBadge } from '@/components/CountBadge';
+import { RoomCover } from '@/components/party/RoomCover';
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { JoinedPartyRoom, PartyMessagePreview } from '@/services/generated/schema';
 import { formatRelativeTime } from '@/utils/formatDates';
 
-import { RoomCover } from '@/components/party/RoomCover';
 
 export const JoinedRoomRow = memo(function JoinedRoomRow({ room }: { room: JoinedPartyRoom }) {
   const { t } = useTranslation();
   const currentUserId = useCurrentUser().id;
   const { lastMessage } = room;
+  // A tab stays mounted, so the relative time needs a periodic render.
+  useCurrentTime(millisecondsInMinute);
 
   function formatPreview({ userId, speakerName, body }: PartyMessagePreview): string {
     return t('party.list.lastMessage', { name: userId === currentUserId ? t('party.list.you') : speakerName, body });

@@ -6,13 +6,12 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GradientFill } from '@/components/GradientFill';
-import { Icon } from '@/components/Icon';
 import { useToast } from '@/components/overlays/useToast';
+import { RoomCover } from '@/components/party/RoomCover';
+import { OverlayBadge } from '@/components/posts/OverlayBadge';
 import { useTheme } from '@/hooks/useTheme';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 import { useJoinRoomMutation } from '@/services/partyRooms';
-
-import { RoomCover } from '@/components/party/RoomCover';
 
 export const PublicRoomCard = memo(function PublicRoomCard({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
@@ -29,14 +28,9 @@ export const PublicRoomCard = memo(function PublicRoomCard({ room }: { room: Par
   }
 
   return (
-    <RoomCover cover={room.cover} className="mx-4 mb-3 min-h-40 justify-between gap-6 rounded-card p-3.5">
+    <RoomCover cover={room.cover} className="mx-4 mb-3 min-h-40 justify-end rounded-card p-3.5 pt-12">
       <GradientFill colors={[`${scrim}00`, `${scrim}A6`, `${scrim}E6`]} locations={[0.25, 0.62, 1]} />
-      <View className="flex-row items-center gap-1 self-start rounded-full bg-scrim/70 px-2.5 py-1">
-        <Icon name="people" size={13} color="white" />
-        <AppText variant="badge" color="white">
-          {isFull ? `${occupancy} · ${t('party.list.full')}` : occupancy}
-        </AppText>
-      </View>
+      <OverlayBadge corner="left" icon="people" label={isFull ? `${occupancy} · ${t('party.list.full')}` : occupancy} />
       <View className="flex-row items-end gap-3">
         <View className="flex-1">
           <AppText variant="subheading" color="white" numberOfLines={2}>

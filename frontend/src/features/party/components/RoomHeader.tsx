@@ -4,11 +4,11 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
+import { RoomCover } from '@/components/party/RoomCover';
 import { BackButton } from '@/components/screen/BackButton';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
-import { RoomCover } from '@/components/party/RoomCover';
 
 export function RoomHeader({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();

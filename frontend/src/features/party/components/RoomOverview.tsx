@@ -3,14 +3,13 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Chip } from '@/components/Chip';
+import { RoomCover } from '@/components/party/RoomCover';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
-import { RoomCover } from '@/components/party/RoomCover';
 
 export function RoomOverview({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
-  const { memberCount, memberCap } = room;
 
   return (
     <View className="gap-3">
@@ -20,7 +19,7 @@ export function RoomOverview({ room }: { room: PartyRoomResponse }) {
         {room.topic ? <AppText color="muted">{room.topic}</AppText> : null}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <Chip icon="people-outline" label={t('party.occupancy', { memberCount, memberCap })} />
+        <Chip icon="people-outline" label={`${room.memberCount}/${room.memberCap}`} />
         {room.isPublic ? (
           <Chip icon="earth-outline" label={t('party.tags.public')} />
         ) : (

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
 import { Notice } from '@/components/Notice';
+import { ErrorNotice } from '@/components/states/ErrorNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/services/errorMessages';
 
 type Props = ButtonProps & { error: unknown };
 
@@ -15,7 +15,7 @@ export function SubmitFooter({ error, ...buttonProps }: Props) {
   return (
     <>
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('party.needsConnection')} />}
-      {isOnline && error ? <Notice message={getErrorMessage(error)} /> : null}
+      {isOnline && error ? <ErrorNotice error={error} /> : null}
       <Button isDisabled={!isOnline} {...buttonProps} />
     </>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { buildBlockAction, buildReportAction } from '@/components/moderation/menuActions';
 import { useDialogs, type ActionMenu } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -36,23 +37,14 @@ export function useMemberActions({ id: roomId, hostId }: PartyRoomResponse): Bui
   );
 
   return useCallback<BuildMemberActions>(
-    (member, reportTarget) => [
+    (member, { targetType, targetId }) => [
       {
         label: t('party.members.viewProfile'),
         icon: 'person-outline',
         onPress: () => router.push(`/users/${member.id}`),
       },
-      {
-        label: t('common.report'),
-        icon: 'flag-outline',
-        onPress: () => router.push({ pathname: '/report', params: reportTarget }),
-      },
-      {
-        label: t('common.block', { handle: member.handle }),
-        icon: 'ban-outline',
-        isDestructive: true,
-        onPress: () => router.push({ pathname: '/block', params: { userId: member.id, handle: member.handle } }),
-      },
+      buildReportAction(targetType, targetId, member),
+      buildBlockAction(member),
       isHost && {
         label: t('party.members.remove'),
         icon: 'person-remove-outline',
