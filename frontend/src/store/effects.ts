@@ -6,6 +6,7 @@ import { synchronizeGenJobs } from './genJobEffects';
 import { applyLanguagePreference } from './languageEffects';
 import { synchronizeNotifications } from './notificationEffects';
 import { synchronizeOcList } from './ocEffects';
+import { deliverOutbox } from './outboxEffects';
 import { applyPartyEvents } from './partyEffects';
 import { maintainRealtimeConnection } from './realtimeEffects';
 import type { StoreEffect } from './types';
@@ -23,6 +24,7 @@ export const ACCOUNT_EFFECTS: StoreEffect[] = [
   synchronizeGenJobs,
   synchronizeNotifications,
   applyPartyEvents,
+  deliverOutbox,
   // Last, so that every event handler is registered before the socket connects.
   maintainRealtimeConnection,
 ];

@@ -1,8 +1,9 @@
 import { syncAllDrafts } from './fanficDraftThunks';
+import { flushOutbox } from './outboxEffects';
 import type { AppThunk } from './types';
 
 /** Each entry tries once to send its local data, and resolves with the number of items that remain unsent. */
-const SYNC_THUNK_CREATORS: (() => AppThunk<Promise<number>>)[] = [syncAllDrafts];
+const SYNC_THUNK_CREATORS: (() => AppThunk<Promise<number>>)[] = [syncAllDrafts, flushOutbox];
 
 /** Resolves with the number of items that signing out would lose. */
 export function syncBeforeSignOut(): AppThunk<Promise<number>> {
