@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { Linking, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { IconTile } from './IconTile';
+import { useToast } from './overlays/useToast';
+import { Panel } from './Panel';
+
+function HelplineButton({ label, icon, url }: { label: string; icon: IconName; url: string }) {
+  const { showErrorToast } = useToast();
+
+  return (
+    <Button
+      label={label}
+      icon={icon}
+      variant="secondary"
+      size="small"
+      className="grow"
+      onPress={() => Linking.openURL(url).catch(showErrorToast)}
+    />
+  );
+}
+
+/** The response to self_harm_support. It speaks as Penlight, never as a character. */
+export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
+  const { t } = useTranslation();
+
+  return (
+    <Panel role="alert" className="gap-3 p-4">
+      <View className="flex-row items-center gap-3">
+        <IconTile icon="heart" color="info" />
+        <View className="flex-1">
+          <AppText variant="badge" color="info">
+            {t('chat.support.source')}
+          </AppText>
+          <AppText role="heading" font="semibold">
+            {t('chat.support.title')}
+          </AppText>
+        </View>
+        {onDismiss && (
+          <IconButton icon="close" color="muted" accessibilityLabel={t('common.dismiss')} onPress={onDismiss} />
+        )}
+      </View>
+      <AppText color="muted">{t('chat.support.message')}</AppText>
+      <View className="flex-row flex-wrap gap-2">
+        <HelplineButton label={t('chat.support.call')} icon="call-outline" url="tel:988" />
+        <HelplineButton label={t('chat.support.text')} icon="chatbubble-outline" url="sms:988" />
+      </View>
+      <AppText variant="caption" color="muted">
+        {t('chat.support.region')}
+      </AppText>
+      <HelplineButton label="findahelpline.com" icon="globe-outline" url="https://findahelpline.com" />
+    </Panel>
+  );
+}
