@@ -7,11 +7,12 @@ import { isGenJobActive } from '@/utils/genJobs';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
 import { MediaImage } from '../MediaImage';
-import { CancelGenJobButton } from './CancelGenJobButton';
 import { GenJobProgress } from './GenJobProgress';
 import { GenJobStatusIcon } from './GenJobStatusIcon';
 import { RetryGenJobButton } from './RetryGenJobButton';
+import { useCancelGenJob } from './useCancelGenJob';
 
 type Props = {
   job: GenJobResponse;
@@ -23,6 +24,7 @@ type Props = {
 /** Opens the job's results, and offers to cancel a queued job or retry a failed one. */
 export function GenJobRow({ job, successTitle, successDetail }: Props) {
   const { t } = useTranslation();
+  const { cancelJob, isCancelling } = useCancelGenJob(job.id);
   const [firstResult] = job.results;
   const hasSucceeded = job.status === 'succeeded';
 
@@ -57,7 +59,15 @@ export function GenJobRow({ job, successTitle, successDetail }: Props) {
           </View>
           {!isGenJobActive(job) && <Icon name="chevron-forward" size={16} color="muted" />}
         </Pressable>
-        {job.status === 'queued' && <CancelGenJobButton jobId={job.id} />}
+        {job.status === 'queued' && (
+          <IconButton
+            icon="close"
+            color="muted"
+            accessibilityLabel={t('generation.cancelJob')}
+            isBusy={isCancelling}
+            onPress={cancelJob}
+          />
+        )}
       </View>
       {job.status === 'failed' && job.error !== 'cancelled' && (
         <RetryGenJobButton job={job} variant="secondary" size="small" className="mx-3 mb-2" />

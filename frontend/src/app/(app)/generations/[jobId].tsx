@@ -1,0 +1,1 @@
+export { GenJobResultsScreen as default } from '@/features/generation/GenJobResultsScreen';

@@ -1,0 +1,1 @@
+export { GenJobHistoryScreen as default } from '@/features/generation/GenJobHistoryScreen';

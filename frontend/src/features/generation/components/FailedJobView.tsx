@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
+import { RetryGenJobButton } from '@/components/genJobs/RetryGenJobButton';
+import { Notice } from '@/components/Notice';
+import { Panel } from '@/components/Panel';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { GenJobResponse } from '@/services/generated/schema';
+
+import { getMissingResultsTitle } from '../getMissingResultsTitle';
+import { useGenJobActions } from '../useGenJobActions';
+import { JobDetailLayout } from './JobDetailLayout';
+
+export function FailedJobView({ job }: { job: GenJobResponse }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { reusePrompt } = useGenJobActions(job);
+
+  return (
+    <JobDetailLayout
+      job={job}
+      footer={
+        <>
+          {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('generation.offline')} />}
+          <View className="flex-row gap-2.5">
+            <Button
+              label={t('generation.results.editPrompt')}
+              icon="create-outline"
+              variant="secondary"
+              onPress={reusePrompt}
+              className="grow"
+            />
+            <RetryGenJobButton
+              job={job}
+              onSubmitted={(newJob) => router.setParams({ jobId: newJob.id })}
+              className="grow"
+            />
+          </View>
+        </>
+      }
+    >
+      <Panel>
+        <EmptyState
+          illustration={<GenJobStatusIcon job={job} size={80} />}
+          title={getMissingResultsTitle(job)}
+          description={job.error ? t(`generation.failureReasons.${job.error}`) : undefined}
+        />
+      </Panel>
+      <Notice tone="success" icon="checkmark-circle-outline" message={t('generation.results.refunded')} />
+    </JobDetailLayout>
+  );
+}

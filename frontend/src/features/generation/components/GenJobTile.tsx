@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { GenJobProgress } from '@/components/genJobs/GenJobProgress';
+import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
+import { useCancelGenJob } from '@/components/genJobs/useCancelGenJob';
+import { IconButton } from '@/components/IconButton';
+import { MediaThumbnail } from '@/components/media/MediaThumbnail';
+import { useDialogs } from '@/components/overlays/useDialogs';
+import { OverlayBadge } from '@/components/posts/OverlayBadge';
+import type { GenJobResponse } from '@/services/generated/schema';
+import { formatRelativeTime } from '@/utils/formatDates';
+import { isGenJobActive } from '@/utils/genJobs';
+
+import { getMissingResultsTitle } from '../getMissingResultsTitle';
+import { useGenJobActions } from '../useGenJobActions';
+
+function JobCover({ job }: { job: GenJobResponse }) {
+  const [firstResult] = job.results;
+
+  if (firstResult) {
+    return (
+      <View>
+        <MediaThumbnail media={firstResult} className="aspect-[4/5] rounded-tile" />
+        {job.results.length > 1 && <OverlayBadge corner="right" icon="images" label={String(job.results.length)} />}
+      </View>
+    );
+  }
+  return (
+    <View className="aspect-[4/5] items-center justify-center gap-3 rounded-tile border border-border bg-card-background p-3">
+      <GenJobStatusIcon job={job} size={56} />
+      {isGenJobActive(job) ? (
+        <GenJobProgress job={job} />
+      ) : (
+        <AppText variant="caption" color="muted" className="text-center">
+          {getMissingResultsTitle(job)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobResponse }) {
+  const { t } = useTranslation();
+  const { showActionMenu } = useDialogs();
+  const { reusePrompt, deleteJob } = useGenJobActions(job);
+  const { cancelJob } = useCancelGenJob(job.id);
+
+  function openMenu(): void {
+    showActionMenu({
+      actions: [
+        { label: t('generation.results.reusePrompt'), icon: 'refresh', onPress: reusePrompt },
+        job.status === 'queued' && { label: t('generation.cancelJob'), icon: 'close', onPress: cancelJob },
+        !isGenJobActive(job) && {
+          label: t('common.delete'),
+          icon: 'trash-outline',
+          isDestructive: true,
+          onPress: deleteJob,
+        },
+      ],
+    });
+  }
+
+  return (
+    <View className="px-1.5 pb-3">
+      <Pressable
+        role="link"
+        onPress={() => router.push(`/generations/${job.id}`)}
+        onLongPress={openMenu}
+        className="gap-1 active:opacity-80"
+      >
+        <JobCover job={job} />
+        <View className="min-h-11 justify-center pl-1 pr-8">
+          <AppText variant="label" numberOfLines={1}>
+            {job.prompt}
+          </AppText>
+          <AppText variant="caption" color="muted" numberOfLines={1}>
+            {[job.oc?.name, formatRelativeTime(job.createdAt)].filter(Boolean).join(' · ')}
+          </AppText>
+        </View>
+      </Pressable>
+      <View className="absolute bottom-3 right-0">
+        <IconButton
+          icon="ellipsis-vertical"
+          color="muted"
+          accessibilityLabel={t('generation.history.options', { prompt: job.prompt })}
+          onPress={openMenu}
+        />
+      </View>
+    </View>
+  );
+});

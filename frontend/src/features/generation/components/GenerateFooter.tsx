@@ -1,0 +1,90 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { formatResetTime, getSubmissionErrorMessage } from '@/components/genJobs/genJobText';
+import { Notice } from '@/components/Notice';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { hasErrorCode } from '@/integrations/apiResult';
+import type { GenAllowanceResponse } from '@/services/generated/schema';
+import { calculateCreditCost, type GenJobSettings } from '@/utils/genJobs';
+
+import { IMAGE_COUNTS } from '../generateFormSchema';
+
+type Selection = Pick<GenJobSettings, 'kind' | 'resultCount'>;
+
+function AllowanceCaption({ kind, resultCount, allowance }: Selection & { allowance: GenAllowanceResponse }) {
+  const { t } = useTranslation();
+  const creditCost = calculateCreditCost(allowance, resultCount);
+  const values = { ...allowance, time: formatResetTime(allowance.resetsAt) };
+
+  return (
+    <AppText variant="caption" color={creditCost > 0 ? 'warning' : 'muted'} className="text-center">
+      {creditCost > 0
+        ? t('generation.quota.paid', { ...values, count: creditCost })
+        : t(`generation.quota.free.${kind}`, values)}
+    </AppText>
+  );
+}
+
+function SubmissionErrorNotice({ error }: { error: unknown }) {
+  const message = getSubmissionErrorMessage(error);
+
+  if (hasErrorCode(error, 'self_harm_support')) return <Notice tone="muted" icon="heart-outline" message={message} />;
+  return <Notice message={message} />;
+}
+
+type Props = Selection & {
+  allowance: GenAllowanceResponse | undefined;
+  error: unknown;
+  isSubmitting: boolean;
+  onResultCountChange: (resultCount: Selection['resultCount']) => void;
+  onSubmit: () => void;
+};
+
+export function GenerateFooter({
+  kind,
+  resultCount,
+  allowance,
+  error,
+  isSubmitting,
+  onResultCountChange,
+  onSubmit,
+}: Props) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('generation.offline')} />}
+      {isOnline && error ? <SubmissionErrorNotice error={error} /> : null}
+      {isOnline && allowance && <AllowanceCaption kind={kind} resultCount={resultCount} allowance={allowance} />}
+      <View className="flex-row items-center gap-2.5">
+        {kind === 'image' && (
+          <View className="w-[140px]">
+            <SegmentedControl
+              accessibilityLabel={t('generation.form.imageCount')}
+              options={IMAGE_COUNTS.map((value) => ({ value, label: String(value) }))}
+              value={resultCount}
+              onChange={onResultCountChange}
+            />
+          </View>
+        )}
+        <Button
+          label={
+            kind === 'image'
+              ? t('generation.form.generateImages', { count: resultCount })
+              : t('generation.form.generateVideo')
+          }
+          icon="sparkles"
+          isBusy={isSubmitting}
+          isDisabled={!isOnline}
+          onPress={onSubmit}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}

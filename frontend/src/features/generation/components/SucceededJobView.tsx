@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
+import { VideoPlayer } from '@/components/media/VideoPlayer';
+import { Notice } from '@/components/Notice';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { GenJobResponse } from '@/services/generated/schema';
+
+import { getMissingResultsTitle } from '../getMissingResultsTitle';
+import { JobDetailLayout } from './JobDetailLayout';
+import { ResultActions } from './ResultActions';
+import { ResultGrid } from './ResultGrid';
+
+function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobResponse; mediaId: string }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+
+  return (
+    <>
+      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlinePublishing')} />}
+      <View className="flex-row gap-2.5">
+        {kind === 'image' && (
+          <Button
+            label={t('generation.results.makeCard')}
+            icon="id-card-outline"
+            variant="secondary"
+            onPress={() => router.push({ pathname: '/cards/new', params: { mediaId, ...(ocId && { ocId }) } })}
+            className="flex-1"
+          />
+        )}
+        <Button
+          label={t('common.publish')}
+          icon="paper-plane"
+          isDisabled={!isOnline}
+          onPress={() => router.push({ pathname: '/compose/fan-art', params: { mediaId } })}
+          className="flex-1"
+        />
+      </View>
+    </>
+  );
+}
+
+export function SucceededJobView({ job }: { job: GenJobResponse }) {
+  const { t } = useTranslation();
+  const [selectedMediaId, setSelectedMediaId] = useState<string>();
+  const selectedMedia = job.results.find((media) => media.id === selectedMediaId) ?? job.results[0];
+
+  if (!selectedMedia) {
+    return (
+      <EmptyState
+        illustration={<GenJobStatusIcon job={job} size={80} />}
+        title={getMissingResultsTitle(job)}
+        description={t('generation.results.hiddenDetail')}
+      />
+    );
+  }
+  return (
+    <JobDetailLayout job={job} footer={<PublishingButtons job={job} mediaId={selectedMedia.id} />}>
+      {job.error && (
+        <Notice
+          tone="muted"
+          icon="information-circle-outline"
+          message={t('generation.results.partial', {
+            completedCount: job.resultMediaIds.length,
+            resultCount: job.resultCount,
+            reason: t(`generation.failureReasons.${job.error}`),
+          })}
+        />
+      )}
+      {job.kind === 'video' ? (
+        <View
+          className="overflow-hidden rounded-tile"
+          style={{ aspectRatio: selectedMedia.width / selectedMedia.height }}
+        >
+          <VideoPlayer media={selectedMedia} />
+        </View>
+      ) : (
+        <ResultGrid results={job.results} selectedMediaId={selectedMedia.id} onSelect={setSelectedMediaId} />
+      )}
+      <ResultActions job={job} media={selectedMedia} />
+    </JobDetailLayout>
+  );
+}
