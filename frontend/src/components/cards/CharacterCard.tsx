@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import type { CardFields, CardTemplate, MediaResponse } from '@/services/generated/schema';
 
 import { InitialFill } from '../InitialFill';
-import { MediaImage } from '../MediaImage';
+import { CardArtwork } from './CardArtwork';
 import type { CardTemplateProps } from './cardTemplateProps';
 import { HoloTemplate } from './HoloTemplate';
 import { PhotocardTemplate } from './PhotocardTemplate';
@@ -60,13 +60,7 @@ export function CharacterCard({ template, fields, image, handle, width, imageVar
             signature={`@${handle}`}
             artwork={
               image ? (
-                <MediaImage
-                  media={image}
-                  variant={imageVariant}
-                  // Faces are usually above the center of a portrait.
-                  contentPosition={{ top: '35%', left: '50%' }}
-                  className="absolute inset-0"
-                />
+                <CardArtwork image={image} variant={imageVariant} />
               ) : (
                 <InitialFill name={title} fontSize={120} />
               )

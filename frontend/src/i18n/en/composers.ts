@@ -1,1 +1,32 @@
-export const composers = {};
+export const composers = {
+  mediaHint: 'Up to {{maxCount}} pictures, or one video',
+  openPreview: 'View full screen',
+  aiLabel: 'Made with AI',
+  published: 'Your post is published',
+  noIdols: 'No idols have debuted yet.',
+  fanArt: {
+    title: 'Fan art',
+    resultTitle: 'New post',
+    prompt: 'Show fans what you made',
+    artwork: 'Your artwork',
+    idol: 'Tag an idol',
+    caption: 'Caption',
+    captionPlaceholder: "What's the story behind it?",
+    mediaRequired: 'Add a picture or a video to publish',
+    resultNote: 'Your post is labelled as made with AI. Your prompt, character and other results stay private.',
+  },
+  idolPost: {
+    title: 'Idol post',
+    idol: 'Post as',
+    audience_one: 'Goes to their timeline and {{count, number}} follower',
+    audience_other: 'Goes to their timeline and {{count, number}} followers',
+    text: 'Message',
+    textPlaceholder: 'What do they want to tell their fans?',
+    media: 'Pictures or video',
+    publishAs: 'Publish as {{name}}',
+    idolRequired: 'Choose the idol to post as',
+    contentRequired: 'Write a message, or add a picture or a video',
+    forbiddenTitle: 'Staff only',
+    forbiddenDescription: "Only an idol's team can post as them.",
+  },
+};

@@ -1,1 +1,31 @@
-export const composers = {};
+export const composers = {
+  mediaHint: '画像{{maxCount}}枚まで、または動画1本',
+  openPreview: '全画面で見る',
+  aiLabel: 'AI生成',
+  published: '投稿を公開しました',
+  noIdols: 'デビューしたアイドルはまだいません。',
+  fanArt: {
+    title: 'ファンアート',
+    resultTitle: '新しい投稿',
+    prompt: '作品をみんなに見せよう',
+    artwork: '作品',
+    idol: 'アイドルをタグ付け',
+    caption: 'キャプション',
+    captionPlaceholder: '作品に込めた思いを書いてみよう',
+    mediaRequired: '画像か動画を追加すると公開できます',
+    resultNote: '投稿にはAI生成のラベルが付きます。プロンプト、キャラクター、ほかの生成結果は公開されません。',
+  },
+  idolPost: {
+    title: 'アイドルの投稿',
+    idol: '投稿するアイドル',
+    audience_other: 'タイムラインと{{count, number}}人のフォロワーに届きます',
+    text: 'メッセージ',
+    textPlaceholder: 'ファンに伝えたいことは？',
+    media: '画像・動画',
+    publishAs: '{{name}}として公開',
+    idolRequired: '投稿するアイドルを選んでください',
+    contentRequired: 'メッセージか、画像・動画を追加してください',
+    forbiddenTitle: 'スタッフ専用です',
+    forbiddenDescription: 'アイドルとして投稿できるのは運営チームだけです。',
+  },
+};

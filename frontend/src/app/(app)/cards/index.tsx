@@ -1,0 +1,1 @@
+export { CardLibraryScreen as default } from '@/features/cards/CardLibraryScreen';

@@ -1,0 +1,1 @@
+export { FanArtComposerScreen as default } from '@/features/post-composer/FanArtComposerScreen';

@@ -1,0 +1,1 @@
+export { IdolPostComposerScreen as default } from '@/features/post-composer/IdolPostComposerScreen';

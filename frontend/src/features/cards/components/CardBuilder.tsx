@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import { useRef } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { CharacterCard } from '@/components/cards/CharacterCard';
+import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
+import { SavePermissionNotice } from '@/components/media/SavePermissionNotice';
+import { useMediaUploads } from '@/components/media/useMediaUploads';
+import { PublishingNotice, usePublishingBlocker } from '@/components/publishing/PublishingNotice';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { buildCardFields, cardSchema, convertCardToValues, hasSameContent, type CardValues } from '../cardValues';
+import { useCardImageExport } from '../useCardImageExport';
+import { useSavedCard, type CardAction } from '../useSavedCard';
+import { CardFormFields } from './CardFormFields';
+import { CardMenuButton } from './CardMenuButton';
+import { CollapsingPreviewLayout } from './CollapsingPreviewLayout';
+
+type Props = {
+  /** Undefined for a new card. */
+  cardId?: string;
+  initialValues: CardValues;
+};
+
+export function CardBuilder({ cardId, initialValues }: Props) {
+  const { t } = useTranslation();
+  const { handle } = useCurrentUser();
+  const canvasRef = useRef<View>(null);
+  const form = useForm({ resolver: zodResolver(cardSchema), defaultValues: initialValues, mode: 'onChange' });
+  const values = useWatch({ control: form.control, compute: (currentValues: CardValues) => ({ ...currentValues }) });
+  const uploads = useMediaUploads({ maxCount: 1 });
+  const { savedCard, pendingAction, error, submitCard } = useSavedCard(cardId);
+  const { exportImage, isExporting, isPermissionDenied } = useCardImageExport(canvasRef);
+
+  const hasChanges = !hasSameContent(values, savedCard ? convertCardToValues(savedCard) : initialValues);
+  const { allowNavigation } = useDiscardConfirmation(hasChanges);
+  const blocker = usePublishingBlocker(uploads, values.image ? null : t('cards.builder.pictureRequired'));
+  const postId = savedCard?.publishedPostId;
+
+  function getSubmitProps(action: CardAction) {
+    return {
+      label: t(`cards.builder.actions.${action}`),
+      isBusy: pendingAction === action,
+      isDisabled: blocker !== null || (pendingAction !== null && pendingAction !== action),
+      onPress: form.handleSubmit(async (validValues) => {
+        Keyboard.dismiss();
+        if (validValues.image) await submitCard(action, validValues, validValues.image.id);
+      }),
+    };
+  }
+
+  const footer = (
+    <>
+      <PublishingNotice blocker={blocker} error={error} />
+      {isPermissionDenied && <SavePermissionNotice />}
+      <View className="flex-row gap-2.5">
+        {!isPermissionDenied && (
+          <Button
+            label={t('media.saveToDevice')}
+            icon="download-outline"
+            variant="secondary"
+            className="flex-auto"
+            isBusy={isExporting}
+            isDisabled={!values.image}
+            onPress={form.handleSubmit(exportImage)}
+          />
+        )}
+        {postId && !hasChanges ? (
+          <Button
+            label={t('cards.viewPost')}
+            icon="checkmark-circle"
+            className="flex-auto"
+            onPress={() => router.push(`/posts/${postId}`)}
+          />
+        ) : (
+          <Button icon="paper-plane" className="flex-auto" {...getSubmitProps(postId ? 'updatePost' : 'publish')} />
+        )}
+      </View>
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('cards.builder.title')}
+        actions={
+          <>
+            {(!savedCard || (hasChanges && !postId)) && (
+              <Button variant="secondary" size="small" {...getSubmitProps('save')} />
+            )}
+            {savedCard && <CardMenuButton card={savedCard} onDeleted={allowNavigation} />}
+          </>
+        }
+      />
+      <CollapsingPreviewLayout
+        footer={footer}
+        renderPreview={(width) => (
+          <CharacterCard
+            template={values.template}
+            fields={buildCardFields({ ...values, title: values.title.trim() || t('cards.builder.titlePlaceholder') })}
+            image={values.image}
+            imageVariant="original"
+            handle={handle}
+            width={width}
+            canvasRef={canvasRef}
+          />
+        )}
+      >
+        <CardFormFields form={form} values={values} uploads={uploads} isPictureFirst={!initialValues.image} />
+      </CollapsingPreviewLayout>
+    </Screen>
+  );
+}

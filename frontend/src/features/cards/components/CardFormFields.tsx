@@ -1,0 +1,88 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { FormTextField } from '@/components/forms/FormTextField';
+import type { MediaUploads } from '@/components/media/useMediaUploads';
+import { Notice } from '@/components/Notice';
+import { OcPicker } from '@/components/ocs/OcPicker';
+import type { CardTemplate, OcSummary } from '@/services/generated/schema';
+import { ocsApi, useGetOcQuery } from '@/services/ocs';
+
+import { buildDefaultValues, CARD_CONSTRAINTS, type CardValues } from '../cardValues';
+import { CardImagePicker } from './CardImagePicker';
+import { CardTraitsField } from './CardTraitsField';
+
+const TEMPLATES: CardTemplate[] = ['holo', 'photocard', 'ticket', 'profile'];
+const TEXT_FIELD_NAMES = ['title', 'quote', 'subtitle'] as const;
+
+type Props = {
+  form: UseFormReturn<CardValues>;
+  values: CardValues;
+  uploads: MediaUploads;
+  /** Puts the OC and the picture before the text fields. */
+  isPictureFirst: boolean;
+};
+
+export function CardFormFields({ form, values, uploads, isPictureFirst }: Props) {
+  const { t } = useTranslation();
+  const selectedOc = useGetOcQuery(values.ocId ?? skipToken).currentData;
+  const [loadOc] = ocsApi.useLazyGetOcQuery();
+
+  /** Fills each field that is empty or still holds the value of the previous OC. */
+  async function selectOc(oc: OcSummary | null): Promise<void> {
+    const previous = buildDefaultValues(selectedOc);
+    const next = buildDefaultValues(oc ? { ...oc, traits: (await loadOc(oc.id, true)).data?.traits ?? [] } : undefined);
+    const { title, traitsText, image } = form.getValues();
+
+    form.setValue('ocId', next.ocId);
+    if (!title || title === previous.title) form.setValue('title', next.title, { shouldValidate: oc !== null });
+    if (!traitsText || traitsText === previous.traitsText) form.setValue('traitsText', next.traitsText);
+    if (!image || image.id === previous.image?.id) form.setValue('image', next.image);
+  }
+
+  const pictureFields = (
+    <>
+      <OcPicker label={t('cards.builder.character')} selectedOcId={values.ocId} onChange={selectOc} isOptional />
+      <CardImagePicker
+        ocId={values.ocId}
+        selectedImage={values.image}
+        uploads={uploads}
+        onChange={(image) => form.setValue('image', image)}
+      />
+    </>
+  );
+
+  return (
+    <>
+      <View className="flex-row flex-wrap justify-center gap-2">
+        {TEMPLATES.map((template) => (
+          <Chip
+            key={template}
+            label={t(`cards.templates.${template}`)}
+            accessibilityLabel={t('cards.builder.templateLabel', { template: t(`cards.templates.${template}`) })}
+            isSelected={template === values.template}
+            onPress={() => form.setValue('template', template)}
+          />
+        ))}
+      </View>
+      {isPictureFirst && pictureFields}
+      {TEXT_FIELD_NAMES.map((name) => (
+        <FormTextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`cards.builder.${name}Label`)}
+          placeholder={t(`cards.builder.${name}Placeholder`)}
+          characterLimit={CARD_CONSTRAINTS[name].maxLength}
+          returnKeyType="done"
+        />
+      ))}
+      <CardTraitsField control={form.control} ocTraits={selectedOc?.traits ?? []} />
+      {!isPictureFirst && pictureFields}
+      <Notice tone="muted" icon="lock-closed-outline" message={t('cards.builder.privacyNote')} />
+    </>
+  );
+}

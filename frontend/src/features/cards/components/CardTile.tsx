@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { CharacterCard } from '@/components/cards/CharacterCard';
+import { Icon } from '@/components/Icon';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { cacheCard } from '@/services/cards';
+import type { CardResponse } from '@/services/generated/schema';
+import { formatDay } from '@/utils/formatDates';
+
+export const CardTile = memo(function CardTile({ card, width }: { card: CardResponse; width: number }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const { handle } = useCurrentUser();
+  const isPublished = card.publishedPostId !== null;
+  const status = t(isPublished ? 'cards.library.published' : 'cards.library.private');
+  const statusColor = isPublished ? 'success' : 'muted';
+
+  function openCard(): void {
+    // The builder then opens without a request, also offline.
+    dispatch(cacheCard(card));
+    router.navigate(`/cards/${card.id}`);
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${card.fields.title}, ${t(`cards.templates.${card.template}`)}, ${status}`}
+      onPress={openCard}
+      className="gap-2 p-2 active:opacity-70"
+    >
+      <CharacterCard template={card.template} fields={card.fields} image={card.image} handle={handle} width={width} />
+      <View className="flex-row items-center gap-1.5 px-1">
+        <Icon name={isPublished ? 'earth' : 'lock-closed'} size={14} color={statusColor} />
+        <AppText variant="caption" font="semibold" color={statusColor}>
+          {status}
+        </AppText>
+        <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1 text-right">
+          {formatDay(card.createdAt)}
+        </AppText>
+      </View>
+    </Pressable>
+  );
+});
