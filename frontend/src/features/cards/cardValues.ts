@@ -1,24 +1,12 @@
 import { z } from 'zod';
 
-import { i18n } from '@/i18n';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import type { CardFields, CardResponse, CardTemplate, MediaResponse, OcResponse } from '@/services/generated/schema';
-import { buildTextSchema, countCharacters } from '@/utils/textValidation';
+import { buildTextSchema } from '@/utils/textValidation';
+import { buildTraitsSchema, resolveTraits } from '@/utils/traits';
 
 export const CARD_CONSTRAINTS = API_CONSTRAINTS.CardFields;
-export const MAX_TRAIT_COUNT = CARD_CONSTRAINTS.traits.maxItems;
-const MAX_TRAIT_LENGTH = CARD_CONSTRAINTS.traits.items.maxLength;
-
-export function splitTraits(traitsText: string): string[] {
-  return traitsText
-    .split(/[,、，]/)
-    .map((trait) => trait.trim())
-    .filter(Boolean);
-}
-
-export function joinTraits(traits: string[]): string {
-  return traits.join(i18n.t('cards.builder.traitSeparator'));
-}
+const MAX_TRAIT_COUNT = CARD_CONSTRAINTS.traits.maxItems;
 
 export const cardSchema = z.object({
   ocId: z.string().nullable(),
@@ -27,14 +15,7 @@ export const cardSchema = z.object({
   title: buildTextSchema(CARD_CONSTRAINTS.title),
   subtitle: buildTextSchema(CARD_CONSTRAINTS.subtitle),
   quote: buildTextSchema(CARD_CONSTRAINTS.quote),
-  traitsText: z
-    .string()
-    .refine((text) => splitTraits(text).length <= MAX_TRAIT_COUNT, {
-      error: () => i18n.t('cards.builder.tooManyTraits', { maxCount: MAX_TRAIT_COUNT }),
-    })
-    .refine((text) => splitTraits(text).every((trait) => countCharacters(trait) <= MAX_TRAIT_LENGTH), {
-      error: () => i18n.t('cards.builder.traitTooLong', { maxLength: MAX_TRAIT_LENGTH }),
-    }),
+  personality: buildTraitsSchema(CARD_CONSTRAINTS.traits),
 });
 
 export type CardValues = z.infer<typeof cardSchema>;
@@ -48,20 +29,20 @@ export function buildDefaultValues(oc?: Pick<OcResponse, 'id' | 'name' | 'image'
     title: oc?.name ?? '',
     subtitle: '',
     quote: '',
-    traitsText: joinTraits(oc?.traits.slice(0, MAX_TRAIT_COUNT) ?? []),
+    personality: { traits: oc?.traits.slice(0, MAX_TRAIT_COUNT) ?? [], draft: '' },
   };
 }
 
 export function convertCardToValues({ ocId, template, image, fields: { traits, ...texts } }: CardResponse): CardValues {
-  return { ocId, template, image, ...texts, traitsText: joinTraits(traits) };
+  return { ocId, template, image, ...texts, personality: { traits, draft: '' } };
 }
 
-export function buildCardFields({ title, subtitle, quote, traitsText }: CardValues): CardFields {
+export function buildCardFields({ title, subtitle, quote, personality }: CardValues): CardFields {
   return {
     title: title.trim(),
     subtitle: subtitle.trim(),
     quote: quote.trim(),
-    traits: splitTraits(traitsText).slice(0, MAX_TRAIT_COUNT),
+    traits: resolveTraits(personality).slice(0, MAX_TRAIT_COUNT),
   };
 }
 

@@ -1,7 +1,6 @@
 export const composers = {
   mediaHint: 'Up to {{maxCount}} pictures, or one video',
   openPreview: 'View full screen',
-  aiLabel: 'Made with AI',
   published: 'Your post is published',
   noIdols: 'No idols have debuted yet.',
   fanArt: {

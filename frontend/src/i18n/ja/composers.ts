@@ -1,7 +1,6 @@
 export const composers = {
   mediaHint: '画像{{maxCount}}枚まで、または動画1本',
   openPreview: '全画面で見る',
-  aiLabel: 'AI生成',
   published: '投稿を公開しました',
   noIdols: 'デビューしたアイドルはまだいません。',
   fanArt: {

@@ -2,18 +2,19 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 
 import { Chip } from '@/components/Chip';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { FormTraitsField } from '@/components/forms/FormTraitsField';
 import type { MediaUploads } from '@/components/media/useMediaUploads';
 import { Notice } from '@/components/Notice';
 import { OcPicker } from '@/components/ocs/OcPicker';
 import type { CardTemplate, OcSummary } from '@/services/generated/schema';
 import { ocsApi, useGetOcQuery } from '@/services/ocs';
 
-import { buildDefaultValues, CARD_CONSTRAINTS, type CardValues } from '../cardValues';
+import { buildCardFields, buildDefaultValues, CARD_CONSTRAINTS, type CardValues } from '../cardValues';
 import { CardImagePicker } from './CardImagePicker';
-import { CardTraitsField } from './CardTraitsField';
 
 const TEMPLATES: CardTemplate[] = ['holo', 'photocard', 'ticket', 'profile'];
 const TEXT_FIELD_NAMES = ['title', 'quote', 'subtitle'] as const;
@@ -35,11 +36,12 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
   async function selectOc(oc: OcSummary | null): Promise<void> {
     const previous = buildDefaultValues(selectedOc);
     const next = buildDefaultValues(oc ? { ...oc, traits: (await loadOc(oc.id, true)).data?.traits ?? [] } : undefined);
-    const { title, traitsText, image } = form.getValues();
+    const { title, traits } = buildCardFields(form.getValues());
+    const image = form.getValues('image');
 
     form.setValue('ocId', next.ocId);
     if (!title || title === previous.title) form.setValue('title', next.title, { shouldValidate: oc !== null });
-    if (!traitsText || traitsText === previous.traitsText) form.setValue('traitsText', next.traitsText);
+    if (traits.length === 0 || shallowEqual(traits, previous.personality.traits)) {form.setValue('personality', next.personality);}
     if (!image || image.id === previous.image?.id) form.setValue('image', next.image);
   }
 
@@ -80,7 +82,7 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
           returnKeyType="done"
         />
       ))}
-      <CardTraitsField control={form.control} ocTraits={selectedOc?.traits ?? []} />
+      <FormTraitsField control={form.control} name="personality" label={t('cards.builder.traitsLabel')} constraints={CARD_CONSTRAINTS.traits} suggestions={selectedOc?.traits ?? []} />
       {!isPictureFirst && pictureFields}
       <Notice tone="muted" icon="lock-closed-outline" message={t('cards.builder.privacyNote')} />
     </>

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { MediaImage } from '@/components/MediaImage';
+import { OverlayBadge } from '@/components/posts/OverlayBadge';
 import type { MediaResponse } from '@/services/generated/schema';
 import { isVideoMime } from '@/utils/mediaTypes';
 
@@ -45,14 +45,7 @@ export function MediaPreview({ media, className }: Props) {
           <MediaImage media={cover} contentFit="contain" className="flex-1 bg-scrim/30" />
         </Pressable>
       )}
-      {cover?.isAiGenerated && (
-        <View className="absolute left-3 top-3 flex-row items-center gap-1 rounded-full bg-scrim/70 px-2.5 py-1">
-          <Icon name="sparkles" size={12} color="white" />
-          <AppText variant="badge" color="white">
-            {t('composers.aiLabel')}
-          </AppText>
-        </View>
-      )}
+      {cover?.isAiGenerated && <OverlayBadge corner="left" icon="sparkles" label={t('posts.aiLabel')} />}
       <MediaViewer media={media} initialIndex={isViewerOpen ? 0 : null} onClose={() => setIsViewerOpen(false)} />
     </View>
   );
