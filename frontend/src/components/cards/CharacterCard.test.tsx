@@ -9,7 +9,9 @@ const { fields, image } = buildCard();
 
 describe.each(['holo', 'photocard', 'ticket', 'profile'] as const)('%s template', (template) => {
   function renderCard(cardFields) {
-    return renderScreen(() => <CharacterCard template={template} fields={cardFields} image={image} handle="kiki" width={180} />);
+    return renderScreen(() => (
+      <CharacterCard template={template} fields={cardFields} image={image} handle="kiki" width={180} />
+    ));
   }
 
   test('shows every field and the handle', async () => {

@@ -59,11 +59,7 @@ export function CharacterCard({ template, fields, image, handle, width, imageVar
             traits={traits}
             signature={`@${handle}`}
             artwork={
-              image ? (
-                <CardArtwork image={image} variant={imageVariant} />
-              ) : (
-                <InitialFill name={title} fontSize={120} />
-              )
+              image ? <CardArtwork image={image} variant={imageVariant} /> : <InitialFill name={title} fontSize={120} />
             }
           />
         </View>

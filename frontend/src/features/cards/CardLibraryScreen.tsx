@@ -32,7 +32,12 @@ export function CardLibraryScreen() {
       <ScreenHeader
         title={t('cards.library.title')}
         actions={
-          <IconButton icon="add" variant="filled" accessibilityLabel={t('cards.library.newCard')} onPress={openCardBuilder} />
+          <IconButton
+            icon="add"
+            variant="filled"
+            accessibilityLabel={t('cards.library.newCard')}
+            onPress={openCardBuilder}
+          />
         }
       />
       <PaginatedList

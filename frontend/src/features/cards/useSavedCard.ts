@@ -46,7 +46,8 @@ export function useSavedCard(initialCardId: string | undefined): SavedCard {
       const card = savedCard ?? (await createCard({ ...content, clientRequestId }).unwrap());
       setCardId(card.id);
       // This also applies to a retried creation, which returns the content of its first attempt.
-      if (!hasSameContent(convertCardToValues(card), values)) await updateCard({ ...content, cardId: card.id }).unwrap();
+      if (!hasSameContent(convertCardToValues(card), values))
+        await updateCard({ ...content, cardId: card.id }).unwrap();
       if (action === 'publish') await setCardPublished({ cardId: card.id, isPublished: true }).unwrap();
       playLightHaptic();
       showToast(t(`cards.builder.completed.${action}`));

@@ -66,6 +66,8 @@ export function useCreditPurchases(billingService: BillingService): CreditPurcha
         if (result.status === 'pending') setNotice({ message: t('errors.purchase_pending'), tone: 'warning' });
       }),
     restorePurchases: () =>
-      runOperation('restore', t('credits.storeUnreachable'), async () => redeemReceipts(await billingService.restore())),
+      runOperation('restore', t('credits.storeUnreachable'), async () =>
+        redeemReceipts(await billingService.restore()),
+      ),
   };
 }

@@ -41,7 +41,9 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
 
     form.setValue('ocId', next.ocId);
     if (!title || title === previous.title) form.setValue('title', next.title, { shouldValidate: oc !== null });
-    if (traits.length === 0 || shallowEqual(traits, previous.personality.traits)) {form.setValue('personality', next.personality);}
+    if (traits.length === 0 || shallowEqual(traits, previous.personality.traits)) {
+      form.setValue('personality', next.personality);
+    }
     if (!image || image.id === previous.image?.id) form.setValue('image', next.image);
   }
 
@@ -82,7 +84,13 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
           returnKeyType="done"
         />
       ))}
-      <FormTraitsField control={form.control} name="personality" label={t('cards.builder.traitsLabel')} constraints={CARD_CONSTRAINTS.traits} suggestions={selectedOc?.traits ?? []} />
+      <FormTraitsField
+        control={form.control}
+        name="personality"
+        label={t('cards.builder.traitsLabel')}
+        constraints={CARD_CONSTRAINTS.traits}
+        suggestions={selectedOc?.traits ?? []}
+      />
       {!isPictureFirst && pictureFields}
       <Notice tone="muted" icon="lock-closed-outline" message={t('cards.builder.privacyNote')} />
     </>

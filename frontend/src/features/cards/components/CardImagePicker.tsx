@@ -50,7 +50,11 @@ export function CardImagePicker({ ocId, selectedImage, uploads, onChange }: Prop
         ListHeaderComponent={
           <View style={TILE_SIZE}>
             {unfinishedUpload ? (
-              <UploadTile upload={unfinishedUpload} index={0} onRemove={() => uploads.removeItem(unfinishedUpload.key)} />
+              <UploadTile
+                upload={unfinishedUpload}
+                index={0}
+                onRemove={() => uploads.removeItem(unfinishedUpload.key)}
+              />
             ) : (
               <AddTile
                 label={t('media.addPicture')}
@@ -92,7 +96,9 @@ function ImageOption({ image, index, isSelected, onSelect }: OptionProps) {
       className="active:opacity-70"
     >
       <MediaImage media={image} className="rounded-thumbnail" style={TILE_SIZE}>
-        <View className={clsx('flex-1 items-end rounded-thumbnail border-[3px] border-brand p-1', !isSelected && 'hidden')}>
+        <View
+          className={clsx('flex-1 items-end rounded-thumbnail border-[3px] border-brand p-1', !isSelected && 'hidden')}
+        >
           <View className="h-5 w-5 items-center justify-center rounded-full bg-brand-fill">
             <Icon name="checkmark" size={14} color="white" />
           </View>
