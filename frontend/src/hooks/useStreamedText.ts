@@ -7,12 +7,16 @@ const WORD_INTERVAL_MS = 35;
 // Japanese has no spaces, so each of its characters is one step.
 const NEXT_WORD_PATTERN = /^\s*([\u3000-\u9fff]|[^\s\u3000-\u9fff]*)/;
 
-/** Returns the approved text of the request clientRequestId, revealed word by word. */
-export function useStreamedText(clientRequestId: string | null): string {
+/**
+ * Returns the approved text of the request clientRequestId, revealed word by word.
+ * Pass the request's result as `finalText` to continue revealing after it has returned.
+ */
+export function useStreamedText(clientRequestId: string | null, finalText?: string): string {
   const { realtimeClient } = useIntegrations();
   const isMotionReduced = useReducedMotion();
   const [stream, setStream] = useState({ clientRequestId, text: '', revealedLength: 0 });
   if (stream.clientRequestId !== clientRequestId) setStream({ clientRequestId, text: '', revealedLength: 0 });
+  const text = finalText ?? stream.text;
 
   useEffect(() => {
     if (!clientRequestId) return;
@@ -22,12 +26,12 @@ export function useStreamedText(clientRequestId: string | null): string {
   }, [realtimeClient, clientRequestId]);
 
   useEffect(() => {
-    const nextWord = NEXT_WORD_PATTERN.exec(stream.text.slice(stream.revealedLength))?.[0];
+    const nextWord = NEXT_WORD_PATTERN.exec(text.slice(stream.revealedLength))?.[0];
     if (!nextWord || isMotionReduced) return;
     const revealedLength = stream.revealedLength + nextWord.length;
     const timeoutId = setTimeout(() => setStream((current) => ({ ...current, revealedLength })), WORD_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
-  }, [stream, isMotionReduced]);
+  }, [text, stream.revealedLength, isMotionReduced]);
 
-  return isMotionReduced ? stream.text : stream.text.slice(0, stream.revealedLength);
+  return isMotionReduced ? text : text.slice(0, stream.revealedLength);
 }

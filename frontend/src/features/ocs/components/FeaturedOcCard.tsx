@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { AwayLabel } from '@/components/ocs/AwayLabel';
 import { Button } from '@/components/Button';
 import { CountBadge } from '@/components/CountBadge';
-import { Icon } from '@/components/Icon';
 import { InitialFill } from '@/components/InitialFill';
 import { MediaImage } from '@/components/MediaImage';
 import { Panel } from '@/components/Panel';
@@ -39,14 +39,7 @@ export const FeaturedOcCard = memo(function FeaturedOcCard({ oc }: { oc: OcListI
           </AppText>
           <CountBadge count={unreadCount} />
         </View>
-        {lastMessage?.proactive && (
-          <View className="flex-row items-center gap-1">
-            <Icon name="moon" size={12} color="ai-accent" />
-            <AppText variant="badge" color="ai-accent" className="shrink">
-              {t('ocs.list.awayLabel')}
-            </AppText>
-          </View>
-        )}
+        {lastMessage?.proactive && <AwayLabel />}
         <View className="grow pb-1">
           <AppText color={lastMessage ? 'foreground' : 'muted'} numberOfLines={3}>
             {formatMessagePreview(lastMessage)}

@@ -1,0 +1,1 @@
+export { OcChatScreen as default } from '@/features/oc-chat/OcChatScreen';

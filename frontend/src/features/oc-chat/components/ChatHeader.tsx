@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { IconButton } from '@/components/IconButton';
+import { BackButton } from '@/components/screen/BackButton';
+import { LightStatusBar } from '@/components/screen/LightStatusBar';
+import { OfflineBanner } from '@/components/screen/OfflineBanner';
+import type { OcSummary } from '@/services/generated/schema';
+
+import { useChatMenu } from '../hooks/useChatMenu';
+import { BreakReminder } from './BreakReminder';
+
+type Props = { oc: OcSummary; onOpenMemories: () => void };
+
+export function ChatHeader({ oc, onOpenMemories }: Props) {
+  const { t } = useTranslation();
+  const topInset = useSafeAreaInsets().top;
+  const showMenu = useChatMenu(oc);
+
+  return (
+    <View className="bg-scrim/70" style={{ paddingTop: topInset }}>
+      <LightStatusBar />
+      <View className="min-h-[60px] flex-row items-center px-2">
+        <BackButton variant="overlay" />
+        <Pressable
+          role="link"
+          accessibilityHint={t('chat.viewProfile')}
+          onPress={() => router.push(`/oc/${oc.id}`)}
+          className="min-h-11 flex-1 justify-center py-1 pl-2 active:opacity-70"
+        >
+          <AppText role="heading" variant="subheading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {oc.name}
+          </AppText>
+          <AppText variant="badge" font="regular" color="white" maxFontSizeMultiplier={1.3}>
+            {t('chat.aiDisclosure')}
+          </AppText>
+        </Pressable>
+        <IconButton
+          icon="bookmark-outline"
+          color="white"
+          accessibilityLabel={t('chat.memories.title')}
+          onPress={onOpenMemories}
+        />
+        <IconButton icon="ellipsis-horizontal" color="white" accessibilityLabel={t('common.moreOptions')} onPress={showMenu} />
+      </View>
+      <OfflineBanner />
+      <BreakReminder />
+    </View>
+  );
+}

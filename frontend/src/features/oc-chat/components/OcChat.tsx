@@ -1,0 +1,52 @@
+import { useCallback, useMemo, useRef } from 'react';
+
+import { ConversationLayout } from '@/components/chat/ConversationLayout';
+import { MessageList, type MessageListHandle } from '@/components/chat/MessageList';
+import { Screen } from '@/components/screen/Screen';
+import type { OcSummary } from '@/services/generated/schema';
+import { flattenPages } from '@/services/pagination';
+
+import type { ChatRow } from '../chatTimeline';
+import { ChatBackdrop } from './ChatBackdrop';
+import { ChatComposer } from './ChatComposer';
+import { ChatHeader } from './ChatHeader';
+import { EmptyChat } from './EmptyChat';
+import { MemoriesSheet, type MemoriesSheetHandle } from './MemoriesSheet';
+import { TimelineRow } from './TimelineRow';
+import { useChatTimeline } from '../hooks/useChatTimeline';
+import { useMarkMessagesRead } from '../hooks/useMarkMessagesRead';
+import { useOcMessagesQuery } from '../hooks/useOcMessagesQuery';
+import { useRememberMessage } from '../hooks/useRememberMessage';
+
+export function OcChat({ oc }: { oc: OcSummary }) {
+  const listRef = useRef<MessageListHandle>(null);
+  const memoriesSheetRef = useRef<MemoriesSheetHandle>(null);
+  const messagesQuery = useOcMessagesQuery(oc.id);
+  const messages = useMemo(() => flattenPages(messagesQuery.currentData).reverse(), [messagesQuery.currentData]);
+  const { rows, activeRequestId } = useChatTimeline(oc.id, messages, messagesQuery.hasNextPage);
+  const rememberMessage = useRememberMessage(oc.name, memoriesSheetRef);
+  useMarkMessagesRead(oc.id, messages);
+
+  const renderRow = useCallback(
+    (row: ChatRow) => <TimelineRow ocId={oc.id} row={row} onRemember={rememberMessage} />,
+    [oc.id, rememberMessage],
+  );
+
+  return (
+    <Screen isFullBleed>
+      <ChatBackdrop oc={oc} />
+      <ChatHeader oc={oc} onOpenMemories={() => memoriesSheetRef.current?.openSheet()} />
+      <ConversationLayout>
+        <MessageList
+          ref={listRef}
+          query={messagesQuery}
+          rows={rows}
+          renderRow={renderRow}
+          emptyState={<EmptyChat oc={oc} />}
+        />
+        <ChatComposer oc={oc} activeRequestId={activeRequestId} onSubmit={() => listRef.current?.scrollToLatest()} />
+      </ConversationLayout>
+      <MemoriesSheet ref={memoriesSheetRef} oc={oc} />
+    </Screen>
+  );
+}
