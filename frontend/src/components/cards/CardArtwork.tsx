@@ -1,14 +1,29 @@
+import { View } from 'react-native';
+
+import { BRAND_GRADIENT } from '@/constants/theme';
 import type { MediaResponse } from '@/services/generated/schema';
 
+import { GradientFill } from '../GradientFill';
+import { Icon } from '../Icon';
 import { MediaImage } from '../MediaImage';
 
 // Faces are usually above the center of a portrait.
 const CONTENT_POSITION = { top: '35%', left: '50%' } as const;
 
-type Props = { image: MediaResponse; variant?: 'thumbnail' | 'original' };
+type Props = { image: MediaResponse | null | undefined; variant?: 'thumbnail' | 'original' };
 
 /** Fills its parent view. The thumbnail is usually cached, so it is drawn beneath the original while that loads. */
 export function CardArtwork({ image, variant }: Props) {
+  if (!image) {
+    return (
+      <View className="absolute inset-0 items-center justify-center">
+        <GradientFill colors={BRAND_GRADIENT} direction="diagonal" />
+        <View className="absolute h-52 w-52 rounded-full bg-white/10" />
+        <View className="absolute h-36 w-36 rounded-full bg-white/15" />
+        <Icon name="person" size={72} color="white" />
+      </View>
+    );
+  }
   return (
     <MediaImage media={image} contentPosition={CONTENT_POSITION} className="absolute inset-0">
       {variant === 'original' && (

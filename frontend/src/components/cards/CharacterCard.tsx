@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import type { CardFields, CardTemplate, MediaResponse } from '@/services/generated/schema';
 
-import { InitialFill } from '../InitialFill';
 import { CardArtwork } from './CardArtwork';
 import type { CardTemplateProps } from './cardTemplateProps';
 import { HoloTemplate } from './HoloTemplate';
@@ -58,9 +57,7 @@ export function CharacterCard({ template, fields, image, handle, width, imageVar
             quote={quote && t('cards.quotation', { quote })}
             traits={traits}
             signature={`@${handle}`}
-            artwork={
-              image ? <CardArtwork image={image} variant={imageVariant} /> : <InitialFill name={title} fontSize={120} />
-            }
+            artwork={<CardArtwork image={image} variant={imageVariant} />}
           />
         </View>
       </View>

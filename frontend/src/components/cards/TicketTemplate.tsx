@@ -8,7 +8,7 @@ import { CardOrnament } from './CardOrnament';
 import type { CardTemplateProps } from './cardTemplateProps';
 import { CardText } from './CardText';
 
-const COLORS = { text: '#2A1020', accent: '#B3124F', paper: '#FFF4DC' };
+const COLORS = { text: '#2A1020', accent: '#B3124F', paper: '#FFEECB' };
 const BODY_GRADIENT: GradientColors = ['#FFDF6B', '#FFA94D', '#FF7A8A'];
 const PERFORATION_COUNT = 22;
 const BARCODE_BAR_COUNT = 18;

@@ -138,6 +138,18 @@ test('requires a picture', async () => {
   expect(screen.getByText('Choose a picture for your card')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Title', ' ', 'Give your card a title'],
+  ['Quote', 'a'.repeat(81), "There's more text than fits on a card"],
+])('says why an invalid %s disables publishing', async (label, text, expectedMessage) => {
+  const { user } = await renderBuilder();
+
+  await user.paste(screen.getByLabelText(label), text);
+
+  expect(getButton('Publish')).toBeDisabled();
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
 test('disables publishing while offline', async () => {
   const integrations = await renderBuilder();
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { i18n } from '@/i18n';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import type { CardFields, CardResponse, CardTemplate, MediaResponse, OcResponse } from '@/services/generated/schema';
 import { buildTextSchema } from '@/utils/textValidation';
@@ -44,6 +45,13 @@ export function buildCardFields({ title, subtitle, quote, personality }: CardVal
     quote: quote.trim(),
     traits: resolveTraits(personality).slice(0, MAX_TRAIT_COUNT),
   };
+}
+
+/** Returns null if `values` make a valid card. */
+export function getIncompleteCardMessage(values: CardValues): string | null {
+  if (!values.image) return i18n.t('cards.builder.pictureRequired');
+  if (!values.title.trim()) return i18n.t('cards.builder.titleRequired');
+  return cardSchema.safeParse(values).success ? null : i18n.t('cards.builder.textTooLong');
 }
 
 export function hasSameContent(values: CardValues, otherValues: CardValues): boolean {

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
+import { buildGenQuota } from '@test/factories/genJobs';
 import { buildPage } from '@test/factories/pages';
 import { CURRENT_USER_ID } from '@test/factories/users';
 import { renderScreen } from '@test/renderScreen';
@@ -12,13 +13,12 @@ const PRODUCTS = [
   { id: 'credits_150', creditCount: 150 },
 ];
 const CHARGE = { id: 'entry-1', kind: 'charge', amount: -5, createdAt: '2027-01-09T12:00:00Z' };
-const ALLOWANCE = { dailyLimit: 20, remainingCount: 17, resetsAt: '2027-01-10T00:00:00Z', creditPrice: 1 };
 
 function renderCredits(integrations = createFakeIntegrations()) {
   const { httpClient } = integrations;
   httpClient.stubResponse('GET /credits', { balance: 7, products: PRODUCTS });
   httpClient.stubResponse('GET /credits/entries', buildPage([CHARGE]));
-  httpClient.stubResponse('GET /gen/quota', { image: ALLOWANCE, video: { ...ALLOWANCE, remainingCount: 0 } });
+  httpClient.stubResponse('GET /gen/quota', buildGenQuota({ remainingImageCount: 17 }));
   httpClient.stubResponse('POST /credits/purchases', { grantedCreditCount: 20, balance: 27 });
   return renderScreen(CreditsScreen, { integrations });
 }

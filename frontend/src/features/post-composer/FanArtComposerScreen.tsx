@@ -24,7 +24,7 @@ export function FanArtComposerScreen() {
           query={mediaQuery}
           skeleton={
             <Skeleton className="gap-5 px-4 pt-2">
-              <SkeletonBlock className="h-72 rounded-card" />
+              <SkeletonBlock className="h-[300px] w-60 self-center rounded-card" />
               <SkeletonBlock className="h-20 rounded-card" />
               <SkeletonBlock className="h-24 rounded-card" />
             </Skeleton>

@@ -19,6 +19,8 @@ export const cards = {
     character: 'Character',
     picture: 'Picture',
     pictureRequired: 'Choose a picture for your card',
+    titleRequired: 'Give your card a title',
+    textTooLong: "There's more text than fits on a card",
     titleLabel: 'Title',
     titlePlaceholder: 'Their name',
     quoteLabel: 'Quote',

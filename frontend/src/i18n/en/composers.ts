@@ -12,7 +12,7 @@ export const composers = {
     caption: 'Caption',
     captionPlaceholder: "What's the story behind it?",
     mediaRequired: 'Add a picture or a video to publish',
-    resultNote: 'Your post is labelled as made with AI. Your prompt, character and other results stay private.',
+    resultNote: 'Only this result is shared, labelled as made with AI. Your prompt stays private.',
   },
   idolPost: {
     title: 'Idol post',

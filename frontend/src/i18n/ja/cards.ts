@@ -19,6 +19,8 @@ export const cards = {
     character: 'キャラクター',
     picture: '画像',
     pictureRequired: 'カードに使う画像を選んでください',
+    titleRequired: 'カードのタイトルを入力してください',
+    textTooLong: 'カードに入りきらないテキストがあります',
     titleLabel: 'タイトル',
     titlePlaceholder: 'キャラの名前',
     quoteLabel: 'セリフ',

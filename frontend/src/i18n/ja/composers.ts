@@ -12,7 +12,7 @@ export const composers = {
     caption: 'キャプション',
     captionPlaceholder: '作品に込めた思いを書いてみよう',
     mediaRequired: '画像か動画を追加すると公開できます',
-    resultNote: '投稿にはAI生成のラベルが付きます。プロンプト、キャラクター、ほかの生成結果は公開されません。',
+    resultNote: 'この作品だけがAI生成のラベル付きで公開されます。プロンプトは公開されません。',
   },
   idolPost: {
     title: 'アイドルの投稿',

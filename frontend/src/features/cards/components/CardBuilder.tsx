@@ -15,7 +15,14 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 
-import { buildCardFields, cardSchema, convertCardToValues, hasSameContent, type CardValues } from '../cardValues';
+import {
+  buildCardFields,
+  cardSchema,
+  convertCardToValues,
+  getIncompleteCardMessage,
+  hasSameContent,
+  type CardValues,
+} from '../cardValues';
 import { useCardImageExport } from '../useCardImageExport';
 import { useSavedCard, type CardAction } from '../useSavedCard';
 import { CardFormFields } from './CardFormFields';
@@ -40,7 +47,8 @@ export function CardBuilder({ cardId, initialValues }: Props) {
 
   const hasChanges = !hasSameContent(values, savedCard ? convertCardToValues(savedCard) : initialValues);
   const { allowNavigation } = useDiscardConfirmation(hasChanges);
-  const blocker = usePublishingBlocker(uploads, values.image ? null : t('cards.builder.pictureRequired'));
+  const incompleteMessage = getIncompleteCardMessage(values);
+  const blocker = usePublishingBlocker(uploads, incompleteMessage);
   const postId = savedCard?.publishedPostId;
 
   function getSubmitProps(action: CardAction) {
@@ -65,21 +73,21 @@ export function CardBuilder({ cardId, initialValues }: Props) {
             label={t('media.saveToDevice')}
             icon="download-outline"
             variant="secondary"
-            className="flex-auto"
+            className="shrink grow"
             isBusy={isExporting}
-            isDisabled={!values.image}
-            onPress={form.handleSubmit(exportImage)}
+            isDisabled={incompleteMessage !== null}
+            onPress={exportImage}
           />
         )}
         {postId && !hasChanges ? (
           <Button
             label={t('cards.viewPost')}
             icon="checkmark-circle"
-            className="flex-auto"
+            className="shrink grow"
             onPress={() => router.push(`/posts/${postId}`)}
           />
         ) : (
-          <Button icon="paper-plane" className="flex-auto" {...getSubmitProps(postId ? 'updatePost' : 'publish')} />
+          <Button icon="paper-plane" className="shrink grow" {...getSubmitProps(postId ? 'updatePost' : 'publish')} />
         )}
       </View>
     </>

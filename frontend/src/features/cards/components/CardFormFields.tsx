@@ -12,8 +12,9 @@ import { Notice } from '@/components/Notice';
 import { OcPicker } from '@/components/ocs/OcPicker';
 import type { CardTemplate, OcSummary } from '@/services/generated/schema';
 import { ocsApi, useGetOcQuery } from '@/services/ocs';
+import { resolveTraits } from '@/utils/traits';
 
-import { buildCardFields, buildDefaultValues, CARD_CONSTRAINTS, type CardValues } from '../cardValues';
+import { buildDefaultValues, CARD_CONSTRAINTS, type CardValues } from '../cardValues';
 import { CardImagePicker } from './CardImagePicker';
 
 const TEMPLATES: CardTemplate[] = ['holo', 'photocard', 'ticket', 'profile'];
@@ -35,16 +36,17 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
   /** Fills each field that is empty or still holds the value of the previous OC. */
   async function selectOc(oc: OcSummary | null): Promise<void> {
     const previous = buildDefaultValues(selectedOc);
-    const next = buildDefaultValues(oc ? { ...oc, traits: (await loadOc(oc.id, true)).data?.traits ?? [] } : undefined);
-    const { title, traits } = buildCardFields(form.getValues());
-    const image = form.getValues('image');
-
-    form.setValue('ocId', next.ocId);
-    if (!title || title === previous.title) form.setValue('title', next.title, { shouldValidate: oc !== null });
-    if (traits.length === 0 || shallowEqual(traits, previous.personality.traits)) {
-      form.setValue('personality', next.personality);
+    form.setValue('ocId', oc?.id ?? null);
+    if (!values.title || values.title === previous.title) {
+      form.setValue('title', oc?.name ?? '', { shouldValidate: oc !== null });
     }
-    if (!image || image.id === previous.image?.id) form.setValue('image', next.image);
+    if (!values.image || values.image.id === previous.image?.id) form.setValue('image', oc?.image ?? null);
+
+    // OcSummary has no traits. The selection can change while they load.
+    const next = buildDefaultValues(oc ? (await loadOc(oc.id, true)).data : undefined);
+    const traits = resolveTraits(form.getValues('personality'));
+    const hasOwnTraits = traits.length > 0 && !shallowEqual(traits, previous.personality.traits);
+    if (!hasOwnTraits && form.getValues('ocId') === next.ocId) form.setValue('personality', next.personality);
   }
 
   const pictureFields = (

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
@@ -15,6 +16,7 @@ type Props = {
 
 export function CardMenuButton({ card, onDeleted }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showActionMenu, requestConfirmation } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const [setCardPublished, { isLoading: isUnpublishing }] = useSetCardPublishedMutation();
@@ -39,7 +41,8 @@ export function CardMenuButton({ card, onDeleted }: Props) {
     if (error) return showErrorToast(error);
     onDeleted();
     showToast(t('cards.deleted'));
-    navigateBack();
+    // The user can leave the screen while the request is in flight.
+    if (navigation.isFocused()) navigateBack();
   }
 
   return (

@@ -37,7 +37,7 @@ export function FanArtForm({ existingMedia, initialIdolId }: Props) {
       missingInputMessage={hasMedia ? null : t('composers.fanArt.mediaRequired')}
     >
       {hasMedia ? (
-        <MediaPreview media={uploads.media} className={existingMedia ? 'h-72' : 'h-56'} />
+        <MediaPreview media={uploads.media} height={existingMedia ? 300 : 220} />
       ) : (
         <ArtworkPrompt uploads={uploads} />
       )}

@@ -1,33 +1,38 @@
-import { clsx } from 'clsx';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { MediaViewer } from '@/components/media/MediaViewer';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { MediaImage } from '@/components/MediaImage';
 import { OverlayBadge } from '@/components/posts/OverlayBadge';
+import { GUTTER } from '@/constants/theme';
 import type { MediaResponse } from '@/services/generated/schema';
 import { isVideoMime } from '@/utils/mediaTypes';
 
-const BACKDROP_BLUR_RADIUS = 30;
+const MIN_ASPECT_RATIO = 9 / 16;
 
 type Props = {
   /** Empty until the first upload completes. */
   media: MediaResponse[];
-  /** Sets the height. */
-  className: string;
+  height: number;
 };
 
 /** Shows the first item of `media` uncropped. Pressing a picture opens all of them in the viewer. */
-export function MediaPreview({ media, className }: Props) {
+export function MediaPreview({ media, height }: Props) {
   const { t } = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
+  const maxWidth = useSafeAreaFrame().width - 2 * GUTTER;
   const [cover] = media;
+  const aspectRatio = cover ? Math.max(MIN_ASPECT_RATIO, cover.width / cover.height) : 1;
 
   return (
-    <View className={clsx('overflow-hidden rounded-card bg-control-background', className)}>
+    <View
+      className="self-center overflow-hidden rounded-card bg-control-background"
+      style={{ width: Math.min(maxWidth, height * aspectRatio), height }}
+    >
       {!cover && (
         <View className="flex-1 items-center justify-center">
           <Icon name="cloud-upload-outline" size={40} color="muted" />
@@ -41,8 +46,7 @@ export function MediaPreview({ media, className }: Props) {
           onPress={() => setIsViewerOpen(true)}
           className="flex-1 active:opacity-80"
         >
-          <MediaImage media={cover} blurRadius={BACKDROP_BLUR_RADIUS} className="absolute -inset-12" />
-          <MediaImage media={cover} contentFit="contain" className="flex-1 bg-scrim/30" />
+          <MediaImage media={cover} contentFit="contain" className="flex-1" />
         </Pressable>
       )}
       {cover?.isAiGenerated && <OverlayBadge corner="left" icon="sparkles" label={t('posts.aiLabel')} />}
