@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { MessageText } from '@/components/chat/MessageText';
 import { IconTile } from '@/components/IconTile';
 import { Panel } from '@/components/Panel';
 import type { OcResponse } from '@/services/generated/schema';
@@ -26,7 +27,11 @@ export function OcAboutPanel({ oc }: { oc: OcResponse }) {
             <AppText variant="caption" color="muted">
               {t(`ocs.fields.${name}`)}
             </AppText>
-            <AppText>{oc[name]}</AppText>
+            {name === 'greeting' ? (
+              <MessageText body={oc.greeting} isOwn={false} isStreaming={false} />
+            ) : (
+              <AppText>{oc[name]}</AppText>
+            )}
           </View>
         </View>
       ))}
