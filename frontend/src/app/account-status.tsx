@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/features/navigation/NotFoundScreen';
+export { AccountStatusScreen as default } from '@/features/account/AccountStatusScreen';

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { useDisplayedPushTarget } from '@/hooks/useDisplayedPushTarget';
 import type { GenJobResponse } from '@/services/generated/schema';
 import { isGenJobActive } from '@/utils/genJobs';
 
@@ -25,6 +26,7 @@ type Props = {
 export function GenJobRow({ job, successTitle, successDetail }: Props) {
   const { t } = useTranslation();
   const { cancelJob, isCancelling } = useCancelGenJob(job.id);
+  useDisplayedPushTarget(job.id);
   const [firstResult] = job.results;
   const hasSucceeded = job.status === 'succeeded';
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AppState } from 'react-native';
 
 import { useAppSelector } from '@/hooks/useAppStore';
+import { isPushTargetDisplayed } from '@/hooks/useDisplayedPushTarget';
 import { useIntegrations } from '@/hooks/useIntegrations';
 import type { NotificationResponse } from '@/services/generated/schema';
 import { useMarkNotificationsReadMutation } from '@/services/notifications';
@@ -23,10 +24,11 @@ export function PushReceiver() {
   const handleOpen = useEffectEvent(useOpenNotification());
   const handleReceive = useEffectEvent((notification: NotificationResponse) => {
     const { kind, targetId } = notification;
-    const visiblePath = AppState.currentState === 'background' ? null : pathname;
-    if (visiblePath === getTargetPath(notification)) {
+    const isInBackground = AppState.currentState === 'background';
+    const isTargetOpen = pathname === getTargetPath(notification) || isPushTargetDisplayed(targetId);
+    if (isTargetOpen && !isInBackground) {
       void markNotificationsRead({ targetId });
-    } else if (visiblePath !== '/notifications') {
+    } else if (isInBackground || pathname !== '/notifications') {
       void pushService.displayPush({ ...getNotificationText(t, notification), target: { kind, targetId } });
     }
   });

@@ -14,8 +14,8 @@ export function useOpenNotification(): (target: PushTarget) => void {
     (target) => {
       void markNotificationsRead({ targetId: target.targetId });
       // The Party tab is already at the bottom of the stack.
-      if (target.kind === 'room_removal' && router.canDismiss()) router.dismissAll();
-      router.navigate(getTargetPath(target));
+      if (target.kind === 'room_removal' && router.canDismiss()) router.dismissTo(getTargetPath(target));
+      else router.navigate(getTargetPath(target));
     },
     [markNotificationsRead],
   );

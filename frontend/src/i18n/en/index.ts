@@ -1,4 +1,6 @@
+export { account } from './account';
 export { auth } from './auth';
+export { blocking } from './blocking';
 export { cards } from './cards';
 export { chat } from './chat';
 export { common } from './common';
@@ -19,4 +21,5 @@ export { party } from './party';
 export { posts } from './posts';
 export { profileEditor } from './profileEditor';
 export { profiles } from './profiles';
+export { rules } from './rules';
 export { settings } from './settings';

@@ -1,1 +1,23 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  appSection: 'App',
+  accountSection: 'Privacy and account',
+  notifyProactiveMessages: 'Messages from characters',
+  notifyRepliesAndFollows: 'Replies and follows',
+  notifyFinishedJobs: 'Finished generations',
+  offline: "You're offline. Reconnect to change these.",
+  pushPermissions: {
+    denied: "Notifications are turned off in your phone's settings.",
+    undetermined: 'Penlight needs your OK to show notifications.',
+  },
+  allowPushes: 'Allow',
+  language: 'Language',
+  systemLanguage: 'Same as my phone',
+  languages: { en: 'English', ja: 'Japanese' },
+  languageHint: 'This changes menus and notifications. Posts and chats stay in the language they were written in.',
+  appearance: 'Appearance',
+  appearances: { system: 'System', light: 'Light', dark: 'Dark' },
+  appearanceHint: 'System switches between light and dark along with your phone.',
+  credits: 'Credits',
+  syncing: 'Saving…',
+};

@@ -1,1 +1,23 @@
-export const settings = {};
+export const settings = {
+  title: '設定',
+  appSection: 'アプリ',
+  accountSection: 'プライバシーとアカウント',
+  notifyProactiveMessages: 'キャラからのメッセージ',
+  notifyRepliesAndFollows: 'コメントとフォロー',
+  notifyFinishedJobs: '生成の完了',
+  offline: 'オフラインです。変更するには接続してください。',
+  pushPermissions: {
+    denied: '端末の設定で通知がオフになっています。',
+    undetermined: '通知を表示するには許可が必要です。',
+  },
+  allowPushes: '許可する',
+  language: '言語',
+  systemLanguage: '端末の設定に合わせる',
+  languages: { en: '英語', ja: '日本語' },
+  languageHint: 'メニューと通知の言語が変わります。投稿やチャットは書かれた言語のまま表示されます。',
+  appearance: '外観',
+  appearances: { system: '自動', light: 'ライト', dark: 'ダーク' },
+  appearanceHint: '「自動」では、端末の設定に合わせてライトとダークが切り替わります。',
+  credits: 'クレジット',
+  syncing: '保存中…',
+};

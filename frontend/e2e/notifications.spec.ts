@@ -1,0 +1,29 @@
+import { expect, test } from '@playwright/test';
+
+import { createAccount, openApp } from './support/accounts';
+
+test("a new follower updates the bell, and the notification opens the follower's profile", async ({ page }) => {
+  const [account, follower] = await Promise.all([createAccount(), createAccount('Alex')]);
+  await openApp(page, account);
+  await expect(page.getByRole('button', { name: 'Notifications', exact: true })).toBeVisible();
+
+  await follower.api.post(`/users/${account.id}/follow`);
+  await page.getByRole('button', { name: 'Notifications, 1 unread' }).click();
+  await page.getByRole('button', { name: 'Alex followed you' }).click();
+
+  await expect(page.getByText(`@${follower.handle}`).first()).toBeVisible();
+});
+
+test('the notification of a deleted job says that it is gone', async ({ page }) => {
+  const account = await createAccount();
+  const data = { clientRequestId: crypto.randomUUID(), kind: 'image', prompt: 'A rooftop', style: 'anime' };
+  const job = await (await account.api.post('/gen', { data })).json();
+  await openApp(page, account, '/notifications');
+  const notification = page.getByRole('button', { name: 'Your images are ready' });
+  await expect(notification).toBeVisible();
+
+  await account.api.delete(`/gen/${job.id}`);
+  await notification.click();
+
+  await expect(page.getByText('It may have been deleted or made private.')).toBeVisible();
+});

@@ -1,0 +1,1 @@
+export { DataDeletionScreen as default } from '@/features/account/DataDeletionScreen';

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { ContactRow } from '@/components/account/ContactRow';
+import { useSignOut } from '@/components/account/useSignOut';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Panel } from '@/components/Panel';
+import { OfflineBanner } from '@/components/screen/OfflineBanner';
+import { Screen } from '@/components/screen/Screen';
+import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { EmptyState } from '@/components/states/EmptyState';
+import { useCurrentUser } from '@/hooks/useCurrentUser';
+
+import { CancelDeletionButton } from './components/CancelDeletionButton';
+import { DeletionSchedule } from './components/DeletionSchedule';
+
+/** The only screen of an account that is scheduled for deletion or suspended. */
+export function AccountStatusScreen() {
+  const { t } = useTranslation();
+  const { authSubject, deletionRequestedAt, suspendedAt } = useCurrentUser();
+  const { signOut, isSyncing } = useSignOut();
+  // Neither time is set during the transition that follows a cancellation.
+  const status = suspendedAt && !deletionRequestedAt ? 'suspended' : 'deletionPending';
+
+  return (
+    <Screen>
+      <OfflineBanner />
+      <ScreenScrollView
+        contentClassName="gap-3 px-4 pt-6"
+        footer={
+          <>
+            {deletionRequestedAt ? <CancelDeletionButton /> : null}
+            <Button label={t('account.signOut')} variant="secondary" isBusy={isSyncing} onPress={signOut} />
+          </>
+        }
+      >
+        <EmptyState
+          icon={status === 'suspended' ? 'hand-left-outline' : 'hourglass-outline'}
+          iconColor={status === 'suspended' ? 'danger' : 'warning'}
+          {...t(`account.statuses.${status}`, { returnObjects: true })}
+        />
+        {deletionRequestedAt ? <DeletionSchedule requestedAt={deletionRequestedAt} /> : null}
+        <Panel>
+          <ContactRow />
+        </Panel>
+        <AppText variant="caption" color="muted" className="text-center">
+          {t('account.signedInAs', { email: authSubject })}
+        </AppText>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { InfoRow } from '@/components/InfoRow';
+import { SheetSurface } from '@/components/overlays/SheetSurface';
+import { useToast } from '@/components/overlays/useToast';
+import { ErrorNotice } from '@/components/states/ErrorNotice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useSetUserBlockMutation } from '@/services/blocks';
+import { navigateBack } from '@/utils/navigation';
+
+const EFFECTS = [
+  { name: 'content', icon: 'eye-off-outline' },
+  { name: 'relations', icon: 'people-outline' },
+  { name: 'disclosure', icon: 'notifications-off-outline' },
+] as const;
+
+export function BlockScreen() {
+  const { t } = useTranslation();
+  const { userId, handle } = useLocalSearchParams<{ userId: string; handle: string }>();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { showToast } = useToast();
+  const [setUserBlock, { isLoading, error }] = useSetUserBlockMutation();
+
+  async function blockUser(): Promise<void> {
+    const result = await setUserBlock({ userId, isBlocked: true });
+    if (result.error) return;
+    showToast(t('blocking.blocked', { handle }));
+    // The user may have closed the sheet during the request.
+    if (navigation.isFocused()) navigateBack();
+  }
+
+  return (
+    <SheetSurface isOpen title={t('blocking.title', { handle })} onClose={navigateBack} contentClassName="gap-2.5 px-4">
+      <View className="gap-4 pb-3 pt-1">
+        {EFFECTS.map(({ name, icon }) => (
+          <InfoRow key={name} icon={icon} {...t(`blocking.effects.${name}`, { returnObjects: true })} />
+        ))}
+      </View>
+      <OfflineNotice message={t('blocking.offline')} />
+      {error && isOnline && <ErrorNotice error={error} />}
+      <Button
+        label={t('blocking.block')}
+        variant="danger"
+        isBusy={isLoading}
+        isDisabled={!isOnline}
+        onPress={blockUser}
+      />
+      <Button label={t('common.cancel')} variant="secondary" onPress={navigateBack} />
+    </SheetSurface>
+  );
+}

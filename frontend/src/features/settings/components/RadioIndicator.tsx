@@ -1,0 +1,7 @@
+import { Icon } from '@/components/Icon';
+
+export function RadioIndicator({ isSelected }: { isSelected: boolean }) {
+  return (
+    <Icon name={isSelected ? 'checkmark-circle' : 'ellipse-outline'} size={24} color={isSelected ? 'brand' : 'muted'} />
+  );
+}
