@@ -48,7 +48,7 @@ export function SheetSurface({ isOpen, onClose, title, contentClassName = 'gap-3
   }));
 
   return (
-    <>
+    <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: topInset + GUTTER }]}>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
         <Pressable
           role="button"
@@ -57,32 +57,30 @@ export function SheetSurface({ isOpen, onClose, title, contentClassName = 'gap-3
           className="flex-1 bg-scrim/70 outline-none"
         />
       </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: topInset + GUTTER }]}>
-        <Animated.View style={[styles.sheet, slideStyle]}>
-          <View className="shrink rounded-t-[28px] bg-card-background" onAccessibilityEscape={onClose}>
-            <GestureDetector gesture={dragGesture}>
-              <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
-                <View className="h-1 w-10 self-center rounded-full bg-border" />
-                {title ? (
-                  <AppText role="heading" variant="heading" numberOfLines={3}>
-                    {title}
-                  </AppText>
-                ) : null}
-              </View>
-            </GestureDetector>
-            <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
-              <View className={contentClassName} style={{ paddingBottom: bottomInset }}>
-                {children}
-              </View>
-            </ScrollView>
-          </View>
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </>
+      <Animated.View style={[styles.sheet, slideStyle]}>
+        <View className="shrink rounded-t-[28px] bg-card-background" onAccessibilityEscape={onClose}>
+          <GestureDetector gesture={dragGesture}>
+            <View collapsable={false} className="gap-4 px-4 pb-3 pt-2.5">
+              <View className="h-1 w-10 self-center rounded-full bg-border" />
+              {title ? (
+                <AppText role="heading" variant="heading" numberOfLines={3}>
+                  {title}
+                </AppText>
+              ) : null}
+            </View>
+          </GestureDetector>
+          <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+            <View className={contentClassName} style={{ paddingBottom: bottomInset }}>
+              {children}
+            </View>
+          </ScrollView>
+        </View>
+      </Animated.View>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1 },
 });
