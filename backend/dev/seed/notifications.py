@@ -14,7 +14,7 @@ from app.services.proactive_messages import build_proactive_notification
 from dev.seed.context import SeedContext
 
 UNREAD_COUNT = 3
-MAX_COUNT_PER_KIND = 3
+MAX_COUNT_PER_KIND = 2
 
 
 async def seed_notifications(context: SeedContext) -> None:
@@ -90,7 +90,13 @@ async def _build_comment_notifications(context: SeedContext, user: User) -> list
 
 
 async def _build_follow_notifications(context: SeedContext, user: User) -> list[Notification]:
-    follows = await context.session.scalars(select(UserFollow).where(UserFollow.followee_id == user.id))
+    follows = await context.session.scalars(
+        select(UserFollow)
+        .join(User, User.id == UserFollow.follower_id)
+        .where(UserFollow.followee_id == user.id)
+        .order_by(User.created_at)
+        .limit(MAX_COUNT_PER_KIND)
+    )
     now = context.integrations.clock.get_time()
     return [
         Notification(

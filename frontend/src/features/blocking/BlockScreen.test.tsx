@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@test/renderScreen';
 
@@ -16,10 +16,10 @@ test('closes after blocking the user', async () => {
 });
 
 test('shows the error of a failed request', async () => {
-  const { user, httpClient } = await renderBlockScreen();
+  const { httpClient } = await renderBlockScreen();
   httpClient.stubError('POST /users/:id/block', 503, 'service_unavailable');
 
-  await user.press(screen.getByRole('button', { name: 'Block' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Block' })));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
 });

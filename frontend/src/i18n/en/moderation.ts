@@ -9,7 +9,7 @@ export const moderation = {
     oc_message: 'Report this reply',
     gen_result: 'Report this result',
   },
-  categoryPrompt: "What's wrong with it? Nobody is told who reported.",
+  categoryPrompt: "What's wrong? Your report is anonymous.",
   categories: {
     harassment: 'Bullying or harassment',
     sexual_content: 'Sexual content',
@@ -25,7 +25,7 @@ export const moderation = {
   optionalReason: 'Anything to add? (optional)',
   reasonPlaceholder: 'A few words help our moderators',
   reasonRequired: 'Tell us a little about what happened',
-  snapshotHint: "A moderator sees a copy, even if it's edited or deleted later.",
+  snapshotHint: "A moderator sees a copy, even if it's deleted later.",
   privateChatHint: 'A moderator sees only this reply, not the rest of your chat.',
   offline: "You're offline. Reconnect to send this report.",
   send: 'Send report',

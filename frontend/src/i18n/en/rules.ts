@@ -1,6 +1,6 @@
 export const rules = {
   title: 'Rules and safety',
-  heading: 'A crowd that feels safe to be in',
+  heading: 'Look out for each other',
   introduction: 'Penlight is for fans aged 13 and up. The same rules cover posts, comments, characters and rooms.',
   rulesSection: 'Community rules',
   safetySection: 'Staying safe',

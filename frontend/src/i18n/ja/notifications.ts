@@ -11,10 +11,10 @@ export const notifications = {
   titles: {
     proactive_message: '{{name}}からメッセージが届きました',
     comment: {
-      fan_art: '{{name}}さんがファンアートにコメントしました',
-      oc_share: '{{name}}さんがキャラにコメントしました',
-      card: '{{name}}さんがカードにコメントしました',
-      fanfic: '{{name}}さんが小説にコメントしました',
+      fan_art: '{{name}}さんがファンアートにコメント',
+      oc_share: '{{name}}さんがキャラにコメント',
+      card: '{{name}}さんがカードにコメント',
+      fanfic: '{{name}}さんが小説にコメント',
     },
     follow: '{{name}}さんにフォローされました',
     gen_job_succeeded: { image: '画像ができました', video: '動画ができました' },

@@ -2,7 +2,7 @@ export const settings = {
   title: '設定',
   appSection: 'アプリ',
   accountSection: 'プライバシーとアカウント',
-  notifyProactiveMessages: 'キャラからのメッセージ',
+  notifyProactiveMessages: 'キャラのメッセージ',
   notifyRepliesAndFollows: 'コメントとフォロー',
   notifyFinishedJobs: '生成の完了',
   offline: 'オフラインです。変更するには接続してください。',

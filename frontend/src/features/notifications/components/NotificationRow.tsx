@@ -49,9 +49,7 @@ export const NotificationRow = memo(function NotificationRow({
         >
           <NotificationIcon notification={notification} />
           <View className="flex-1 gap-0.5">
-            <AppText variant="label" numberOfLines={3}>
-              {title}
-            </AppText>
+            <AppText variant="label">{title}</AppText>
             <View className="flex-row gap-1">
               {body ? (
                 <AppText variant="caption" color="muted" numberOfLines={1} className="shrink">

@@ -15,6 +15,7 @@ import { SnapshotText } from './SnapshotText';
 export function ReportPreview({ report }: { report: QueuedReport }) {
   const { t } = useTranslation();
   const { targetType, author, snapshot } = report;
+  const hasAvatar = targetType === 'user' || targetType === 'room_message';
   const isMessage = targetType === 'comment' || targetType === 'room_message' || targetType === 'oc_message';
 
   return (
@@ -39,15 +40,18 @@ export function ReportPreview({ report }: { report: QueuedReport }) {
         </View>
       )}
       {snapshot.roomCover && <RoomCover cover={snapshot.roomCover} className="h-28 rounded-xl" />}
-      <SnapshotMedia report={report} />
+      {!hasAvatar && <SnapshotMedia report={report} variant="gallery" />}
       {snapshot.title ? (
-        <View>
-          <AppText variant="subheading">{snapshot.title}</AppText>
-          {snapshot.handle ? (
-            <AppText variant="caption" color="muted">
-              @{snapshot.handle}
-            </AppText>
-          ) : null}
+        <View className="flex-row items-center gap-3">
+          {hasAvatar && <SnapshotMedia report={report} variant="avatar" />}
+          <View className="flex-1">
+            <AppText variant="subheading">{snapshot.title}</AppText>
+            {snapshot.handle ? (
+              <AppText variant="caption" color="muted">
+                @{snapshot.handle}
+              </AppText>
+            ) : null}
+          </View>
         </View>
       ) : null}
       {snapshot.tags.length > 0 && (
