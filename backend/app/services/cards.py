@@ -18,6 +18,7 @@ from app.models.cards import Card
 from app.models.posts import PostKind
 from app.models.users import User
 from app.schemas.cards import CardCreateRequest, CardPage, CardResponse, CardUpdateRequest
+from app.services.hidden_post_media import require_no_hidden_post
 from app.services.media_access import get_owned_images, load_available_media, load_media_responses
 from app.services.media_references import release_media
 from app.services.oc_access import get_owned_oc
@@ -56,6 +57,8 @@ async def update_card(
     """Replace the content of a card. The post of a published card displays the new content."""
     await _require_valid_content(session, integrations, user, request)
     card = await _get_owned_card(session, user, card_id, for_update=True)
+    if card.published_post_id:
+        await require_no_hidden_post(session, [request.media_id])
     previous_media_id = card.media_id
     for column_name, value in _build_column_values(request).items():
         setattr(card, column_name, value)
@@ -76,6 +79,7 @@ async def publish_card(session: AsyncSession, integrations: Integrations, user: 
     card = await _get_owned_card(session, user, card_id, for_update=True)
     if not await load_available_media(session, [card.media_id]):
         raise ForbiddenError(ErrorCode.HIDDEN_BY_MODERATOR, f"A moderator hid the image of Card {card.id}")
+    await require_no_hidden_post(session, [card.media_id])
     post = await publish_post(session, integrations, user, PostKind.CARD, card.id)
     card.published_post_id = post.id
     await session.commit()

@@ -4,10 +4,11 @@ import pytest
 from sqlalchemy import select, update
 
 from app.models.ocs import OcVisibility
-from app.models.posts import Post, PostVisibility
+from app.models.posts import Post, PostKind, PostVisibility
 from tests.factories.cards import create_card
 from tests.factories.media import create_image_media
 from tests.factories.ocs import create_oc
+from tests.factories.posts import create_post
 
 
 @pytest.fixture
@@ -107,5 +108,28 @@ async def test_card_with_hidden_image_cannot_be_published(client, session, integ
     await session.commit()
 
     response = await client.post(f"/cards/{card.id}/publish")
+
+    assert (response.status_code, response.json()["code"]) == (403, "hidden_by_moderator")
+
+
+async def test_image_of_a_hidden_card_cannot_be_published_on_a_new_card(client, session, user, card, image):
+    await create_post(session, user, kind=PostKind.CARD, ref_id=card.id, visibility=PostVisibility.HIDDEN)
+    new_card = await create_card(session, user, image)
+
+    response = await client.post(f"/cards/{new_card.id}/publish")
+
+    assert (response.status_code, response.json()["code"]) == (403, "hidden_by_moderator")
+
+
+async def test_image_of_hidden_fan_art_cannot_replace_that_of_a_published_card(
+    client, session, integrations, user, card
+):
+    hidden_image = await create_image_media(session, integrations, user)
+    await create_post(session, user, media_ids=[hidden_image.id], visibility=PostVisibility.HIDDEN)
+    await publish_card(client, card)
+
+    response = await client.put(
+        f"/cards/{card.id}", json={"template": "holo", "mediaId": str(hidden_image.id), "fields": card.fields}
+    )
 
     assert (response.status_code, response.json()["code"]) == (403, "hidden_by_moderator")
