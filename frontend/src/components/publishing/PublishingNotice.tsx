@@ -4,6 +4,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AppText } from '../AppText';
 import type { MediaUploads } from '../media/useMediaUploads';
+import { Notice } from '../Notice';
 import { ErrorNotice } from '../states/ErrorNotice';
 
 /** Returns the message that says why a form cannot be published, or null if it can. */
@@ -18,6 +19,9 @@ type Props = { blocker: string | null; error: unknown };
 
 /** Shown above a Publish button: why it is disabled, else why its last attempt failed. */
 export function PublishingNotice({ blocker, error }: Props) {
+  const isOnline = useIsOnline();
+
+  if (blocker && !isOnline) return <Notice tone="warning" icon="cloud-offline-outline" message={blocker} />;
   if (blocker) {
     return (
       <AppText variant="caption" color="muted" aria-live="polite" className="text-center">

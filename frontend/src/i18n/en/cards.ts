@@ -15,6 +15,7 @@ export const cards = {
   deleted: 'Card deleted',
   builder: {
     title: 'Character card',
+    shortTitle: 'Card',
     templateLabel: '{{template}} template',
     character: 'Character',
     picture: 'Picture',

@@ -1,5 +1,5 @@
 export const cards = {
-  templates: { holo: 'ホロ', photocard: 'フォト', ticket: 'チケット', profile: 'プロフィール' },
+  templates: { holo: 'ホロ', photocard: 'フォト', ticket: 'チケット', profile: 'プロフ' },
   cardLabel: '{{template}}カード：{{description}}',
   quotation: '「{{quote}}」',
   ticketHeading: 'スペシャルライブ',
@@ -14,7 +14,8 @@ export const cards = {
     'カードと投稿が、いいねやコメントごと削除されます。元には戻せません。キャラクターと生成した画像は残ります。',
   deleted: 'カードを削除しました',
   builder: {
-    title: 'キャラカード',
+    title: 'カード作成',
+    shortTitle: 'カード',
     templateLabel: '{{template}}テンプレート',
     character: 'キャラクター',
     picture: '画像',
@@ -37,7 +38,7 @@ export const cards = {
     newCard: '新しいカード',
     published: '公開中',
     private: '自分のみ',
-    emptyTitle: 'コレクションを始めよう',
+    emptyTitle: 'カードを集めよう',
     emptyDescription: 'キャラの画像をカードにして、集めたりシェアしたりできます。',
     makeCard: 'カードをつくる',
   },

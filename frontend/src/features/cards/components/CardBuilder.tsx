@@ -96,7 +96,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
   return (
     <Screen>
       <ScreenHeader
-        title={t('cards.builder.title')}
+        title={t(savedCard ? 'cards.builder.shortTitle' : 'cards.builder.title')}
         actions={
           <>
             {(!savedCard || (hasChanges && !postId)) && (

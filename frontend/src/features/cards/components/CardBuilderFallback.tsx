@@ -14,7 +14,7 @@ export function CardBuilderFallback({ query }: { query: QueryResult<unknown> }) 
 
   return (
     <Screen>
-      <ScreenHeader title={t('cards.builder.title')} />
+      <ScreenHeader title={t('cards.builder.shortTitle')} />
       <QueryBoundary
         query={query}
         skeleton={

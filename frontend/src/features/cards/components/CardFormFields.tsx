@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { Chip } from '@/components/Chip';
@@ -63,7 +63,13 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
 
   return (
     <>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4 -my-1"
+        contentContainerClassName="grow justify-center gap-2 px-4 py-1"
+      >
         {TEMPLATES.map((template) => (
           <Chip
             key={template}
@@ -73,7 +79,7 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
             onPress={() => form.setValue('template', template)}
           />
         ))}
-      </View>
+      </ScrollView>
       {isPictureFirst && pictureFields}
       {TEXT_FIELD_NAMES.map((name) => (
         <FormTextField
