@@ -34,7 +34,7 @@ describe('inserting', () => {
     page.continueStory('It rained.');
 
     expect(page.getText()).toBe('She left. It rained. He stayed.');
-    expect(page.getHighlightedTexts()).toEqual(['It rained.']);
+    expect(page.getHighlightedTexts()).toEqual([' It rained.']);
   });
 
   test('keeps selected text', () => {
@@ -122,6 +122,15 @@ describe('Undo', () => {
     expect(page.getText()).toBe('She left.!');
   });
 
+  test('keeps a typed space that the browser reports after the identical joining space', () => {
+    const page = mountPendingStory();
+    page.insertText(PENDING_CONTINUATION.from + 1, ' ');
+
+    undoContinuation(page.view);
+
+    expect(page.getText()).toBe('She left. ');
+  });
+
   test.each([
     ['a bold sentence', buildParagraph(buildText('She left the stage.', 'bold'))],
     ['a list item', buildList('She left the stage.', 'He stayed.')],
@@ -186,6 +195,6 @@ describe('Regenerate', () => {
 
     cancelContinuation(page.view);
 
-    expect([page.getText(), page.getHighlightedTexts()]).toEqual(['She left. It rained.', ['It rained.']]);
+    expect([page.getText(), page.getHighlightedTexts()]).toEqual(['She left. It rained.', [' It rained.']]);
   });
 });

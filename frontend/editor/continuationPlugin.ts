@@ -55,8 +55,17 @@ function isSavedRangeValid(doc: DocumentNode, saved: PendingContinuation): boole
 function mapContinuation(continuation: Continuation, { before, doc, mapping }: Transaction): Continuation | null {
   // The opposite biases keep text that is typed at either edge outside the range.
   const to = mapping.map(continuation.to, -1);
-  const mapped = { ...continuation, from: Math.min(mapping.map(continuation.from, 1), to), to };
-  return serializeInlineContent(doc, mapped) === serializeInlineContent(before, continuation) ? mapped : null;
+  const from = Math.min(mapping.map(continuation.from, 1), to);
+  const size = continuation.to - continuation.from;
+  // ProseMirror derives an edit from a DOM diff, which can place it on the wrong side of an identical edge character.
+  const candidates = [
+    { from, to },
+    { from: Math.max(to - size, 0), to },
+    { from, to: Math.min(from + size, doc.content.size) },
+  ];
+  const expectedContent = serializeInlineContent(before, continuation);
+  const range = candidates.find((candidate) => serializeInlineContent(doc, candidate) === expectedContent);
+  return range ? { ...continuation, ...range } : null;
 }
 
 /** Omits block types, because an edit outside range can change the type of a block that range is part of. */
@@ -71,10 +80,7 @@ function serializeInlineContent(doc: DocumentNode, range: TextRange): string {
 function createDecorations(state: EditorState): DecorationSet | null {
   const continuation = getContinuation(state);
   if (!continuation) return null;
-  const joiningSpaceLength = getRangeText(state.doc, continuation).startsWith(' ') ? 1 : 0;
-  const decorations = [
-    Decoration.inline(continuation.from + joiningSpaceLength, continuation.to, { class: 'continuation' }),
-  ];
+  const decorations = [Decoration.inline(continuation.from, continuation.to, { class: 'continuation' })];
   if (continuation.stateBeforeRequest) {
     decorations.push(Decoration.widget(continuation.to, createStreamCursor, { key: 'stream-cursor' }));
   }

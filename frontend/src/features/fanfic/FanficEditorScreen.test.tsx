@@ -1,0 +1,130 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { draftEdited } from '@/store/fanficDrafts';
+import { changeAppState } from '@test/appState';
+import { createFakeIntegrations } from '@test/createFakeIntegrations';
+import { buildFanfic, buildSaveResponse } from '@test/factories/fanfics';
+import { buildIdol } from '@test/factories/idols';
+import { buildDocument } from '@test/factories/storyDocuments';
+import { renderFanficEditor } from '@test/renderFanficEditor';
+import { advanceTime, renderScreen } from '@test/renderScreen';
+
+import { FanficEditorScreen } from './FanficEditorScreen';
+
+const SAVE_ROUTE = 'PUT /fanfic/:id';
+const params = { fanficId: 'fanfic-1' };
+
+test('embeds a story that contains a closing script tag in the page', async () => {
+  const bodyJson = buildDocument('</script><img onerror=alert(1)> $&');
+
+  const { editorPage } = await renderFanficEditor({ bodyJson });
+
+  expect(editorPage.getConfig().bodyJson).toEqual(bodyJson);
+});
+
+test('saves nothing if the story fails to load', async () => {
+  const integrations = createFakeIntegrations();
+  integrations.httpClient.stubError('GET /fanfic/:id', 503, 'service_unavailable');
+  const { httpClient } = await renderScreen(FanficEditorScreen, { integrations, params });
+
+  await advanceTime(30_000);
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(httpClient.getRequests(SAVE_ROUTE)).toEqual([]);
+});
+
+test('keeps the body if an autosave fires before the page is ready', async () => {
+  const integrations = createFakeIntegrations();
+  integrations.httpClient.stubResponse('GET /fanfic/:id', buildFanfic());
+  const { httpClient, user } = await renderScreen(FanficEditorScreen, { integrations, params });
+
+  await user.type(screen.getByLabelText('Title'), '!');
+  await advanceTime(2000);
+
+  expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([
+    { body: { title: 'Encore!', bodyJson: buildDocument('She left.') } },
+  ]);
+});
+
+test('shows the save state and the word count', async () => {
+  const { reportStory } = await renderFanficEditor();
+
+  await reportStory('She left early.');
+  expect(screen.getByText('Saving · 3 words')).toBeOnTheScreen();
+
+  await advanceTime(2000);
+  expect(screen.getByText('Saved · 3 words')).toBeOnTheScreen();
+});
+
+test('shows "Not saved" if both the phone and the server fail', async () => {
+  const { reportStory, httpClient, keyValueStorage } = await renderFanficEditor();
+  httpClient.stubError(SAVE_ROUTE, 503, 'service_unavailable');
+  keyValueStorage.setItem = () => Promise.reject(new Error('The disk is full'));
+
+  await reportStory('She left early.');
+  await advanceTime(2000);
+
+  expect(screen.getByText('Not saved · 3 words')).toBeOnTheScreen();
+});
+
+test('leaving waits for the last keystrokes and saves them', async () => {
+  const { publishPageEvent, pressButton, reportStory, httpClient, getPathname } = await renderFanficEditor();
+  await publishPageEvent({ type: 'story-change-scheduled' });
+
+  await pressButton('Back');
+  await reportStory('She left early.');
+
+  expect(getPathname()).toBe('/');
+  expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([{ body: { bodyJson: buildDocument('She left early.') } }]);
+});
+
+test('reloads the page with the latest draft after its process is terminated', async () => {
+  const { editorPage, reportStory } = await renderFanficEditor();
+  await reportStory('She left early.');
+
+  await act(async () => editorPage.terminateProcess());
+
+  expect(editorPage.getConfig().bodyJson).toEqual(buildDocument('She left early.'));
+});
+
+test('reloads the page after a second editor on the stack has changed the story', async () => {
+  const { editorPage, store } = await renderFanficEditor();
+  await act(async () => router.push('/stories/fanfic-1'));
+  await act(async () => store.dispatch(draftEdited('fanfic-1', { bodyJson: buildDocument('She stayed.') })));
+
+  await act(async () => router.back());
+
+  expect(editorPage.getConfig().bodyJson).toEqual(buildDocument('She stayed.'));
+});
+
+test("loads another device's version on returning to the foreground", async () => {
+  const { editorPage, httpClient } = await renderFanficEditor();
+  httpClient.stubResponse('GET /fanfic/:id', buildFanfic({ version: 2, bodyJson: buildDocument('Tablet.') }));
+
+  await act(async () => changeAppState('active'));
+
+  expect(editorPage.getConfig().bodyJson).toEqual(buildDocument('Tablet.'));
+});
+
+test("links to the copy of another device's text after a conflict", async () => {
+  const { httpClient, reportStory, pressButton, getPathname } = await renderFanficEditor();
+  httpClient.stubResponse(SAVE_ROUTE, buildSaveResponse({ conflictCopyId: 'fanfic-copy' }));
+  await reportStory('She left early.');
+  await advanceTime(2000);
+
+  await pressButton('Open');
+
+  expect(getPathname()).toBe('/stories/fanfic-copy');
+});
+
+test('saves a tag chosen in the picker', async () => {
+  const { httpClient, pressButton } = await renderFanficEditor();
+  httpClient.stubResponse('GET /idols', { items: [buildIdol({ id: 'idol-aria', name: 'Aria' })] });
+  await pressButton('Tag characters');
+
+  await pressButton('Aria');
+  await advanceTime(2000);
+
+  expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([{ body: { tags: ['idol-aria'] } }]);
+});
