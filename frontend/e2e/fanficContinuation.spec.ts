@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { buildDocument } from '../test/factories/storyDocuments';
 import { openApp } from './support/accounts';
 import { locateEditor, openStory } from './support/fanfics';
+import { buildDocument } from '../test/factories/storyDocuments';
 
 test('acceptance check 8: Undo of a continuation restores a 500-character story exactly', async ({ page }) => {
   const original = buildDocument(`${'Aria sang. '.repeat(45)}Done.`);

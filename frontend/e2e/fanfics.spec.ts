@@ -1,8 +1,8 @@
 import { expect, test } from '@playwright/test';
 
-import { buildDocument, buildList, buildParagraph, buildText } from '../test/factories/storyDocuments';
 import { createAccount, openApp } from './support/accounts';
 import { locateEditor, openStory } from './support/fanfics';
+import { buildDocument, buildList, buildParagraph, buildText } from '../test/factories/storyDocuments';
 
 const MARKUP = '</script><img src=x onerror=alert(1)>';
 

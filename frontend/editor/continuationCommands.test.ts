@@ -172,6 +172,18 @@ describe('the pending state', () => {
     expect(getHighlightedTexts()).toEqual([]);
   });
 
+  test('ends with deleting the range, even beside identical text', () => {
+    const { view, getHighlightedTexts } = mountEditorPage(buildDocument('Go. Go. Go.'), {
+      from: 8,
+      to: 12,
+      text: ' Go.',
+    });
+
+    view.dispatch(view.state.tr.delete(8, 12));
+
+    expect(getHighlightedTexts()).toEqual([]);
+  });
+
   test('is not restored from a range that holds other text', () => {
     const page = mountEditorPage(buildDocument('She left. He stayed behind.'), PENDING_CONTINUATION);
 

@@ -16,7 +16,7 @@ export function getPrecedingText(state: EditorState): string {
 }
 
 export function startContinuation(view: EditorView): void {
-  // Losing the focus commits an active IME composition and closes the keyboard.
+  // Closes the keyboard, which would cover the streamed text.
   view.dom.blur();
   const { state } = view;
   view.dispatch(setContinuation(state.tr, { stateBeforeRequest: state, ...getTargetRange(state) }));
@@ -31,6 +31,7 @@ export function streamContinuation(view: EditorView, text: string): void {
 }
 
 export function finishContinuation(view: EditorView, text: string): void {
+  commitComposition(view);
   const continuation = getContinuation(view.state);
   if (!continuation) return;
   const transaction = view.state.tr;
@@ -47,15 +48,22 @@ export function cancelContinuation(view: EditorView): void {
 }
 
 export function undoContinuation(view: EditorView): void {
+  commitComposition(view);
   const continuation = getContinuation(view.state);
   if (continuation) view.dispatch(setContinuation(view.state.tr.delete(continuation.from, continuation.to), null));
 }
 
 /** Removes the pending text and inserts it again as an ordinary edit, which the toolbar's undo can revert. */
 export function acceptContinuation(view: EditorView): void {
+  commitComposition(view);
   const acceptedState = view.state;
   undoContinuation(view);
   view.dispatch(restoreState(view.state.tr, acceptedState));
+}
+
+/** A document change beside an active IME composition duplicates the composed text. Losing the focus commits it. */
+function commitComposition(view: EditorView): void {
+  if (view.composing) view.dom.blur();
 }
 
 function getTargetRange(state: EditorState): TextRange {

@@ -55,7 +55,9 @@ function isSavedRangeValid(doc: DocumentNode, saved: PendingContinuation): boole
 function mapContinuation(continuation: Continuation, { before, doc, mapping }: Transaction): Continuation | null {
   // The opposite biases keep text that is typed at either edge outside the range.
   const to = mapping.map(continuation.to, -1);
-  const from = Math.min(mapping.map(continuation.from, 1), to);
+  const from = mapping.map(continuation.from, 1);
+  if (from >= to) return null;
+
   const size = continuation.to - continuation.from;
   // ProseMirror derives an edit from a DOM diff, which can place it on the wrong side of an identical edge character.
   const candidates = [

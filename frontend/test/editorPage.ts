@@ -4,7 +4,6 @@ import { act } from 'react';
 
 import type { PendingContinuation } from '@/services/generated/schema';
 import type { StoryDocument } from '@/utils/storyDocuments';
-
 import { finishContinuation, startContinuation } from '@editor/continuationCommands';
 import { mountEditor } from '@editor/mountEditor';
 import type { PageEvent } from '@editor/protocol';

@@ -29,10 +29,15 @@ export async function renderFanficEditor(overrides: Partial<FanficResponse> = {}
     reportStory: (text: string, pendingContinuation: PendingContinuation | null = null) =>
       publishPageEvent({
         type: 'story-changed',
-        payload: { bodyJson: buildDocument(text), pendingContinuation, excerpt: text, wordCount: text.split(' ').length },
+        payload: {
+          bodyJson: buildDocument(text),
+          pendingContinuation,
+          excerpt: text,
+          wordCount: text.split(' ').length,
+        },
       }),
     async pressButton(name: string) {
-      await result.user.press(screen.getByRole('button', { name }));
+      await result.user.press(await screen.findByRole('button', { name }));
       await advanceTime(SHEET_ANIMATION_MS);
     },
   };

@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// Instantiates the mock below before expo-router's testing library registers its own.
+import 'react-native-reanimated';
 
 jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),

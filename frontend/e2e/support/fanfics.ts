@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { buildDocument } from '../../test/factories/storyDocuments';
 import { createAccount, openApp } from './accounts';
+import { buildDocument } from '../../test/factories/storyDocuments';
 
 export function locateEditor(page: Page) {
   const body = page.frameLocator('iframe:visible').getByRole('textbox');

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { draftEdited } from '@/store/fanficDrafts';
 import { changeAppState } from '@test/appState';
@@ -127,4 +128,23 @@ test('saves a tag chosen in the picker', async () => {
   await advanceTime(2000);
 
   expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([{ body: { tags: ['idol-aria'] } }]);
+});
+
+describe('with the keyboard open in the body', () => {
+  beforeEach(() => jest.mocked(useKeyboardState).mockReturnValue(true));
+  afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
+
+  test('hides the title', async () => {
+    await renderFanficEditor();
+
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  test('Done removes the focus from the page', async () => {
+    const { editorPage, pressButton } = await renderFanficEditor();
+
+    await pressButton('Done');
+
+    expect(editorPage.commands.at(-1)).toEqual({ type: 'blur' });
+  });
 });

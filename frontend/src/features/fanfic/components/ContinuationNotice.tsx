@@ -13,12 +13,12 @@ export function ContinuationNotice({ error }: { error: ContinuationError | null 
 
   if (!isOnline) return <Notice tone="muted" icon="cloud-offline-outline" message={t('fanfic.continuation.offline')} />;
   switch (error?.code) {
+    // FanficEditor shows the support card in a sheet.
+    case 'self_harm_support':
     case undefined:
       return null;
     case 'missing_context':
       return <Notice tone="muted" icon="bulb-outline" message={t('fanfic.continuation.missingContext')} />;
-    case 'self_harm_support':
-      return <Notice tone="success" icon="heart-outline" message={getErrorMessage(error)} />;
     case 'ai_refused':
       return <Notice tone="warning" message={t('fanfic.continuation.refused')} />;
     default:

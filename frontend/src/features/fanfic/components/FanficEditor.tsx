@@ -5,8 +5,10 @@ import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-co
 
 import { Button } from '@/components/Button';
 import { StoryTextSkeleton } from '@/components/fanfic/StoryTextSkeleton';
+import { Sheet } from '@/components/overlays/Sheet';
 import { BackButton } from '@/components/screen/BackButton';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
+import { SupportCard } from '@/components/SupportCard';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIntegrations } from '@/hooks/useIntegrations';
@@ -77,11 +79,7 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
       )}
 
       <View className="flex-1">
-        <EditorView
-          editor={page.editor}
-          backgroundColor={colors.background}
-          onProcessTerminated={onReloadRequired}
-        />
+        <EditorView editor={page.editor} backgroundColor={colors.background} onProcessTerminated={onReloadRequired} />
         {!page.isReady && (
           <View className="absolute inset-0 overflow-hidden bg-background px-5 pt-2">
             <StoryTextSkeleton />
@@ -93,6 +91,10 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
         <ContinuationPanel continuation={continuation} isDisabled={!page.isReady} isCompact={isKeyboardVisible} />
         <FormatToolbar editor={page.editor} isDisabled={!page.isReady || continuation.isRequestActive} />
       </View>
+
+      <Sheet isOpen={continuation.error?.code === 'self_harm_support'} onClose={continuation.dismissError}>
+        <SupportCard onDismiss={continuation.dismissError} />
+      </Sheet>
     </KeyboardAvoidingView>
   );
 }
