@@ -81,6 +81,9 @@ export const fanficDraftsSlice = createSlice({
     },
     draftRemoved({ draftsById }, { payload: fanficId }: PayloadAction<string>) {
       delete draftsById[fanficId];
+      for (const draft of Object.values(draftsById)) {
+        if (draft.conflictCopyId === fanficId) draft.conflictCopyId = null;
+      }
     },
     conflictDismissed({ draftsById }, { payload: fanficId }: PayloadAction<string>) {
       const draft = draftsById[fanficId];

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -27,7 +27,9 @@ export function TagField({ tags, onChange }: TagSelection) {
         contentContainerClassName="gap-2 px-5 py-1"
       >
         {tags.map((tag) => (
-          <StoryTagChip key={tag.id} tag={tag} onPress={openPicker} />
+          <View key={tag.id} className="max-w-44">
+            <StoryTagChip tag={tag} onPress={openPicker} />
+          </View>
         ))}
         <Chip
           icon="add"
