@@ -4,8 +4,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { AppText } from '../AppText';
 import type { MediaUploads } from '../media/useMediaUploads';
-import { Notice } from '../Notice';
 import { ErrorNotice } from '../states/ErrorNotice';
+import { OfflineNotice } from '../states/OfflineNotice';
 
 /** Returns the message that says why a form cannot be published, or null if it can. */
 export function usePublishingBlocker(uploads: MediaUploads, missingInputMessage: string | null): string | null {
@@ -21,7 +21,7 @@ type Props = { blocker: string | null; error: unknown };
 export function PublishingNotice({ blocker, error }: Props) {
   const isOnline = useIsOnline();
 
-  if (blocker && !isOnline) return <Notice tone="warning" icon="cloud-offline-outline" message={blocker} />;
+  if (blocker && !isOnline) return <OfflineNotice message={blocker} />;
   if (blocker) {
     return (
       <AppText variant="caption" color="muted" aria-live="polite" className="text-center">
