@@ -48,9 +48,9 @@ async def seed_engagement(context: SeedContext, posts: list[Post]) -> None:
     for post in posts:
         peer_ids = random.sample([user_id for user_id in creator_ids if user_id != post.author_user_id], 2)
         fan_count = random.randint(180, 460) if post.kind is PostKind.IDOL_POST else random.randint(20, 180)
-        audience_ids = peer_ids + random.sample(fan_ids, fan_count)
-        await _seed_likes(context, post, audience_ids)
-        _seed_comments(context, random, post, audience_ids)
+        liker_ids = random.sample(fan_ids, fan_count)
+        await _seed_likes(context, post, liker_ids)
+        _seed_comments(context, random, post, peer_ids + liker_ids)
 
 
 async def _seed_fans(context: SeedContext, random: Random) -> list[UUID]:

@@ -1,5 +1,6 @@
 """The captions and comments of the seeded posts. Each list of posts is ordered from newest to oldest."""
 
+from app.models.gen_jobs import GenJobStyle
 from app.models.posts import PostKind
 
 # (idol, suffixes of files under artwork/idols, caption)
@@ -32,6 +33,16 @@ FAN_ART = [
     ("mochi", "Aria", "aria-2", "My first watercolour. Be gentle!"),
 ]
 
+# (author's handle, idol, style applied to the idol's avatar, caption)
+GENERATED_FAN_ART = [
+    ("rue", "Ren", GenJobStyle.MANGA, "If Ren had his own manga"),
+    ("tavi", "Aria", GenJobStyle.RETRO, "Aria, but it’s 1986"),
+    ("mochi", "Yuna", GenJobStyle.PASTEL, "Yuna in soft focus"),
+    ("inkwell", "Sol", GenJobStyle.RETRO, "Found on an old cassette"),
+    ("mochi", "Nova", GenJobStyle.PASTEL, "Mint macaron Nova"),
+    ("rue", "Haru", GenJobStyle.MANGA, "Chapter one: the new kid"),
+]
+
 COMMENT_BODIES_BY_KIND = {
     PostKind.IDOL_POST: [
         "I was not ready for this today",
@@ -45,7 +56,7 @@ COMMENT_BODIES_BY_KIND = {
         "So proud of you",
     ],
     PostKind.FAN_ART: [
-        "the colours on this!!",
+        "the details on this!!",
         "How long did it take you?",
         "This needs to be official merch",
         "You got the expression exactly right",

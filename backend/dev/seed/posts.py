@@ -1,14 +1,20 @@
 from datetime import timedelta
+from io import BytesIO
 from itertools import chain, zip_longest
 
 from sqlalchemy import select
 
 from app.models.gen_jobs import GenJob, GenJobKind, GenJobStatus
+from app.models.media import Media
 from app.models.posts import Post, PostKind
+from app.services.image_processing import process_image
+from app.services.media_store import store_media
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
 from dev.seed.engagement import seed_engagement
-from dev.seed.post_content import FAN_ART, IDOL_POSTS
+from dev.seed.post_content import FAN_ART, GENERATED_FAN_ART, IDOL_POSTS
+from dev.settings import ARTWORK_DIRECTORY
+from dev.stand_ins.artwork_styles import encode_styled_artwork
 
 
 async def seed_posts(context: SeedContext) -> None:
@@ -28,16 +34,26 @@ async def _seed_idol_posts(context: SeedContext) -> None:
 
 async def _seed_fan_art(context: SeedContext) -> None:
     for handle, idol_name, file_name, caption in FAN_ART:
-        author = context.users_by_handle[handle]
-        media = await store_artwork(context, author, f"fan-art/{file_name}.webp")
-        post = Post(
-            kind=PostKind.FAN_ART,
-            author_user_id=author.id,
-            idol_id=context.idols_by_name[idol_name].id,
-            caption=caption,
-            media_ids=[media.id],
-        )
-        context.session.add(post)
+        media = await store_artwork(context, context.users_by_handle[handle], f"fan-art/{file_name}.webp")
+        _add_fan_art(context, media, idol_name, caption)
+
+    for handle, idol_name, style, caption in GENERATED_FAN_ART:
+        content = encode_styled_artwork(ARTWORK_DIRECTORY / f"idols/{idol_name.lower()}-avatar.webp", style)
+        owner_id = context.users_by_handle[handle].id
+        image = process_image(BytesIO(content))
+        media = await store_media(context.session, context.integrations, owner_id, image, is_ai_generated=True)
+        _add_fan_art(context, media, idol_name, caption)
+
+
+def _add_fan_art(context: SeedContext, media: Media, idol_name: str, caption: str) -> None:
+    post = Post(
+        kind=PostKind.FAN_ART,
+        author_user_id=media.owner_id,
+        idol_id=context.idols_by_name[idol_name].id,
+        caption=caption,
+        media_ids=[media.id],
+    )
+    context.session.add(post)
 
 
 async def _publish_generated_videos(context: SeedContext) -> None:
