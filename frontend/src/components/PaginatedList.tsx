@@ -34,6 +34,7 @@ export function PaginatedList<Item extends { id: string }>({
   skeleton = <RowListSkeleton />,
   contentContainerStyle,
   onRefresh,
+  progressViewOffset,
   ...listProps
 }: PaginatedListProps<Item>) {
   const { t } = useTranslation();
@@ -68,6 +69,7 @@ export function PaginatedList<Item extends { id: string }>({
         <RefreshControl
           refreshing={isRefreshing}
           onRefresh={refreshFirstPage}
+          progressViewOffset={progressViewOffset}
           tintColor={colors.brand}
           colors={[colors['brand-fill']]}
         />

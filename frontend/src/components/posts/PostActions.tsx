@@ -6,6 +6,7 @@ import { formatCompactNumber } from '@/utils/formatNumbers';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { AiLabel } from './AiLabel';
 import { LikeButton } from './LikeButton';
 
 type Props = { post: PostResponse; onPressComments: () => void };
@@ -28,11 +29,8 @@ export function PostActions({ post, onPressComments }: Props) {
         </AppText>
       </Pressable>
       {post.isAiGenerated && (
-        <View className="flex-1 flex-row items-center justify-end gap-1">
-          <Icon name="sparkles" size={14} color="ai-accent" />
-          <AppText variant="caption" font="semibold" color="ai-accent" className="shrink">
-            {t('posts.aiLabel')}
-          </AppText>
+        <View className="flex-1 items-end">
+          <AiLabel text={t('posts.aiLabel')} />
         </View>
       )}
     </View>

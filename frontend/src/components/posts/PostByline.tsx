@@ -1,6 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { router } from 'expo-router';
 import { Pressable, View } from 'react-native';
 
+import { useCurrentTime } from '@/hooks/useCurrentTime';
 import type { PostResponse } from '@/services/generated/schema';
 import { formatRelativeTime } from '@/utils/formatDates';
 
@@ -12,6 +14,8 @@ import { IdolName } from '../idols/IdolName';
 /** The publisher and the time of a post. It fills the rest of its row, and opens the publisher's profile. */
 export function PostByline({ post }: { post: PostResponse }) {
   const { name, avatar, href } = getPublisher(post);
+  // The card is memoized, so the relative time needs its own trigger to update.
+  useCurrentTime(millisecondsInMinute);
 
   return (
     <Pressable

@@ -7,9 +7,9 @@ import { GUTTER } from '@/constants/theme';
 import type { PostResponse } from '@/services/generated/schema';
 
 import { AppText } from '../AppText';
+import { AiLabel } from './AiLabel';
 import { TileCover } from './covers/TileCover';
 import { LikeButton } from './LikeButton';
-import { OverlayBadge } from './OverlayBadge';
 import { getPostAccessibilityLabel, getPostTitle, getPublisher, isIdolNote } from './postContent';
 import { useOpenPost } from './useOpenPost';
 
@@ -23,7 +23,7 @@ export const PostTile = memo(function PostTile({ post }: { post: PostResponse })
   return (
     <View
       role="article"
-      className="overflow-hidden rounded-tile bg-card-background"
+      className="overflow-hidden rounded-thumbnail bg-card-background"
       style={{ marginHorizontal: TILE_GAP / 2, marginBottom: TILE_GAP }}
     >
       <Pressable
@@ -33,12 +33,14 @@ export const PostTile = memo(function PostTile({ post }: { post: PostResponse })
         className="active:opacity-80"
       >
         <TileCover post={post} width={width} />
-        {post.isAiGenerated && <OverlayBadge corner="right" icon="sparkles" label={t('posts.aiBadge')} />}
         <View className="gap-0.5 px-2.5 pb-[13px] pt-2.5">
           {!isIdolNote(post) && (
-            <AppText variant="label" numberOfLines={2}>
-              {getPostTitle(post)}
-            </AppText>
+            <View className="flex-row items-start gap-1.5">
+              <AppText variant="label" numberOfLines={2} className="flex-1">
+                {getPostTitle(post)}
+              </AppText>
+              {post.isAiGenerated && <AiLabel text={t('posts.aiBadge')} />}
+            </View>
           )}
           <AppText variant="caption" color="muted" numberOfLines={1} className="pr-14">
             {post.author ? `@${post.author.handle}` : getPublisher(post).name}

@@ -21,7 +21,8 @@ export function hasOwnMedia({ oc, card, media }: PostResponse): boolean {
 }
 
 export function getPostTitle({ kind, caption, oc, card, fanfic }: PostResponse): string {
-  return oc?.name || card?.fields.title || fanfic?.title || caption || i18n.t(`posts.kinds.${kind}`);
+  if (card) return [card.fields.title, card.fields.subtitle].filter(Boolean).join(' · ');
+  return oc?.name || fanfic?.title || caption || i18n.t(`posts.kinds.${kind}`);
 }
 
 export function getPostAccessibilityLabel(post: PostResponse): string {

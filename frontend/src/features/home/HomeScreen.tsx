@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
+import { NotificationBell } from '@/components/notifications/NotificationBell';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
@@ -34,6 +35,7 @@ export function HomeScreen() {
               accessibilityLabel={t('idols.search')}
               onPress={() => router.navigate('/idols')}
             />
+            <NotificationBell />
           </>
         }
       />

@@ -45,7 +45,7 @@ export function PostDetailScreen() {
           </Skeleton>
         }
       >
-        {(post) => <PostThread post={post} />}
+        {(post) => <PostThread post={post} onRefresh={postQuery.refetch} />}
       </QueryBoundary>
     </Screen>
   );

@@ -12,6 +12,7 @@ export const posts = {
   create: { oc_share: 'Create a character', card: 'Make a card', fan_art: 'Share fan art', fanfic: 'Write a story' },
   tileLabel: '{{title}}, by {{name}}',
   mediaPosition: 'Open item {{position}} of {{total}}',
+  viewPicture: 'Shows the picture full screen',
   aiBadge: 'AI',
   aiLabel: 'Made with AI',
   fanArtOf: 'Fan art of {{name}}',

@@ -12,6 +12,7 @@ export const posts = {
   create: { oc_share: 'キャラを作る', card: 'カードを作る', fan_art: 'ファンアートを投稿', fanfic: '小説を書く' },
   tileLabel: '{{title}}、{{name}}の投稿',
   mediaPosition: '{{total}}件中{{position}}件目を開く',
+  viewPicture: '画像を全画面で表示します',
   aiBadge: 'AI',
   aiLabel: 'AIで生成',
   fanArtOf: '{{name}}のファンアート',

@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { PaginatedList } from '@/components/PaginatedList';
 import { POST_CARD_LAYOUT } from '@/components/posts/postListLayouts';
+import { FloatingHeader } from '@/components/screen/FloatingHeader';
 import { Screen } from '@/components/screen/Screen';
 import { EmptyState } from '@/components/states/EmptyState';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
@@ -12,16 +14,16 @@ import { useListPostsInfiniteQuery } from '@/services/posts';
 
 import { FAN_ART_GRID_LAYOUT } from './fanArtGridLayout';
 import { IdolProfileHeader } from './IdolProfileHeader';
-import { IdolTopBar } from './IdolTopBar';
 
 const POST_KINDS = ['idol_post', 'fan_art'] as const;
-// The scroll offset at which the avatar reaches the top bar.
-const TOP_BAR_COLLAPSE_OFFSET = 120;
+// The scroll offset at which the avatar reaches the header.
+const BANNER_SCROLL_RANGE = 120;
 
 export function IdolProfile({ idol }: { idol: IdolResponse }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState<(typeof POST_KINDS)[number]>('idol_post');
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [isBannerVisible, setIsBannerVisible] = useState(true);
+  const insets = useSafeAreaInsets();
   const postsQuery = useListPostsInfiniteQuery({ path: `/idols/${idol.id}/posts`, kind });
 
   function openFanArtComposer(): void {
@@ -30,11 +32,12 @@ export function IdolProfile({ idol }: { idol: IdolResponse }) {
 
   return (
     <Screen isFullBleed>
-      <IdolTopBar name={idol.name} isCollapsed={isCollapsed} />
+      <FloatingHeader title={idol.name} isOverArtwork={isBannerVisible} />
       <PaginatedList
         {...(kind === 'fan_art' ? FAN_ART_GRID_LAYOUT : POST_CARD_LAYOUT)}
         query={postsQuery}
-        onScroll={({ nativeEvent }) => setIsCollapsed(nativeEvent.contentOffset.y > TOP_BAR_COLLAPSE_OFFSET)}
+        onScroll={({ nativeEvent }) => setIsBannerVisible(nativeEvent.contentOffset.y < BANNER_SCROLL_RANGE)}
+        progressViewOffset={insets.top}
         ListHeaderComponent={
           <>
             <IdolProfileHeader idol={idol} onShareFanArt={openFanArtComposer} />

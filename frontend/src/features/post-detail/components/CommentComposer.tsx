@@ -8,9 +8,9 @@ import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmatio
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
+import { ErrorNotice } from '@/components/states/ErrorNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCreateCommentMutation } from '@/services/comments';
-import { getErrorMessage } from '@/services/errorMessages';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import { playLightHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/textValidation';
@@ -45,7 +45,7 @@ export function CommentComposer({ postId, onSent }: Props) {
   return (
     <ScreenFooter>
       {!isOnline && <Notice tone="muted" icon="cloud-offline-outline" message={t('posts.comments.offline')} />}
-      {isOnline && error && <Notice message={getErrorMessage(error)} />}
+      {isOnline && error && <ErrorNotice error={error} />}
       <View className="flex-row items-end gap-2">
         <View className="flex-1">
           <TextField

@@ -7,7 +7,6 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { StoryReader } from '@/components/fanfic/StoryReader';
 import { UserFollowButton } from '@/components/follows/UserFollowButton';
-import { WorkCover } from '@/components/posts/covers/WorkCover';
 import { FanArtIdolChip } from '@/components/posts/FanArtIdolChip';
 import { PostByline } from '@/components/posts/PostByline';
 import { hasOwnMedia, isIdolNote } from '@/components/posts/postContent';
@@ -15,15 +14,14 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PostResponse } from '@/services/generated/schema';
 
 import { PostMedia } from './PostMedia';
-
-const CARD_WIDTH_RATIO = 0.78;
+import { ZoomableWorkCover } from './ZoomableWorkCover';
 
 function PostWork({ post }: { post: PostResponse }) {
   const { width } = useSafeAreaFrame();
 
   if (post.fanfic) return <StoryReader story={post.fanfic} />;
   if (hasOwnMedia(post)) return <PostMedia media={post.media} width={width} />;
-  return <WorkCover post={post} cardWidth={width * CARD_WIDTH_RATIO} />;
+  return <ZoomableWorkCover post={post} width={width} />;
 }
 
 export function PostBody({ post }: { post: PostResponse }) {

@@ -15,8 +15,10 @@ import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { PostBody } from './PostBody';
 
+type Props = { post: PostResponse; onRefresh: () => void };
+
 /** A post, followed by its comments and the comment composer. */
-export function PostThread({ post }: { post: PostResponse }) {
+export function PostThread({ post, onRefresh }: Props) {
   const { t } = useTranslation();
   const commentsQuery = useListCommentsInfiniteQuery(post.id);
   const listRef = useRef<FlashListRef<CommentResponse>>(null);
@@ -37,6 +39,7 @@ export function PostThread({ post }: { post: PostResponse }) {
       <PaginatedList
         ref={listRef}
         query={commentsQuery}
+        onRefresh={onRefresh}
         renderItem={renderComment}
         keyboardDismissMode="on-drag"
         skeleton={<RowListSkeleton rowCount={3} />}
