@@ -1,18 +1,14 @@
-import { readFileSync } from 'node:fs';
-
 import { expect, test, type Page } from '@playwright/test';
 
 import { createAccount, openApp, type Account } from './support/accounts';
+import { uploadArtwork } from './support/artwork';
 import { API_URL } from './support/environment';
-
-const ARTWORK_PATH = '../backend/dev/artwork/fan-art/aria-1.webp';
 
 /** Creates a fan who follows an artist with one fan art post. */
 async function createFollowedPost() {
   const [fan, artist] = await Promise.all([createAccount(), createAccount('Robin')]);
-  const file = { name: 'art.webp', mimeType: 'image/webp', buffer: readFileSync(ARTWORK_PATH) };
-  const media = await (await artist.api.post('/media', { multipart: { file } })).json();
-  const data = { clientRequestId: crypto.randomUUID(), mediaIds: [media.id], caption: `Sketch ${artist.handle}` };
+  const mediaId = await uploadArtwork(artist, 'fan-art/aria-1.webp');
+  const data = { clientRequestId: crypto.randomUUID(), mediaIds: [mediaId], caption: `Sketch ${artist.handle}` };
   const post = await (await artist.api.post('/posts', { data })).json();
   await fan.api.post(`/users/${artist.id}/follow`);
   return { fan, artist, post };

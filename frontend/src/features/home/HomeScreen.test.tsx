@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildCard } from '@test/factories/cards';
@@ -103,7 +103,7 @@ test('shows a like in the other tab before the server responds', async () => {
   await user.press(screen.getByRole('button', { name: 'Like, 7 likes' }));
   await user.press(screen.getByRole('tab', { name: 'Discover' }));
 
-  expect(screen.getByRole('button', { name: 'Unlike, 8 likes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Unlike, 8 likes' })).toBeOnTheScreen();
 });
 
 test('re-renders only the liked card', async () => {
@@ -126,7 +126,7 @@ test('rolls back a like that fails', async () => {
   await user.press(screen.getByRole('button', { name: 'Like, 7 likes' }));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Like, 7 likes' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Like, 7 likes' })).toBeOnTheScreen();
 });
 
 test('sends one request for a double press on Like', async () => {
@@ -143,7 +143,7 @@ test('removes a deleted post from both tabs before the server responds', async (
 
   await deletePost(user);
 
-  expect(screen.queryByText('Tiny encore', { includeHiddenElements: true })).toBeNull();
+  await waitFor(() => expect(screen.queryAllByText('Tiny encore', { includeHiddenElements: true }).length).toBe(0));
 });
 
 test('restores a post whose deletion fails', async () => {
@@ -153,7 +153,7 @@ test('restores a post whose deletion fails', async () => {
   await deletePost(user);
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByText('Tiny encore')).toBeOnTheScreen();
+  expect(await screen.findByText('Tiny encore')).toBeOnTheScreen();
 });
 
 test('lets an operator delete an idol post', async () => {

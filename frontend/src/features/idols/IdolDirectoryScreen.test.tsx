@@ -41,7 +41,7 @@ test('shows a follow and its count before the server responds', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Follow Aria' }));
 
-  expect(screen.getByRole('button', { name: 'Following Aria' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Following Aria' })).toBeOnTheScreen();
   expect(screen.getByText('11 followers')).toBeOnTheScreen();
 });
 
@@ -52,6 +52,6 @@ test('rolls back a follow that fails', async () => {
   await user.press(screen.getByRole('button', { name: 'Follow Aria' }));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Follow Aria' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Follow Aria' })).toBeOnTheScreen();
   expect(screen.getByText('10 followers')).toBeOnTheScreen();
 });

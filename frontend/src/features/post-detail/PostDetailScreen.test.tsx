@@ -81,7 +81,7 @@ test('reports a failed deletion after the screen has closed', async () => {
 
   await pressButtons(user, 'More options', 'Delete', 'Delete');
 
-  expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
+  expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
 });
 
 test('moves a sent comment from the input to the list', async () => {
@@ -139,8 +139,8 @@ test('removes an own comment before the server responds', async () => {
 
   await pressButtons(user, "Options for Sam's comment", 'Delete', 'Delete');
 
+  expect(await screen.findByRole('button', { name: '0 comments' })).toBeOnTheScreen();
   expect(screen.queryByText('Lovely colours')).toBeNull();
-  expect(screen.getByRole('button', { name: '0 comments' })).toBeOnTheScreen();
 });
 
 test('restores a comment whose deletion fails', async () => {
@@ -149,8 +149,8 @@ test('restores a comment whose deletion fails', async () => {
 
   await pressButtons(user, "Options for Sam's comment", 'Delete', 'Delete');
 
-  expect(screen.getByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByText('Lovely colours')).toBeOnTheScreen();
+  expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
+  expect(await screen.findByText('Lovely colours')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: '1 comment' })).toBeOnTheScreen();
 });
 

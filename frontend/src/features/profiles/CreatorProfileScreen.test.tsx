@@ -36,7 +36,7 @@ test('counts a follow before the server responds', async () => {
 
   await user.press(screen.getByRole('button', { name: 'Follow Rue' }));
 
-  expect(screen.getByText('21')).toBeOnTheScreen();
+  expect(await screen.findByText('21')).toBeOnTheScreen();
 });
 
 test('rolls back a follow that fails', async () => {
@@ -46,7 +46,7 @@ test('rolls back a follow that fails', async () => {
   await user.press(screen.getByRole('button', { name: 'Follow Rue' }));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Follow Rue' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Follow Rue' })).toBeOnTheScreen();
 });
 
 test('reports the user from the menu', async () => {

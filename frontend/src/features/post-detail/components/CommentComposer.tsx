@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { TextField } from '@/components/forms/TextField';
+import { ComposerInput } from '@/components/forms/ComposerInput';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
@@ -30,6 +30,8 @@ export function CommentComposer({ postId, onSent }: Props) {
   const [draft, setDraft] = useState(createDraft);
   const [createComment, { error, isLoading }] = useCreateCommentMutation();
   const characterCount = countCharacters(draft.body);
+  const isTooLong = characterCount > maxLength;
+  const canSend = isOnline && characterCount > 0 && !isTooLong;
   useDiscardConfirmation(characterCount > 0);
 
   async function sendComment(): Promise<void> {
@@ -46,23 +48,20 @@ export function CommentComposer({ postId, onSent }: Props) {
     <ScreenFooter>
       {!isOnline && <Notice tone="muted" icon="cloud-offline-outline" message={t('posts.comments.offline')} />}
       {isOnline && error && <ErrorNotice error={error} />}
+      {isTooLong && <Notice message={t('common.tooLong', { maxLength })} />}
       <View className="flex-row items-end gap-2">
-        <View className="flex-1">
-          <TextField
-            label={t('posts.comments.placeholder')}
-            isLabelHidden
-            placeholder={t('posts.comments.placeholder')}
-            value={draft.body}
-            onChangeText={(body) => setDraft(createDraft(body))}
-            errorMessage={characterCount > maxLength ? t('common.tooLong', { maxLength }) : undefined}
-          />
-        </View>
+        <ComposerInput
+          placeholder={t('posts.comments.placeholder')}
+          value={draft.body}
+          onChangeText={(body) => setDraft(createDraft(body))}
+          isInvalid={isTooLong}
+        />
         <IconButton
           icon="arrow-up"
-          variant="primary"
+          variant={canSend ? 'primary' : 'filled'}
           accessibilityLabel={t('posts.comments.send')}
           isBusy={isLoading}
-          isDisabled={!isOnline || characterCount === 0 || characterCount > maxLength}
+          isDisabled={!canSend}
           onPress={sendComment}
         />
       </View>
