@@ -8,10 +8,12 @@ import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { browserViewCapturer } from './standIns/browserViewCapturer';
 import { createConsolePushService } from './standIns/consolePushService';
 import { IframeEditorView } from './standIns/IframeEditorView';
+import { enableMouseSwipes } from './standIns/mouseSwipes';
 import { createStubBillingService } from './standIns/stubBillingService';
 
 export function createBrowserIntegrations(apiUrl: string): Integrations {
   const portableIntegrations = createPortableIntegrations(apiUrl);
+  enableMouseSwipes();
   return {
     ...portableIntegrations,
     billingService: createStubBillingService(),
