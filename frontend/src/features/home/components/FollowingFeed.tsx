@@ -1,5 +1,6 @@
 import { PaginatedList } from '@/components/PaginatedList';
 import { POST_CARD_LAYOUT, type PostListLayout } from '@/components/posts/postListLayouts';
+import { useListIdolsQuery } from '@/services/idols';
 import { useListPostsInfiniteQuery } from '@/services/posts';
 
 import { FollowingEmptyState } from './FollowingEmptyState';
@@ -7,6 +8,7 @@ import { IdolRail } from './IdolRail';
 
 export function FollowingFeed({ ref }: Pick<PostListLayout, 'ref'>) {
   const postsQuery = useListPostsInfiniteQuery({ path: '/feed', tab: 'following' });
+  const idolsQuery = useListIdolsQuery();
   const isEmpty = postsQuery.currentData?.pages.every((page) => page.items.length === 0);
 
   return (
@@ -14,7 +16,8 @@ export function FollowingFeed({ ref }: Pick<PostListLayout, 'ref'>) {
       {...POST_CARD_LAYOUT}
       ref={ref}
       query={postsQuery}
-      ListHeaderComponent={isEmpty ? null : <IdolRail />}
+      onRefresh={idolsQuery.refetch}
+      ListHeaderComponent={isEmpty ? null : <IdolRail idols={idolsQuery.data ?? []} isLoading={idolsQuery.isLoading} />}
       emptyState={<FollowingEmptyState />}
     />
   );

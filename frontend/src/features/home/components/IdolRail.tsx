@@ -7,8 +7,9 @@ import { FlatList } from 'react-native-gesture-handler';
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
 import { Icon } from '@/components/Icon';
+import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useTheme } from '@/hooks/useTheme';
-import { useListIdolsQuery } from '@/services/idols';
+import type { IdolResponse } from '@/services/generated/schema';
 
 type RailLinkProps = { label: string; href: string; isMuted: boolean; children: ReactNode };
 
@@ -27,11 +28,20 @@ function RailLink({ label, href, isMuted, children }: RailLinkProps) {
   );
 }
 
+function RailSkeleton() {
+  return (
+    <Skeleton className="flex-row gap-2 px-1">
+      {Array.from({ length: 5 }, (_, index) => (
+        <SkeletonBlock key={index} className="h-16 w-16 rounded-full" />
+      ))}
+    </Skeleton>
+  );
+}
+
 /** Followed idols come first, ringed in their signature colors. */
-export function IdolRail() {
+export function IdolRail({ idols, isLoading }: { idols: IdolResponse[]; isLoading: boolean }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { data: idols = [] } = useListIdolsQuery();
 
   return (
     <FlatList
@@ -46,6 +56,7 @@ export function IdolRail() {
           </View>
         </RailLink>
       }
+      ListEmptyComponent={isLoading ? RailSkeleton : null}
       renderItem={({ item: idol }) => (
         <RailLink label={idol.name} href={`/idols/${idol.id}`} isMuted={!idol.isFollowed}>
           <Avatar

@@ -1,7 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -13,6 +19,24 @@ const VERTICAL_FAILURE_OFFSET = 12;
 // The pager settles on the page nearest to where the release velocity would carry it in this time.
 const PROJECTION_SECONDS = 0.25;
 const SETTLE_TIMING = { duration: TRANSITION_DURATION_MS, easing: Easing.out(Easing.cubic) };
+
+type PagerPageProps = {
+  index: number;
+  position: SharedValue<number>;
+  width: number;
+  isActive: boolean;
+  children: ReactNode;
+};
+
+function PagerPage({ index, position, width, isActive, children }: PagerPageProps) {
+  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: (index - position.get()) * width }] }));
+
+  return (
+    <Animated.View role="tabpanel" aria-hidden={!isActive} style={[StyleSheet.absoluteFill, slideStyle]}>
+      {children}
+    </Animated.View>
+  );
+}
 
 type Props<Page> = {
   pages: Page[];
@@ -27,7 +51,6 @@ export function SwipePager<Page extends string>({ pages, activePage, onChange, r
   const activeIndex = pages.indexOf(activePage);
   // A fractional page index.
   const position = useSharedValue(activeIndex);
-  const trackStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -position.get() * width }] }));
 
   useEffect(() => {
     position.set(withTiming(activeIndex, SETTLE_TIMING));
@@ -51,13 +74,11 @@ export function SwipePager<Page extends string>({ pages, activePage, onChange, r
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} className="flex-1 overflow-hidden">
-        <Animated.View style={[{ flex: 1, flexDirection: 'row', width: width * pages.length }, trackStyle]}>
-          {pages.map((page) => (
-            <View key={page} role="tabpanel" aria-hidden={page !== activePage} style={{ width }}>
-              {renderPage(page)}
-            </View>
-          ))}
-        </Animated.View>
+        {pages.map((page, index) => (
+          <PagerPage key={page} index={index} position={position} width={width} isActive={page === activePage}>
+            {renderPage(page)}
+          </PagerPage>
+        ))}
       </View>
     </GestureDetector>
   );

@@ -34,7 +34,7 @@ export const CommentRow = memo(function CommentRow({ comment, isByPostAuthor }: 
             {author.displayName}
           </AppText>
           {isByPostAuthor && (
-            <AppText variant="badge" color="brand">
+            <AppText variant="badge" color="brand" className="shrink-0">
               {t('posts.comments.creator')}
             </AppText>
           )}
