@@ -10,6 +10,7 @@ import { MediaField } from '@/components/media/MediaField';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/errorMessages';
 import type { OcCreateRequest, OcResponse } from '@/services/generated/schema';
@@ -61,7 +62,7 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
       footer={
         <>
           {submitErrorMessage && isOnline ? <Notice message={submitErrorMessage} /> : null}
-          {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('ocs.editor.offline')} />}
+          <OfflineNotice message={t('ocs.editor.offline')} />
           {isOnline && !areUploadsComplete && (
             <Notice tone="muted" icon="cloud-upload-outline" message={t('media.uploadIncomplete')} />
           )}

@@ -7,6 +7,7 @@ import { Avatar } from '@/components/Avatar';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OcResponse } from '@/services/generated/schema';
 import { countCharacters } from '@/utils/textValidation';
@@ -54,9 +55,7 @@ export function OcIntroduction({ oc }: { oc: OcResponse }) {
         </View>
         {canPublish && <PublishOcButton oc={oc} isDisabled={!isOnline} />}
       </View>
-      {canPublish && !isOnline && (
-        <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlinePublishing')} />
-      )}
+      {canPublish && <OfflineNotice message={t('common.offlinePublishing')} />}
       {oc.isHidden && <Notice tone="warning" icon="eye-off-outline" message={t('ocs.detail.hidden')} />}
       {oc.traits.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
