@@ -9,7 +9,7 @@ from datetime import UTC, datetime
 from functools import partial
 
 from app.integrations.container import Integrations
-from app.services.proactive_messages import send_proactive_messages
+from app.services.oc_chat.proactive_messages import send_proactive_messages
 from app.workers.celery_app import run_service_function
 from dev.e2e import settings
 from dev.integrations import open_dev_integrations

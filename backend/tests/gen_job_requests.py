@@ -2,7 +2,7 @@
 
 from uuid import UUID, uuid4
 
-from app.services.gen_job_runner import run_gen_job
+from app.services.generation.gen_job_runner import run_gen_job
 
 
 async def post_gen_job(client, **overrides):

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, DatabaseSession, TokenUser
 from app.routers.errors import build_error_responses
 from app.schemas.me import MeResponse
-from app.services import account_deletion
+from app.services.accounts import account_deletion
 
 router = APIRouter(prefix="/me/deletion", tags=["account_deletion"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Depends, Request
 from app.routers.dependencies import AppIntegrations, DatabaseSession, TokenUser
 from app.routers.errors import build_error_responses
 from app.schemas.auth import AccessTokenResponse, SignInCodeRequest, SignInResponse, SignInVerificationRequest
-from app.services import sign_in
+from app.services.accounts import sign_in
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 

@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.billing import CreditAccountResponse, CreditEntryPage, CreditPurchaseResponse, Receipt
-from app.services import billing
+from app.services.credits import billing
 
 router = APIRouter(prefix="/credits", tags=["billing"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.blocks import BlockedUserPage
-from app.services import blocks
+from app.services.trust import blocks
 
 router = APIRouter(tags=["blocks"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.cards import CardCreateRequest, CardPage, CardResponse, CardUpdateRequest
-from app.services import cards
+from app.services.community import cards
 
 router = APIRouter(prefix="/cards", tags=["cards"])
 

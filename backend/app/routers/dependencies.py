@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import UnauthenticatedError
 from app.integrations.container import Integrations
 from app.models.users import User, UserRole
-from app.services import authentication
+from app.services.accounts import authentication
 
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:

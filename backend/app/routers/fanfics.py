@@ -16,7 +16,7 @@ from app.schemas.fanfics import (
     FanficSaveRequest,
     FanficSaveResponse,
 )
-from app.services import fanfic_continuations, fanfic_publishing, fanfic_saves, fanfics
+from app.services.fanfic import fanfic_continuations, fanfic_publishing, fanfic_saves, fanfics
 
 router = APIRouter(tags=["fanfics"])
 

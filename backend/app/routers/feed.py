@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.models.posts import PostKind
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession
 from app.schemas.posts import FeedTab, PostPage
-from app.services import feed
+from app.services.community import feed
 
 router = APIRouter(tags=["feed"])
 

@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.gen_jobs import GenJobListQuery, GenJobPage, GenJobRequest, GenJobResponse, GenQuotaResponse
-from app.services import gen_job_submission, gen_jobs, gen_quota
+from app.services.generation import gen_job_submission, gen_jobs, gen_quota
 
 router = APIRouter(prefix="/gen", tags=["gen_jobs"])
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.idols import IdolPage, IdolResponse
-from app.services import idols
+from app.services.community import idols
 
 router = APIRouter(prefix="/idols", tags=["idols"])
 

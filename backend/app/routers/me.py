@@ -3,7 +3,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, DatabaseSession, TokenUser
 from app.routers.errors import build_error_responses
 from app.schemas.me import MeResponse, MeUpdateRequest
-from app.services import me
+from app.services.accounts import me
 
 router = APIRouter(prefix="/me", tags=["me"])
 

@@ -8,7 +8,7 @@ from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Databas
 from app.routers.errors import build_error_responses
 from app.routers.multipart_upload import UPLOAD_OPENAPI_EXTRA, receive_uploaded_file
 from app.schemas.media import MediaResponse
-from app.services import media_access, media_files, media_uploads
+from app.services.media import media_access, media_files, media_uploads
 
 MEDIA_FILE_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type-Options": "nosniff"}
 

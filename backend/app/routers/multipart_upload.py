@@ -12,7 +12,7 @@ from starlette.formparsers import MultiPartException, MultiPartParser
 from starlette.requests import ClientDisconnect, Request
 
 from app.core.errors import ErrorCode, UnprocessableError
-from app.services.media_uploads import (
+from app.services.media.media_uploads import (
     FILE_SIGNATURE_LENGTH,
     MAX_VIDEO_BYTES,
     get_max_file_bytes,

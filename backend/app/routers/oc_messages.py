@@ -15,7 +15,7 @@ from app.schemas.oc_messages import (
     OcRegenerationResponse,
     OcVersionSelectionRequest,
 )
-from app.services import oc_memories, oc_message_versions, oc_messages, oc_replies
+from app.services.oc_chat import oc_memories, oc_message_versions, oc_messages, oc_replies
 
 router = APIRouter(prefix="/oc/{oc_id}", tags=["oc_messages"], responses=build_error_responses(404))
 

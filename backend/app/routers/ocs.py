@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.ocs import OcCreateRequest, OcGalleryPage, OcPage, OcResponse, OcUnreadCountResponse, OcUpdateRequest
-from app.services import oc_gallery, oc_list, ocs
+from app.services.oc import oc_gallery, oc_list, ocs
 
 router = APIRouter(prefix="/oc", tags=["ocs"])
 

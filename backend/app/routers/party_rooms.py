@@ -17,7 +17,7 @@ from app.schemas.party_rooms import (
     PartyRoomUpdateRequest,
     PartyUnreadCountsResponse,
 )
-from app.services import (
+from app.services.party import (
     party_access,
     party_departures,
     party_history,

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from app.routers.dependencies import AppIntegrations
 from app.schemas.policy import PolicyResponse
-from app.services.account_deletion import DELETION_GRACE_PERIOD
+from app.services.accounts.account_deletion import DELETION_GRACE_PERIOD
 
 router = APIRouter(tags=["policy"])
 

@@ -6,7 +6,7 @@ from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor,
 from app.routers.errors import build_error_responses
 from app.schemas.comments import CommentPage, CommentRequest, CommentResponse
 from app.schemas.posts import FanArtRequest, IdolPostRequest, LikeResponse, PostResponse
-from app.services import comments, likes, media_posts, post_deletion, post_responses
+from app.services.community import comments, likes, media_posts, post_deletion, post_responses
 
 router = APIRouter(tags=["posts"], responses=build_error_responses(404))
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, Cursor, DatabaseSession, Moderator
 from app.routers.errors import build_error_responses
 from app.schemas.reports import QueuedReportPage, ReportRequest, ReportResponse
-from app.services import report_queue, reports
+from app.services.trust import report_queue, reports
 
 router = APIRouter(prefix="/reports", tags=["reports"])
 

@@ -3,7 +3,7 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser
-from app.services import text_streams
+from app.services.text_generation import text_streams
 
 router = APIRouter(prefix="/text-streams", tags=["text_streams"])
 

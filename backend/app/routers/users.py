@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from app.routers.dependencies import AppIntegrations, AuthenticatedUser, DatabaseSession
 from app.routers.errors import build_error_responses
 from app.schemas.users import UserProfileResponse
-from app.services import users
+from app.services.community import users
 
 router = APIRouter(prefix="/users", tags=["users"], responses=build_error_responses(404))
 

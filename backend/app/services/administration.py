@@ -13,9 +13,9 @@ from app.integrations.container import Integrations
 from app.models.idols import Idol
 from app.models.users import User
 from app.schemas.administration import IdolArguments, RoleArguments, UserArguments
-from app.services.image_processing import process_image
-from app.services.media_references import release_media
-from app.services.media_store import store_media
+from app.services.media.image_processing import process_image
+from app.services.media.media_references import release_media
+from app.services.media.media_store import store_media
 
 
 async def create_idol(session: AsyncSession, integrations: Integrations, arguments: IdolArguments) -> str:

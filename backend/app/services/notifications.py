@@ -19,8 +19,8 @@ from app.schemas.notifications import (
     NotifyEvent,
     UnreadNotificationsResponse,
 )
-from app.services.media_access import load_media_responses
-from app.services.user_summaries import build_user_summary
+from app.services.accounts.user_summaries import build_user_summary
+from app.services.media.media_access import load_media_responses
 from app.services.visibility import is_user_active, is_user_visible
 
 MAX_PREVIEW_LENGTH = 200

@@ -13,8 +13,8 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.media import Media
-from app.services.image_processing import encode_safety_frame
-from app.services.video_processing import sample_video_frames
+from app.services.media.image_processing import encode_safety_frame
+from app.services.media.video_processing import sample_video_frames
 
 TEXT_CHUNK_LENGTH = 4_000
 # The overlap keeps a phrase that spans a chunk boundary whole in one chunk.

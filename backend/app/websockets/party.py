@@ -9,7 +9,7 @@ from app.models.users import User
 from app.schemas.base import ApiModel
 from app.schemas.party_messages import PartyMessageRequest, PartyMessageResponse, PartyReadEvent
 from app.schemas.party_rooms import PartyRoomEvent
-from app.services import party_messages, party_unread
+from app.services.party import party_messages, party_unread
 
 EventHandler = Callable[[AsyncSession, Integrations, User, object], Awaitable[ApiModel | None]]
 

@@ -14,7 +14,7 @@ from app.integrations.container import Integrations
 from app.integrations.event_publisher import create_redis_manager, get_user_room_name
 from app.schemas.base import ErrorResponse
 from app.schemas.validation import build_validation_response
-from app.services import authentication
+from app.services.accounts import authentication
 from app.services.outages import OUTAGE_ERROR_TYPES, OUTAGE_RESPONSE
 from app.websockets.party import EVENT_HANDLERS
 

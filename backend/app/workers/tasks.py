@@ -9,11 +9,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.integrations.container import Integrations
 from app.integrations.job_queue import GEN_JOB_TASK_NAME
-from app.services.account_purge import purge_due_accounts
-from app.services.gen_job_runner import recover_gen_jobs, run_gen_job
-from app.services.media_purge import purge_unused_media
-from app.services.proactive_messages import send_proactive_messages
-from app.services.report_queue import purge_closed_reports
+from app.services.accounts.account_purge import purge_due_accounts
+from app.services.generation.gen_job_runner import recover_gen_jobs, run_gen_job
+from app.services.media.media_purge import purge_unused_media
+from app.services.oc_chat.proactive_messages import send_proactive_messages
+from app.services.trust.report_queue import purge_closed_reports
 
 ServiceFunction = Callable[Concatenate[AsyncSession, Integrations, ...], Awaitable[None]]
 

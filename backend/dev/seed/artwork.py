@@ -3,8 +3,8 @@ from io import BytesIO
 
 from app.models.media import Media
 from app.models.users import User
-from app.services.image_processing import process_image
-from app.services.media_store import store_media
+from app.services.media.image_processing import process_image
+from app.services.media.media_store import store_media
 from dev.seed.context import SeedContext
 from dev.settings import ARTWORK_DIRECTORY
 

@@ -6,7 +6,7 @@ from app.models.cards import Card, CardTemplate
 from app.models.posts import PostKind
 from app.models.users import User
 from app.schemas.cards import CardFields
-from app.services.post_publishing import publish_post
+from app.services.community.post_publishing import publish_post
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
 

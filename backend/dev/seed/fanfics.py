@@ -3,9 +3,9 @@ from datetime import timedelta
 from app.models.fanfics import Fanfic
 from app.schemas.fanfics import FanficRequest
 from app.schemas.story_documents import StoryBlock, StoryInline, StoryParagraph
-from app.services.fanfic_content import write_fanfic_content
-from app.services.fanfic_publishing import publish_snapshot
-from app.services.fanfic_tags import load_tags
+from app.services.fanfic.fanfic_content import write_fanfic_content
+from app.services.fanfic.fanfic_publishing import publish_snapshot
+from app.services.fanfic.fanfic_tags import load_tags
 from dev.seed.context import SeedContext
 from dev.seed.fanfic_texts import SEED_STORIES
 

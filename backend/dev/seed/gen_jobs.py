@@ -6,9 +6,9 @@ from uuid import uuid4
 
 from app.integrations.media_model_input import MediaModelInput
 from app.models.gen_jobs import GenJob, GenJobKind, GenJobSource, GenJobStatus, GenJobStyle
-from app.services.image_processing import process_image
-from app.services.media_store import ProcessedMedia, store_media
-from app.services.video_processing import process_video
+from app.services.media.image_processing import process_image
+from app.services.media.media_store import ProcessedMedia, store_media
+from app.services.media.video_processing import process_video
 from dev.seed.context import SeedContext
 from dev.stand_ins.artwork_selection import select_artwork_paths
 from dev.stand_ins.artwork_styles import encode_styled_artwork

@@ -9,8 +9,8 @@ from app.models.ocs import Oc
 from app.models.posts import Comment, Post
 from app.models.user_follows import UserFollow
 from app.models.users import User
-from app.services.post_responses import load_post_response
-from app.services.proactive_messages import build_proactive_notification
+from app.services.community.post_responses import load_post_response
+from app.services.oc_chat.proactive_messages import build_proactive_notification
 from dev.seed.context import SeedContext
 
 UNREAD_COUNT = 3

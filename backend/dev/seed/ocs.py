@@ -3,8 +3,8 @@ from datetime import timedelta
 
 from app.models.ocs import Oc, OcVisibility
 from app.models.posts import PostKind
-from app.services.oc_chat_history import add_greeting
-from app.services.post_publishing import publish_post
+from app.services.community.post_publishing import publish_post
+from app.services.oc_chat.oc_chat_history import add_greeting
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
 

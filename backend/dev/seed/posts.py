@@ -7,8 +7,8 @@ from sqlalchemy import select
 from app.models.gen_jobs import GenJob, GenJobKind, GenJobStatus
 from app.models.media import Media
 from app.models.posts import Post, PostKind
-from app.services.image_processing import process_image
-from app.services.media_store import store_media
+from app.services.media.image_processing import process_image
+from app.services.media.media_store import store_media
 from dev.seed.artwork import store_artwork
 from dev.seed.context import SeedContext
 from dev.seed.engagement import seed_engagement

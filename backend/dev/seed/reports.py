@@ -11,7 +11,7 @@ from app.models.posts import Comment, Post, PostKind
 from app.models.reports import ReportCategory, ReportTargetType
 from app.models.users import User
 from app.schemas.reports import ReportRequest
-from app.services.reports import upsert_open_report
+from app.services.trust.reports import upsert_open_report
 from dev.seed.context import SeedContext
 
 EntityT = TypeVar("EntityT", bound=Entity)

@@ -6,7 +6,7 @@ from app.models.party import PartyBan, PartyMember
 from app.models.posts import Like
 from app.models.sign_in_codes import SignInCode
 from app.schemas.reports import ReportRequest
-from app.services.reports import create_report
+from app.services.trust.reports import create_report
 from tests.factories.cards import create_card
 from tests.factories.credit_ledger import create_credit_purchase
 from tests.factories.fanfics import create_snapshot

@@ -3,7 +3,7 @@ from uuid import uuid4
 
 from app.models.fanfics import Fanfic, FanficSnapshot
 from app.schemas.fanfics import FanficRequest
-from app.services.fanfic_content import write_fanfic_content
+from app.services.fanfic.fanfic_content import write_fanfic_content
 from tests.factories.rows import insert_row
 
 

@@ -3,9 +3,9 @@ from io import BytesIO
 import av
 from PIL import Image
 
-from app.services.image_processing import process_image
-from app.services.media_store import store_media
-from app.services.video_processing import process_video
+from app.services.media.image_processing import process_image
+from app.services.media.media_store import store_media
+from app.services.media.video_processing import process_video
 
 VIDEO_FRAME_RATE = 6
 AUDIO_SAMPLE_RATE = 8_000

@@ -4,7 +4,7 @@ from uuid import uuid4
 from app.integrations.text_model import ChatContext, StoryContext
 from app.models.oc_messages import OcMessage, OcMessageSender
 from app.models.ocs import Oc
-from app.services.oc_chat_history import append_message
+from app.services.oc_chat.oc_chat_history import append_message
 
 
 def build_user_message(body):

@@ -5,7 +5,7 @@ import pytest
 
 from app.models.gen_jobs import GenJobStatus
 from app.schemas.text_streams import TextProgressEvent
-from app.services.account_deletion import DELETION_GRACE_PERIOD
+from app.services.accounts.account_deletion import DELETION_GRACE_PERIOD
 from tests.factories.gen_jobs import create_gen_job
 from tests.factories.party import create_room
 from tests.factories.users import create_user

@@ -4,7 +4,7 @@ from uuid import uuid4
 from app.core.errors import ErrorCode, UnavailableError
 from app.integrations.receipt_verifier import InvalidReceiptError
 from app.schemas.billing import CreditProductId
-from app.services.credit_ledger import charge_credits
+from app.services.credits.credit_ledger import charge_credits
 from tests.factories.credit_ledger import create_credit_purchase
 
 RECEIPT = {"store": "google_play", "productId": "credits_60", "token": "token-1"}

@@ -4,7 +4,7 @@ from uuid import uuid4
 
 import pytest
 
-from app.services.comments import COMMENT_RATE_LIMIT
+from app.services.community.comments import COMMENT_RATE_LIMIT
 from tests.factories.idols import create_idol
 from tests.factories.posts import create_comment, create_idol_post, create_post
 from tests.factories.users import create_block, create_user

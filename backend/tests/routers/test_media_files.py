@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
-from app.services.media_access import build_media_response
+from app.services.media.media_access import build_media_response
 from tests.factories.media import create_image_media, create_video_media
 from tests.factories.users import create_user
 

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import func, select
 
 from app.models.media import Media
-from app.services.media_uploads import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, UPLOAD_RATE_LIMIT
+from app.services.media.media_uploads import MAX_IMAGE_BYTES, MAX_VIDEO_BYTES, UPLOAD_RATE_LIMIT
 from tests.factories.media import build_image_bytes, build_video_bytes
 
 CHUNK_BYTES = 1024 * 1024

@@ -1,7 +1,7 @@
 import pytest
 
 from app.models.posts import PostKind, PostVisibility
-from app.services.oc_gallery import GALLERY_PAGE_SIZE
+from app.services.oc.oc_gallery import GALLERY_PAGE_SIZE
 from tests.factories.cards import create_card
 from tests.factories.gen_jobs import create_gen_job
 from tests.factories.media import create_image_media

@@ -6,7 +6,7 @@ from sqlalchemy import select, update
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.ocs import Oc
 from app.models.posts import Post, PostVisibility
-from app.services.post_access import IS_POST_PUBLIC
+from app.services.community.post_access import IS_POST_PUBLIC
 from tests.factories.media import create_image_media
 from tests.factories.ocs import create_oc
 from tests.factories.users import create_block

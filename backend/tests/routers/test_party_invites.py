@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 
 import pytest
 
-from app.services.party_invites import INVITE_LOOKUP_LIMIT
+from app.services.party.party_invites import INVITE_LOOKUP_LIMIT
 from tests.factories.party import create_room
 from tests.factories.users import create_block
 

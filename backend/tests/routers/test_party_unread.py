@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from app.services.party_unread import MAX_UNREAD_COUNT
+from app.services.party.party_unread import MAX_UNREAD_COUNT
 from tests.factories.party import create_party_message, create_room
 from tests.factories.users import create_block
 

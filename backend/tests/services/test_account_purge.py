@@ -7,8 +7,8 @@ from sqlalchemy import select
 
 from app.db.base import Base
 from app.integrations.media_storage import DirectoryMediaStorage
-from app.services.account_deletion import DELETION_GRACE_PERIOD
-from app.services.account_purge import purge_due_accounts
+from app.services.accounts.account_deletion import DELETION_GRACE_PERIOD
+from app.services.accounts.account_purge import purge_due_accounts
 from tests.factories.account_data import create_interactions, create_mutual_relations, create_owned_rows
 from tests.factories.idols import create_idol
 from tests.factories.party import create_room

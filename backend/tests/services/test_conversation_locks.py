@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from app.services.conversation_locks import lock_conversation
+from app.services.text_generation.conversation_locks import lock_conversation
 
 
 async def test_lock_expires_within_10_seconds_unless_renewed(integrations):

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from app.core.errors import ConflictError, ErrorCode
-from app.services.credit_ledger import charge_credits, get_credit_balance, refund_credits
+from app.services.credits.credit_ledger import charge_credits, get_credit_balance, refund_credits
 from tests.factories.credit_ledger import create_credit_purchase
 
 

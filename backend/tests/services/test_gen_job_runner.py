@@ -6,8 +6,8 @@ from sqlalchemy import select
 
 from app.models.gen_jobs import GenJob
 from app.models.media import Media
-from app.services.gen_job_runner import MAX_ATTEMPT_COUNT, recover_gen_jobs
-from app.services.gen_job_transitions import cancel_active_gen_jobs, get_lease_duration
+from app.services.generation.gen_job_runner import MAX_ATTEMPT_COUNT, recover_gen_jobs
+from app.services.generation.gen_job_transitions import cancel_active_gen_jobs, get_lease_duration
 from tests.factories.media import create_image_media
 from tests.factories.ocs import create_oc
 from tests.gen_job_requests import get_gen_job, get_remaining_count, post_gen_job, run_on_worker, submit_gen_job

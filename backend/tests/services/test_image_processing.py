@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from app.core.errors import UnprocessableError
-from app.services.image_processing import process_image
+from app.services.media.image_processing import process_image
 from tests.factories.media import build_image_bytes
 
 

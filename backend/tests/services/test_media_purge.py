@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from app.models.media import Media
-from app.services.media_purge import UNATTACHED_MEDIA_RETENTION, purge_unused_media
+from app.services.media.media_purge import UNATTACHED_MEDIA_RETENTION, purge_unused_media
 from tests.factories.media import create_image_media
 from tests.factories.reports import create_report
 

@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 
-from app.services.party_access import list_member_ids
-from app.services.party_departures import leave_all_rooms, remove_from_hosted_rooms
+from app.services.party.party_access import list_member_ids
+from app.services.party.party_departures import leave_all_rooms, remove_from_hosted_rooms
 from tests.factories.party import create_room
 from tests.factories.users import create_user
 

@@ -1,4 +1,4 @@
-from app.services.party_moderation import publish_hidden_message, publish_hidden_room
+from app.services.party.party_moderation import publish_hidden_message, publish_hidden_room
 from tests.factories.party import create_party_message, create_room
 
 

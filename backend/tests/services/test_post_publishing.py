@@ -4,8 +4,8 @@ import pytest
 
 from app.core.errors import ForbiddenError
 from app.models.posts import PostKind, PostVisibility
-from app.services.post_publishing import publish_post, withdraw_post
-from app.services.post_responses import load_post_response
+from app.services.community.post_publishing import publish_post, withdraw_post
+from app.services.community.post_responses import load_post_response
 from tests.factories.cards import create_card
 from tests.factories.fanfics import create_snapshot
 from tests.factories.media import create_image_media

@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from app.core.errors import ErrorCode, UnavailableError
-from app.services.proactive_messages import send_proactive_messages
+from app.services.oc_chat.proactive_messages import send_proactive_messages
 from tests.factories.oc_messages import build_oc_message, build_user_message, create_chat_history
 
 AFTERNOON = datetime(2026, 1, 15, 15, tzinfo=UTC)

@@ -1,7 +1,7 @@
 from sqlalchemy import select
 
 from app.models.reports import Report
-from app.services.report_queue import CLOSED_REPORT_RETENTION, purge_closed_reports
+from app.services.trust.report_queue import CLOSED_REPORT_RETENTION, purge_closed_reports
 from tests.factories.reports import create_report
 
 

@@ -2,8 +2,8 @@ import pytest
 
 from app.core.errors import UnprocessableError
 from app.integrations.safety_filter import SafetyVerdict
+from app.services.media.video_processing import SAFETY_FRAME_COUNT
 from app.services.safety import TEXT_CHUNK_LENGTH, classify_text, require_safe_public_content
-from app.services.video_processing import SAFETY_FRAME_COUNT
 from tests.factories.media import create_image_media, create_video_media
 
 

@@ -6,7 +6,7 @@ import pytest
 
 from app.core.errors import UnprocessableError
 from app.integrations.text_model import StoryCharacter
-from app.services.story_continuations import stream_continuation
+from app.services.fanfic.story_continuations import stream_continuation
 from tests.factories.oc_messages import build_story_context
 from tests.fakes.safety_filter import FakeTextSafetyFilter
 from tests.polling import wait_until

@@ -3,7 +3,7 @@ from dataclasses import replace
 import pytest
 
 from app.integrations.text_model import ModelOutput
-from app.services.text_cleanup import CleanupRules, OutputBuffer
+from app.services.text_generation.text_cleanup import CleanupRules, OutputBuffer
 
 RULES = CleanupRules(max_length=2000, own_names=["Mira"], user_names=["Sam", "User", "J. (Jay)", "さくら"])
 # With a partial marker appended, it reaches the length at which text without a sentence end becomes stable.

@@ -5,7 +5,7 @@ import pytest
 from PIL import Image
 
 from app.core.errors import UnprocessableError
-from app.services.video_processing import SAFETY_FRAME_COUNT, process_video, sample_video_frames
+from app.services.media.video_processing import SAFETY_FRAME_COUNT, process_video, sample_video_frames
 from tests.factories.media import build_video_bytes
 
 

@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import pytest
 
-from app.services.party_rate_limits import enforce_event_limit
+from app.services.party.party_rate_limits import enforce_event_limit
 from tests.factories.party import create_room
 from tests.factories.users import create_block
 from tests.websockets.party_events import emit_room_event, list_stored_messages, receive_bodies, send_message

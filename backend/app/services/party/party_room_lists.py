@@ -1,0 +1,69 @@
+"""The two sections of the Party List, each with its most recently active room first."""
+
+from typing import Any
+
+from sqlalchemy import func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Bundle
+
+from app.db.pagination import build_literal_limit, fetch_row_page, fetch_scalar_page
+from app.models.party import PartyMember, PartyMessage, PartyRoom
+from app.models.users import User
+from app.schemas.party_rooms import (
+    JoinedPartyRoom,
+    JoinedPartyRoomPage,
+    PartyRoomPage,
+)
+from app.services.party.party_access import (
+    ROOM_RESPONSE_COLUMNS,
+    is_message_visible,
+    is_room_joined,
+)
+from app.services.party.party_unread import UNREAD_COUNT
+from app.services.visibility import VIEWER_ID, is_user_visible
+
+PREVIEW_BODY_LENGTH = 200
+
+_ROOM_SORT_KEY = (PartyRoom.last_activity_at, PartyRoom.id)
+_last_message = (
+    select(
+        PartyMessage.user_id,
+        PartyMessage.sequence_number,
+        func.coalesce(PartyMessage.persona_name, User.display_name).label("speaker_name"),
+        func.left(PartyMessage.body, PREVIEW_BODY_LENGTH).label("body"),
+        PartyMessage.created_at,
+    )
+    .join(User, User.id == PartyMessage.user_id)
+    .where(PartyMessage.room_id == PartyRoom.id, is_message_visible(VIEWER_ID))
+    .order_by(PartyMessage.sequence_number.desc())
+    .limit(build_literal_limit(1))
+    .lateral()
+)
+_JOINED_ROOMS_STATEMENT = (
+    select(ROOM_RESPONSE_COLUMNS, UNREAD_COUNT, Bundle[Any]("last_message", *_last_message.c))
+    .join_from(PartyRoom, PartyMember)
+    .outerjoin(_last_message, true())
+    .where(PartyMember.user_id == VIEWER_ID, PartyRoom.hidden_at.is_(None))
+)
+
+
+async def list_joined_rooms(session: AsyncSession, user: User, cursor: str | None) -> JoinedPartyRoomPage:
+    statement = _JOINED_ROOMS_STATEMENT.params(viewer_id=user.id)
+    rows, next_cursor = await fetch_row_page(session, statement, _ROOM_SORT_KEY, cursor)
+    rooms = [
+        JoinedPartyRoom(**room._asdict(), unread_count=unread_count, last_message=message if message.user_id else None)
+        for room, unread_count, message in rows
+    ]
+    return JoinedPartyRoomPage(items=rooms, next_cursor=next_cursor)
+
+
+async def list_public_rooms(session: AsyncSession, user: User, cursor: str | None) -> PartyRoomPage:
+    """List the public rooms that user has not joined."""
+    statement = select(ROOM_RESPONSE_COLUMNS).where(
+        PartyRoom.is_public,
+        PartyRoom.hidden_at.is_(None),
+        is_user_visible(PartyRoom.host_id, user.id),
+        ~is_room_joined(user.id),
+    )
+    rooms, next_cursor = await fetch_scalar_page(session, statement, _ROOM_SORT_KEY, cursor)
+    return PartyRoomPage(items=rooms, next_cursor=next_cursor)
