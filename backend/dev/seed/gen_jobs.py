@@ -27,10 +27,10 @@ class GenJobSeed:
 
 
 GEN_JOB_SEEDS = [
-    GenJobSeed("Mira", "Rooftop under the stars, one planet rising", timedelta(hours=20), source=GenJobSource.CHAT),
-    GenJobSeed("Mira", "A day out: café, beach, first snow, neon lights", timedelta(days=2), result_count=4),
+    GenJobSeed("Mira", "Rooftop under the stars", timedelta(hours=20), source=GenJobSource.CHAT),
+    GenJobSeed("Mira", "A day out: café, beach, city, snow", timedelta(days=2), result_count=4),
     GenJobSeed("Pip", "Pip waves from the stage", timedelta(days=3), kind=GenJobKind.VIDEO),
-    GenJobSeed("Juno", "Racing through the forest into the snow", timedelta(days=4), result_count=2),
+    GenJobSeed("Juno", "Racing fireflies from forest to snow", timedelta(days=4), result_count=2),
     GenJobSeed("Ash", "Writing the second verse in a quiet café", timedelta(days=5), style=GenJobStyle.MANGA),
     GenJobSeed("Pip", "A picnic under the cherry blossoms", timedelta(days=6), style=GenJobStyle.PASTEL),
     GenJobSeed("Juno", "First shift as a barista", timedelta(days=8), style=GenJobStyle.RETRO),

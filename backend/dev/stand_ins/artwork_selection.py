@@ -21,7 +21,7 @@ WORD_PATTERNS_BY_SCENE = {
     "beach": r"\b(beach|sea\b|ocean|summer|sunset|island)|海|夏",
     "space": r"\b(space|stars?\b|starry|planet|galaxy|moon|astronaut)|星|宇宙",
     "forest": r"\b(forest|woods|firefl|fantasy|fairy|camp)|森",
-    "city": r"\b(city|street|neon|rooftop|night|festival|outfit)|街|祭",
+    "city": r"\b(city|street|neon|night|festival|outfit)|街|祭",
 }
 # Limits the colour search to the words before "hair", so that "red eyes, black hair" selects black.
 HAIR_PHRASE_PATTERN = re.compile(r"(?:[\w-]+ ){1,3}(?:hair|buns?|bob|ponytail|braids?|curls)\b", re.IGNORECASE)

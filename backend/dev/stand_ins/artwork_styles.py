@@ -15,8 +15,8 @@ def load_styled_artwork(path: Path, style: GenJobStyle) -> Image.Image:
         case GenJobStyle.ANIME:
             return image
         case GenJobStyle.PASTEL:
-            tint = ImageOps.colorize(image.convert("L"), black="#B9B4F5", mid="#FFD1EA", white="#FFFFFF")
-            return Image.blend(image, tint, alpha=0.45)
+            tint = ImageOps.colorize(image.convert("L"), black="#8574E0", mid="#F5C8F5", white="#FFFFFF")
+            return ImageEnhance.Color(Image.blend(image, tint, alpha=0.42)).enhance(1.35)
         case GenJobStyle.MANGA:
             sharpened = ImageEnhance.Sharpness(image.convert("L")).enhance(2)
             return ImageEnhance.Contrast(sharpened).enhance(1.4).convert("RGB")

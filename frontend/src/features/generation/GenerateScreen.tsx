@@ -9,11 +9,13 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { useSubmitGenJob } from '@/components/genJobs/useSubmitGenJob';
 import { OcPicker } from '@/components/ocs/OcPicker';
+import { Sheet } from '@/components/overlays/Sheet';
 import { useToast } from '@/components/overlays/useToast';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { SupportCard } from '@/components/SupportCard';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useGetGenQuotaQuery } from '@/services/genJobs';
 import type { GenJobSettings } from '@/utils/genJobs';
@@ -40,6 +42,8 @@ export function GenerateScreen() {
   const quota = useGetGenQuotaQuery().data;
   const { submitGenJob, isSubmitting } = useSubmitGenJob();
   const [submissionError, setSubmissionError] = useState<unknown>(null);
+  const needsSupport = hasErrorCode(submissionError, 'self_harm_support');
+  const clearSubmissionError = () => setSubmissionError(null);
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
   function revealRecentJobs(): void {
@@ -61,7 +65,7 @@ export function GenerateScreen() {
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
-    setSubmissionError(null);
+    clearSubmissionError();
     try {
       await handleSubmit(submitValues)();
     } catch (error) {
@@ -83,7 +87,7 @@ export function GenerateScreen() {
             kind={kind}
             resultCount={resultCount}
             allowance={quota?.[kind]}
-            error={submissionError}
+            error={needsSupport ? null : submissionError}
             isSubmitting={isSubmitting}
             onResultCountChange={(count) => setValue('resultCount', count)}
             onSubmit={submitForm}
@@ -106,6 +110,9 @@ export function GenerateScreen() {
         <StylePicker value={style} onChange={(value) => setValue('style', value)} />
         <RecentJobs />
       </ScreenScrollView>
+      <Sheet isOpen={needsSupport} onClose={clearSubmissionError}>
+        <SupportCard onDismiss={clearSubmissionError} />
+      </Sheet>
     </Screen>
   );
 }

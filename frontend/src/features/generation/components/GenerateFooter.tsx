@@ -7,7 +7,6 @@ import { formatResetTime, getSubmissionErrorMessage } from '@/components/genJobs
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { hasErrorCode } from '@/integrations/apiResult';
 import type { GenAllowanceResponse } from '@/services/generated/schema';
 import { calculateCreditCost, type GenJobSettings } from '@/utils/genJobs';
 
@@ -27,13 +26,6 @@ function AllowanceCaption({ kind, resultCount, allowance }: Selection & { allowa
         : t(`generation.quota.free.${kind}`, values)}
     </AppText>
   );
-}
-
-function SubmissionErrorNotice({ error }: { error: unknown }) {
-  const message = getSubmissionErrorMessage(error);
-
-  if (hasErrorCode(error, 'self_harm_support')) return <Notice tone="muted" icon="heart-outline" message={message} />;
-  return <Notice message={message} />;
 }
 
 type Props = Selection & {
@@ -59,7 +51,7 @@ export function GenerateFooter({
   return (
     <>
       {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('generation.offline')} />}
-      {isOnline && error ? <SubmissionErrorNotice error={error} /> : null}
+      {isOnline && error ? <Notice message={getSubmissionErrorMessage(error)} /> : null}
       {isOnline && allowance && <AllowanceCaption kind={kind} resultCount={resultCount} allowance={allowance} />}
       <View className="flex-row items-center gap-2.5">
         {kind === 'image' && (

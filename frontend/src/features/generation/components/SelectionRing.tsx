@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-const RING_WIDTH = 2.5;
+const RING_WIDTH = 3;
 
 /** Outlines its parent view, whose corner radius is `radius`, without changing the layout. */
 export function SelectionRing({ radius }: { radius: number }) {
