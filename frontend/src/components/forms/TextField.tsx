@@ -73,7 +73,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="min-w-0 flex-1 px-0 outline-none"
+          className="min-w-0 flex-1 px-0 outline-none [field-sizing:content]"
           style={{
             fontFamily,
             fontSize,

@@ -35,13 +35,13 @@ export function SetOcImageTile({ jobOc, mediaId }: { jobOc: OcSummary | null; me
     if (hasUploadedImage && !(await confirmReplacement(oc))) return;
     const { error } = await updateOc({ ocId: oc.id, changes: { mainMediaId: mediaId } });
     if (error) showErrorToast(error);
-    else showToast(t('generation.results.ocImageSet', { name: oc.name }));
+    else showToast(t('ocs.gallery.mainImageSet', { name: oc.name }));
   }
 
   return (
     <>
       <ActionTile
-        label={t(isCurrentImage ? 'generation.results.isOcImage' : 'generation.results.setOcImage')}
+        label={t(isCurrentImage ? 'ocs.gallery.isMainImage' : 'ocs.gallery.setAsMainImage')}
         icon="person-circle-outline"
         isBusy={isLoading}
         isCompleted={isCurrentImage}

@@ -26,7 +26,7 @@ function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobRespon
       <View className="flex-row gap-2.5">
         {kind === 'image' && (
           <Button
-            label={t('generation.results.makeCard')}
+            label={t('ocs.makeCard')}
             icon="id-card-outline"
             variant="secondary"
             onPress={() => router.push({ pathname: '/cards/new', params: { mediaId, ...(ocId && { ocId }) } })}
