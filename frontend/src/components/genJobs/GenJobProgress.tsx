@@ -10,21 +10,31 @@ import { IndeterminateBar } from './IndeterminateBar';
 
 const MS_PER_SECOND = 1000;
 
+type Props = {
+  job: GenJobResponse;
+  /** Puts the bar on its own line. */
+  isStacked?: boolean;
+};
+
 /** The status and elapsed time of an active job. Models report no progress, so the bar is indeterminate. */
-export function GenJobProgress({ job }: { job: GenJobResponse }) {
+export function GenJobProgress({ job, isStacked = false }: Props) {
   const { t } = useTranslation();
   const elapsedMs = useCurrentTime(MS_PER_SECOND) - Date.parse(job.createdAt);
   const statusLabel = t(job.status === 'running' ? 'generation.running' : 'generation.queued');
+  const bar = <IndeterminateBar accessibilityLabel={statusLabel} />;
 
   return (
-    <View className="flex-row items-center gap-2 self-stretch">
-      <AppText variant="caption" color="muted">
-        {statusLabel}
-      </AppText>
-      <IndeterminateBar accessibilityLabel={statusLabel} />
-      <AppText variant="caption" color="muted" className="min-w-8 text-right">
-        {formatDuration(elapsedMs / MS_PER_SECOND)}
-      </AppText>
+    <View className="gap-1.5 self-stretch">
+      {isStacked && bar}
+      <View className="flex-row items-center gap-2">
+        <AppText variant="caption" color="muted">
+          {statusLabel}
+        </AppText>
+        <View className="flex-1">{!isStacked && bar}</View>
+        <AppText variant="caption" color="muted" className="min-w-8 text-right">
+          {formatDuration(elapsedMs / MS_PER_SECOND)}
+        </AppText>
+      </View>
     </View>
   );
 }

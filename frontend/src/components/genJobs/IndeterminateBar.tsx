@@ -11,7 +11,6 @@ const SEGMENT_WIDTH_PERCENT = 40;
 // A percentage translation is relative to the width of the segment.
 const MAX_TRANSLATION_PERCENT = (100 * (100 - SEGMENT_WIDTH_PERCENT)) / SEGMENT_WIDTH_PERCENT;
 
-/** Fills the remaining width of a row. */
 export function IndeterminateBar({ accessibilityLabel }: { accessibilityLabel: string }) {
   const { colors } = useTheme();
   const translationPercent = useSharedValue(0);
@@ -26,7 +25,7 @@ export function IndeterminateBar({ accessibilityLabel }: { accessibilityLabel: s
       accessible
       role="progressbar"
       aria-label={accessibilityLabel}
-      className="h-1.5 flex-1 overflow-hidden rounded-full bg-border"
+      className="h-1.5 overflow-hidden rounded-full bg-muted/20"
     >
       <Animated.View style={[styles.segment, sweepStyle]}>
         <GradientFill colors={[colors.brand, colors['ai-accent']]} direction="horizontal" />

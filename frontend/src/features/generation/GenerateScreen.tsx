@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -44,11 +44,13 @@ export function GenerateScreen() {
   const [submissionError, setSubmissionError] = useState<unknown>(null);
   const needsSupport = hasErrorCode(submissionError, 'self_harm_support');
   const clearSubmissionError = () => setSubmissionError(null);
+  const [submittedJobId, setSubmittedJobId] = useState<string>();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
 
-  function revealRecentJobs(): void {
-    scrollViewRef.current?.scrollToEnd();
-  }
+  // The effect runs after the row of the new job has rendered.
+  useEffect(() => {
+    if (submittedJobId) scrollViewRef.current?.scrollToEnd();
+  }, [submittedJobId]);
 
   async function submitValues(values: GenJobSettings): Promise<void> {
     // A job for another OC does not belong in the chat that opened this screen.
@@ -59,7 +61,7 @@ export function GenerateScreen() {
       navigateBack();
     } else if (job) {
       reset(values);
-      revealRecentJobs();
+      setSubmittedJobId(job.id);
     }
   }
 
@@ -72,7 +74,7 @@ export function GenerateScreen() {
       if (!hasErrorCode(error, 'active_job_limit')) return setSubmissionError(error);
       // This limit ends by itself, so its message does not stay on the screen.
       showErrorToast(error);
-      revealRecentJobs();
+      scrollViewRef.current?.scrollToEnd();
     }
   }
 

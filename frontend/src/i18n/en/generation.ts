@@ -87,7 +87,7 @@ export const generation = {
     failed: "That one didn't work",
     cancelled: 'Cancelled',
     refunded: "It didn't use your allowance or credits.",
-    partial: '{{completedCount}} of {{resultCount}} came out. {{reason}} You were only charged for these.',
+    partial: '{{completedCount}} of {{resultCount}} came out. {{reason}} We refunded the rest.',
     hidden: 'Hidden by a moderator',
     hiddenDetail: "This result didn't fit our community rules.",
     chooseOc: 'Whose picture is this?',

@@ -33,7 +33,7 @@ export function ActiveJobView({ job }: { job: GenJobResponse }) {
           <AppText variant="heading" className="text-center">
             {isQueued ? t('generation.results.queuedTitle') : t(`generation.results.runningTitle.${job.kind}`)}
           </AppText>
-          <GenJobProgress job={job} />
+          <GenJobProgress job={job} isStacked />
           <AppText variant="caption" color="muted" className="text-center">
             {t('generation.results.leaveHint')}
           </AppText>

@@ -8,7 +8,7 @@ import { RetryGenJobButton } from '@/components/genJobs/RetryGenJobButton';
 import { Notice } from '@/components/Notice';
 import { Panel } from '@/components/Panel';
 import { EmptyState } from '@/components/states/EmptyState';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import type { GenJobResponse } from '@/services/generated/schema';
 
 import { getMissingResultsTitle } from '../getMissingResultsTitle';
@@ -17,7 +17,6 @@ import { JobDetailLayout } from './JobDetailLayout';
 
 export function FailedJobView({ job }: { job: GenJobResponse }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { reusePrompt } = useGenJobActions(job);
 
   return (
@@ -25,8 +24,8 @@ export function FailedJobView({ job }: { job: GenJobResponse }) {
       job={job}
       footer={
         <>
-          {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('generation.offline')} />}
-          <View className="flex-row gap-2.5">
+          <OfflineNotice message={t('generation.offline')} />
+          <View className="flex-row flex-wrap gap-2.5">
             <Button
               label={t('generation.results.editPrompt')}
               icon="create-outline"

@@ -11,6 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { OverlayBadge } from '@/components/posts/OverlayBadge';
+import { useDisplayedPushTarget } from '@/hooks/useDisplayedPushTarget';
 import type { GenJobResponse } from '@/services/generated/schema';
 import { formatRelativeTime } from '@/utils/formatDates';
 import { isGenJobActive } from '@/utils/genJobs';
@@ -33,7 +34,7 @@ function JobCover({ job }: { job: GenJobResponse }) {
     <View className="aspect-[4/5] items-center justify-center gap-3 rounded-tile border border-border bg-card-background p-3">
       <GenJobStatusIcon job={job} size={56} />
       {isGenJobActive(job) ? (
-        <GenJobProgress job={job} />
+        <GenJobProgress job={job} isStacked />
       ) : (
         <AppText variant="caption" color="muted" className="text-center">
           {getMissingResultsTitle(job)}
@@ -48,6 +49,7 @@ export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobRespons
   const { showActionMenu } = useDialogs();
   const { reusePrompt, deleteJob } = useGenJobActions(job);
   const { cancelJob } = useCancelGenJob(job.id);
+  useDisplayedPushTarget(job.id);
 
   function openMenu(): void {
     showActionMenu({

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { formatResetTime, getSubmissionErrorMessage } from '@/components/genJobs/genJobText';
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { GenAllowanceResponse } from '@/services/generated/schema';
 import { calculateCreditCost, type GenJobSettings } from '@/utils/genJobs';
 
 import { IMAGE_COUNTS } from '../generateFormSchema';
+
+// Below this window width, the full label wraps beside the image count.
+const FULL_LABEL_MIN_WIDTH = 390;
 
 type Selection = Pick<GenJobSettings, 'kind' | 'resultCount'>;
 
@@ -47,10 +51,14 @@ export function GenerateFooter({
 }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = kind === 'image' && width / fontScale < FULL_LABEL_MIN_WIDTH;
+  const submitLabel =
+    kind === 'image' ? t('generation.form.generateImages', { count: resultCount }) : t('generation.form.generateVideo');
 
   return (
     <>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('generation.offline')} />}
+      <OfflineNotice message={t('generation.offline')} />
       {isOnline && error ? <Notice message={getSubmissionErrorMessage(error)} /> : null}
       {isOnline && allowance && <AllowanceCaption kind={kind} resultCount={resultCount} allowance={allowance} />}
       <View className="flex-row items-center gap-2.5">
@@ -65,11 +73,8 @@ export function GenerateFooter({
           </View>
         )}
         <Button
-          label={
-            kind === 'image'
-              ? t('generation.form.generateImages', { count: resultCount })
-              : t('generation.form.generateVideo')
-          }
+          label={isCompact ? t('generation.form.title') : submitLabel}
+          accessibilityLabel={submitLabel}
           icon="sparkles"
           isBusy={isSubmitting}
           isDisabled={!isOnline}

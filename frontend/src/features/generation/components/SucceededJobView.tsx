@@ -8,6 +8,7 @@ import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { Notice } from '@/components/Notice';
 import { EmptyState } from '@/components/states/EmptyState';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { GenJobResponse } from '@/services/generated/schema';
 
@@ -22,15 +23,15 @@ function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobRespon
 
   return (
     <>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('common.offlinePublishing')} />}
-      <View className="flex-row gap-2.5">
+      <OfflineNotice message={t('common.offlinePublishing')} />
+      <View className="flex-row flex-wrap gap-2.5">
         {kind === 'image' && (
           <Button
             label={t('ocs.makeCard')}
             icon="id-card-outline"
             variant="secondary"
             onPress={() => router.push({ pathname: '/cards/new', params: { mediaId, ...(ocId && { ocId }) } })}
-            className="flex-1"
+            className="grow"
           />
         )}
         <Button
@@ -38,7 +39,7 @@ function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobRespon
           icon="paper-plane"
           isDisabled={!isOnline}
           onPress={() => router.push({ pathname: '/compose/fan-art', params: { mediaId } })}
-          className="flex-1"
+          className="grow"
         />
       </View>
     </>
@@ -80,7 +81,7 @@ export function SucceededJobView({ job }: { job: GenJobResponse }) {
           <VideoPlayer media={selectedMedia} />
         </View>
       ) : (
-        <ResultGrid results={job.results} selectedMediaId={selectedMedia.id} onSelect={setSelectedMediaId} />
+        <ResultGrid results={job.results} selectedMedia={selectedMedia} onSelect={setSelectedMediaId} />
       )}
       <ResultActions job={job} media={selectedMedia} />
     </JobDetailLayout>
