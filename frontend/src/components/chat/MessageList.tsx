@@ -8,6 +8,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { Chip } from '../Chip';
 import type { InfiniteQueryResult } from '../PaginatedList';
 import { Spinner } from '../Spinner';
+import { FadeBoundaryContext, FadingCell } from './FadingCell';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { buildListItems, type MessageListItem, type MessageListRow } from './messageListItems';
 import { MessageListSkeleton } from './MessageListSkeleton';
@@ -31,6 +32,8 @@ type Props<Row> = {
   header?: ReactNode;
   /** The row at which the list opens. By default it opens at its end. */
   initialRowId?: string;
+  /** While the list rests at its end, rows farther than this from the end fade out to reveal the backdrop. */
+  fadeDistance?: number;
   ref?: Ref<MessageListHandle>;
 };
 
@@ -52,6 +55,7 @@ function VirtualizedMessages<Row extends MessageListRow>({
   renderRow,
   header,
   initialRowId,
+  fadeDistance = Infinity,
   ref,
 }: Omit<Props<Row>, 'emptyState'>) {
   const { t } = useTranslation();
@@ -59,7 +63,10 @@ function VirtualizedMessages<Row extends MessageListRow>({
   const listRef = useRef<FlashListRef<MessageListItem<Row>>>(null);
   const items = useMemo(() => buildListItems(rows, query.hasNextPage), [rows, query.hasNextPage]);
   const initialIndex = initialRowId ? items.findIndex(({ id }) => id === initialRowId) : -1;
-  const { isFarFromEnd, scrollToLatest, listHandlers } = useAutoScroll(listRef, initialIndex === -1);
+  const { isFarFromEnd, restingContentHeight, scrollToLatest, listHandlers } = useAutoScroll(
+    listRef,
+    initialIndex === -1,
+  );
   const canLoadOlderPage = query.hasNextPage && !query.isFetching && isOnline;
 
   useImperativeHandle(ref, () => ({ scrollToLatest }));
@@ -78,28 +85,31 @@ function VirtualizedMessages<Row extends MessageListRow>({
 
   return (
     <View className="flex-1">
-      <FlashList
-        ref={listRef}
-        testID="message-list"
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => item.type}
-        initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
-        onStartReached={loadOlderPage}
-        onStartReachedThreshold={0.5}
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
-        ListHeaderComponent={
-          // The height is constant, because a change would move the rows.
-          <View className="h-11 items-center justify-center">
-            {query.isFetchingNextPage && <Spinner />}
-            {canLoadOlderPage && <Chip label={t('chat.loadOlder')} onPress={loadOlderPage} />}
-          </View>
-        }
-        {...listHandlers}
-      />
+      <FadeBoundaryContext value={restingContentHeight - fadeDistance}>
+        <FlashList
+          ref={listRef}
+          testID="message-list"
+          data={items}
+          renderItem={renderItem}
+          CellRendererComponent={FadingCell}
+          keyExtractor={(item) => item.id}
+          getItemType={(item) => item.type}
+          initialScrollIndex={initialIndex === -1 ? undefined : initialIndex}
+          maintainVisibleContentPosition={SCROLL_ANCHORING}
+          onStartReached={loadOlderPage}
+          onStartReachedThreshold={0.5}
+          keyboardShouldPersistTaps="handled"
+          showsVerticalScrollIndicator={false}
+          ListHeaderComponent={
+            // The height is constant, because a change would move the rows.
+            <View className="h-11 items-center justify-center">
+              {query.isFetchingNextPage && <Spinner />}
+              {canLoadOlderPage && <Chip label={t('chat.loadOlder')} onPress={loadOlderPage} />}
+            </View>
+          }
+          {...listHandlers}
+        />
+      </FadeBoundaryContext>
       {isFarFromEnd && <JumpToLatestButton rows={rows} onPress={scrollToLatest} />}
     </View>
   );

@@ -7,6 +7,8 @@ const FAR_FROM_END_DISTANCE = 120;
 
 type AutoScroll = {
   isFarFromEnd: boolean;
+  /** The content height while the list rests at its end and can scroll up, else 0. */
+  restingContentHeight: number;
   scrollToLatest: () => void;
   listHandlers: Pick<FlashListProps<unknown>, 'onContentSizeChange' | 'onLayout' | 'onLoad' | 'onScroll'>;
 };
@@ -19,20 +21,24 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
   const isPinnedRef = useRef(startsAtEnd);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
+  const [restingContentHeight, setRestingContentHeight] = useState(0);
 
   function getDistanceToEnd(): number {
     const { offset, contentHeight, viewportHeight } = metricsRef.current;
     return contentHeight - viewportHeight - offset;
   }
 
-  function updateIsFarFromEnd(): void {
+  function updateScrollState(): void {
+    const { contentHeight, viewportHeight } = metricsRef.current;
+    const isScrollable = contentHeight - viewportHeight > FAR_FROM_END_DISTANCE;
     setIsFarFromEnd(!isPinnedRef.current && getDistanceToEnd() > FAR_FROM_END_DISTANCE);
+    setRestingContentHeight(isPinnedRef.current && isScrollable ? contentHeight : 0);
   }
 
   function handleResize(size: { contentHeight: number } | { viewportHeight: number }): void {
     metricsRef.current = { ...metricsRef.current, ...size };
     if (isPinnedRef.current) listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    updateIsFarFromEnd();
+    updateScrollState();
   }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
@@ -44,7 +50,7 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     metricsRef.current = { offset, contentHeight, viewportHeight: nativeEvent.layoutMeasurement.height };
     if (getDistanceToEnd() <= END_TOLERANCE) isPinnedRef.current = true;
     else if (hasScrolledUp) isPinnedRef.current = false;
-    updateIsFarFromEnd();
+    updateScrollState();
   }
 
   // Content that fits the viewport emits no scroll event.
@@ -56,11 +62,12 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
   function scrollToLatest(): void {
     isPinnedRef.current = true;
     listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
-    updateIsFarFromEnd();
+    updateScrollState();
   }
 
   return {
     isFarFromEnd,
+    restingContentHeight,
     scrollToLatest,
     listHandlers: {
       onContentSizeChange: (_width, contentHeight) => handleResize({ contentHeight }),

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { ConversationLayout } from '@/components/chat/ConversationLayout';
 import { MessageListSkeleton } from '@/components/chat/MessageListSkeleton';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -11,7 +12,6 @@ import { ocsApi, useGetOcQuery } from '@/services/ocs';
 import { flattenPages } from '@/services/pagination';
 
 import { OcChat } from './components/OcChat';
-import { ConversationLayout } from '@/components/chat/ConversationLayout';
 
 export function OcChatScreen() {
   const { t } = useTranslation();

@@ -27,7 +27,10 @@ type TimelineSources = {
 };
 
 // A message keeps its row id when the server confirms it.
-function buildRowId(sender: OcMessageResponse['sender'], message: { id?: string; clientRequestId: string | null }): string {
+function buildRowId(
+  sender: OcMessageResponse['sender'],
+  message: { id?: string; clientRequestId: string | null },
+): string {
   return `${sender}:${message.clientRequestId ?? message.id}`;
 }
 

@@ -1,5 +1,5 @@
 export const chat = {
-  aiDisclosure: 'AIキャラ · 返信はフィクションです',
+  aiDisclosure: 'AIキャラ · 返信は創作です',
   viewProfile: 'プロフィールを見る',
   generate: 'シーンを絵にする',
   jumpToLatest: '最新のメッセージへ',

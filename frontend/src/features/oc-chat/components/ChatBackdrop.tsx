@@ -11,15 +11,15 @@ export const ChatBackdrop = memo(function ChatBackdrop({ oc }: { oc: OcSummary }
   const { background } = useTheme().colors;
 
   return (
-    <View aria-hidden className="absolute inset-x-0 top-0 h-[70%]">
+    <View aria-hidden className="absolute inset-x-0 top-0" style={{ height: oc.image ? '70%' : '50%' }}>
       {oc.image ? (
         <MediaImage media={oc.image} contentPosition="top" className="flex-1">
           <MediaImage media={oc.image} variant="original" contentPosition="top" className="flex-1" />
         </MediaImage>
       ) : (
-        <InitialFill name={oc.name} fontSize={140} />
+        <InitialFill name={oc.name} fontSize={110} />
       )}
-      <GradientFill colors={[`${background}26`, `${background}40`, background]} locations={[0, 0.55, 0.98]} />
+      <GradientFill colors={[`${background}00`, `${background}1F`, background]} locations={[0, 0.6, 0.98]} />
     </View>
   );
 });

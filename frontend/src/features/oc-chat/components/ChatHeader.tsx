@@ -4,24 +4,30 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/AppText';
+import { GradientFill } from '@/components/GradientFill';
 import { IconButton } from '@/components/IconButton';
 import { BackButton } from '@/components/screen/BackButton';
 import { LightStatusBar } from '@/components/screen/LightStatusBar';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
+import { useTheme } from '@/hooks/useTheme';
 import type { OcSummary } from '@/services/generated/schema';
 
-import { useChatMenu } from '../hooks/useChatMenu';
 import { BreakReminder } from './BreakReminder';
+import { useChatMenu } from '../hooks/useChatMenu';
 
 type Props = { oc: OcSummary; onOpenMemories: () => void };
 
 export function ChatHeader({ oc, onOpenMemories }: Props) {
   const { t } = useTranslation();
+  const { scrim } = useTheme().colors;
   const topInset = useSafeAreaInsets().top;
   const showMenu = useChatMenu(oc);
 
   return (
-    <View className="bg-scrim/70" style={{ paddingTop: topInset }}>
+    <View className="z-10 bg-scrim/60" style={{ paddingTop: topInset }}>
+      <View className="pointer-events-none absolute inset-x-0 top-full h-14">
+        <GradientFill colors={[`${scrim}99`, `${scrim}00`]} />
+      </View>
       <LightStatusBar />
       <View className="min-h-[60px] flex-row items-center px-2">
         <BackButton variant="overlay" />
@@ -44,7 +50,12 @@ export function ChatHeader({ oc, onOpenMemories }: Props) {
           accessibilityLabel={t('chat.memories.title')}
           onPress={onOpenMemories}
         />
-        <IconButton icon="ellipsis-horizontal" color="white" accessibilityLabel={t('common.moreOptions')} onPress={showMenu} />
+        <IconButton
+          icon="ellipsis-horizontal"
+          color="white"
+          accessibilityLabel={t('common.moreOptions')}
+          onPress={showMenu}
+        />
       </View>
       <OfflineBanner />
       <BreakReminder />

@@ -46,7 +46,6 @@ export function MemoryForm({ text, isFull = false, onChangeText, onSubmit, onCan
         label={onCancel ? t('chat.memories.editLabel') : t('chat.memories.addLabel')}
         placeholder={t('chat.memories.placeholder')}
         characterLimit={TEXT_CONSTRAINTS.maxLength}
-        minLineCount={1}
         value={text}
         onChangeText={onChangeText}
         errorMessage={text.trim() ? (validationMessage ?? submitErrorMessage) : undefined}

@@ -8,7 +8,12 @@ type Props = { label: string; icon: IconName; onPress: () => void };
 /** A compact button under a bubble. Its touch target is taller than its background. */
 export function MessageAction({ label, icon, onPress }: Props) {
   return (
-    <Pressable role="button" aria-label={label} onPress={() => onPress()} className="min-h-11 justify-center active:opacity-60">
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      className="min-h-11 justify-center active:opacity-60"
+    >
       <View className="min-h-8 flex-row items-center gap-1.5 rounded-full border border-border bg-background/90 px-3">
         <Icon name={icon} size={14} color="ai-accent" />
         <AppText variant="caption" font="semibold" color="muted">

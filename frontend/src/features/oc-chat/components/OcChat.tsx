@@ -1,4 +1,5 @@
 import { useCallback, useMemo, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ConversationLayout } from '@/components/chat/ConversationLayout';
 import { MessageList, type MessageListHandle } from '@/components/chat/MessageList';
@@ -18,7 +19,11 @@ import { useMarkMessagesRead } from '../hooks/useMarkMessagesRead';
 import { useOcMessagesQuery } from '../hooks/useOcMessagesQuery';
 import { useRememberMessage } from '../hooks/useRememberMessage';
 
+// The share of the window's height that the latest messages occupy, so that the OC's face stays visible.
+const LATEST_MESSAGES_HEIGHT_RATIO = 0.44;
+
 export function OcChat({ oc }: { oc: OcSummary }) {
+  const windowHeight = useWindowDimensions().height;
   const listRef = useRef<MessageListHandle>(null);
   const memoriesSheetRef = useRef<MemoriesSheetHandle>(null);
   const messagesQuery = useOcMessagesQuery(oc.id);
@@ -42,6 +47,7 @@ export function OcChat({ oc }: { oc: OcSummary }) {
           query={messagesQuery}
           rows={rows}
           renderRow={renderRow}
+          fadeDistance={oc.image ? windowHeight * LATEST_MESSAGES_HEIGHT_RATIO : undefined}
           emptyState={<EmptyChat oc={oc} />}
         />
         <ChatComposer oc={oc} activeRequestId={activeRequestId} onSubmit={() => listRef.current?.scrollToLatest()} />

@@ -48,7 +48,11 @@ export function useMessageMenu(
           onPress: () => dispatch(editStarted({ conversationId: ocId, messageId: id, text: body })),
         },
         { label: t('chat.message.remember'), icon: 'bookmark-outline', onPress: () => onRemember(message) },
-        { label: t('chat.message.pictureThis'), icon: 'sparkles-outline', onPress: () => openGenerateScreen(ocId, body) },
+        {
+          label: t('chat.message.pictureThis'),
+          icon: 'sparkles-outline',
+          onPress: () => openGenerateScreen(ocId, body),
+        },
         sender === 'oc' && buildReportAction('oc_message', id),
         { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
       ],

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { AwayLabel } from '@/components/ocs/AwayLabel';
 import { Button } from '@/components/Button';
 import { CountBadge } from '@/components/CountBadge';
 import { InitialFill } from '@/components/InitialFill';
 import { MediaImage } from '@/components/MediaImage';
+import { AwayLabel } from '@/components/ocs/AwayLabel';
 import { Panel } from '@/components/Panel';
 import type { OcListItem } from '@/services/generated/schema';
 
