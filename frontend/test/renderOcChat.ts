@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { OcChatScreen } from '@/features/oc-chat/OcChatScreen';
 
@@ -48,8 +48,9 @@ export async function renderOcChat({
       await pressButton('Send');
     },
     async selectMessageAction(body: string, actionName: string) {
-      await view.user.longPress(screen.getByText(body));
-      await screen.findByRole('button', { name: actionName });
+      // A timer triggers the long press, so it must advance inside act.
+      const user = userEvent.setup({ advanceTimers: (durationMs) => act(() => jest.advanceTimersByTime(durationMs)) });
+      await user.longPress(screen.getByText(body));
       await pressButton(actionName);
     },
     /** Keeps the next request to `route` open until resolveRequest is called. */
