@@ -1,11 +1,8 @@
-import { clsx } from 'clsx';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 
-import { TEXT_STYLES } from '@/constants/theme';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useTheme } from '@/hooks/useTheme';
 import { getErrorMessage } from '@/services/errorMessages';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import { submitDraft } from '@/store/composerCommands';
@@ -14,6 +11,7 @@ import type { MessageDestination } from '@/store/outbox';
 import { playLightHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/textValidation';
 
+import { ComposerInput } from '../forms/ComposerInput';
 import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { ComposerNotice } from './ComposerNotice';
@@ -34,7 +32,6 @@ type Props = {
 /** Edits the persisted draft of a conversation. Only this component subscribes to the text. */
 export function MessageComposer({ destination, placeholder, leading, onChangeText, onSubmit, onStop }: Props) {
   const { t } = useTranslation();
-  const { colors, colorScheme } = useTheme();
   const dispatch = useAppDispatch();
   const inputRef = useRef<TextInput>(null);
   const { conversationId, kind } = destination;
@@ -83,22 +80,12 @@ export function MessageComposer({ destination, placeholder, leading, onChangeTex
       {isTooLong && <Notice message={t('chat.composer.tooLong', { characterCount, maxLength })} />}
       <View className="flex-row items-end gap-2">
         {leading}
-        <TextInput
+        <ComposerInput
           ref={inputRef}
-          multiline
-          aria-label={placeholder}
           placeholder={placeholder}
-          placeholderTextColor={colors.muted}
-          selectionColor={colors.brand}
-          keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
           value={text}
           onChangeText={changeText}
-          className={clsx(
-            'max-h-[132px] min-h-11 min-w-0 flex-1 rounded-[22px] border bg-card-background px-4 py-2.5 outline-none [field-sizing:content]',
-            isTooLong ? 'border-danger' : 'border-border',
-          )}
-          style={[TEXT_STYLES.body, { color: colors.foreground }]}
+          isInvalid={isTooLong}
         />
         {onStop && (
           <IconButton icon="stop" variant="primary" accessibilityLabel={t('chat.composer.stop')} onPress={onStop} />

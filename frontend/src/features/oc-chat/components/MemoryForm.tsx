@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/forms/TextField';
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/errorMessages';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
@@ -51,7 +52,7 @@ export function MemoryForm({ text, isFull = false, onChangeText, onSubmit, onCan
         errorMessage={text.trim() ? (validationMessage ?? submitErrorMessage) : undefined}
       />
       {isFull && <Notice tone="warning" message={t('errors.memory_limit')} />}
-      {!isOnline && <Notice tone="muted" icon="cloud-offline-outline" message={t('chat.memories.offline')} />}
+      <OfflineNotice message={t('chat.memories.offline')} />
       <View className="flex-row gap-2">
         {onCancel && (
           <Button label={t('common.cancel')} variant="secondary" size="small" className="flex-1" onPress={onCancel} />
