@@ -13,7 +13,7 @@ export function ScreenHeader({ title, backKind, actions }: Props) {
     <>
       <View className="min-h-14 flex-row items-center gap-2 px-2">
         {/* Equal flex bases center the title; wider actions shift it instead of overlapping it. */}
-        <View className="min-w-11 shrink-[100] grow basis-24">
+        <View className="min-w-11 shrink-[100000] grow basis-24">
           <BackButton kind={backKind} />
         </View>
         {title ? (
@@ -24,7 +24,7 @@ export function ScreenHeader({ title, backKind, actions }: Props) {
         {actions ? (
           <View className="min-w-24 grow flex-row items-center justify-end gap-2 pr-2">{actions}</View>
         ) : (
-          <View className="min-w-11 shrink-[100] grow basis-24" />
+          <View className="min-w-11 shrink-[100000] grow basis-24" />
         )}
       </View>
       <OfflineBanner />
