@@ -48,3 +48,11 @@ test("shows no form for another user's OC", async () => {
 
   expect(screen.getByText('This character is no longer available')).toBeOnTheScreen();
 });
+
+test('prompts for the push permission when proactive messages are switched on', async () => {
+  const { pushService, user } = await renderEditor({ proactiveEnabled: false });
+
+  await user.press(screen.getByRole('switch', { name: 'Proactive messages' }));
+
+  expect(pushService.promptCount).toBe(1);
+});

@@ -7,6 +7,7 @@ import { Panel } from '@/components/Panel';
 import { SectionHeader } from '@/components/SectionHeader';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SwitchRow } from '@/components/SwitchRow';
+import { useRequestPushPermission } from '@/hooks/useRequestPushPermission';
 
 import { ocSchema, type OcValues } from '../ocSchema';
 
@@ -14,6 +15,12 @@ export function OcSettingsFields({ control }: { control: Control<OcValues> }) {
   const { t } = useTranslation();
   const { field: proactiveField } = useController({ control, name: 'proactiveEnabled' });
   const { field: visibilityField } = useController({ control, name: 'visibility' });
+  const requestPushPermission = useRequestPushPermission();
+
+  function changeProactiveEnabled(isEnabled: boolean): void {
+    proactiveField.onChange(isEnabled);
+    if (isEnabled) void requestPushPermission();
+  }
 
   return (
     <>
@@ -23,7 +30,7 @@ export function OcSettingsFields({ control }: { control: Control<OcValues> }) {
           label={t('ocs.fields.proactiveEnabled')}
           description={t('ocs.editor.proactiveHint')}
           value={proactiveField.value}
-          onChange={proactiveField.onChange}
+          onChange={changeProactiveEnabled}
         />
       </Panel>
       <View className="gap-2">
