@@ -4,6 +4,8 @@ import { flattenPages } from '@/services/pagination';
 import type { StoreEffect } from './types';
 
 export const synchronizeNotifications: StoreEffect = ({ dispatch, integrations }) => [
+  // A notification may be published between the first query and the first connection.
+  integrations.realtimeClient.onConnect(() => dispatch(notificationsApi.util.invalidateTags(['Notification']))),
   integrations.realtimeClient.onEvent('notify', ({ notification, unreadCount }) => {
     dispatch(setUnreadNotificationCount(unreadCount));
     dispatch(
