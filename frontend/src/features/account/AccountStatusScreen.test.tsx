@@ -46,3 +46,12 @@ test('gives a suspended user the contact address', async () => {
   expect(screen.getByText('Your account is suspended')).toBeOnTheScreen();
   expect(await screen.findByText(POLICY.contactEmail)).toBeOnTheScreen();
 });
+
+test('lets a suspended user request deletion', async () => {
+  const { user, httpClient } = await renderAccountStatus({ suspendedAt: TIMESTAMP });
+
+  await user.press(await screen.findByRole('button', { name: 'Delete my data' }));
+  await user.press(await screen.findByRole('button', { name: 'Delete and sign out' }));
+
+  await waitFor(() => expect(httpClient.getRequests('POST /me/deletion')).toHaveLength(1));
+});

@@ -10,14 +10,18 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { EmptyState } from '@/components/states/EmptyState';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useGetPolicyQuery } from '@/services/policy';
 
 import { CancelDeletionButton } from './components/CancelDeletionButton';
+import { DeleteDataButton } from './components/DeleteDataButton';
 import { DeletionSchedule } from './components/DeletionSchedule';
 
 /** The only screen of an account that is scheduled for deletion or suspended. */
 export function AccountStatusScreen() {
   const { t } = useTranslation();
   const { authSubject, deletionRequestedAt, suspendedAt } = useCurrentUser();
+  // ContactRow shows the loading and error states of this query.
+  const { data: policy } = useGetPolicyQuery();
   const { signOut, isSyncing } = useSignOut();
   // Neither time is set during the transition that follows a cancellation.
   const status = suspendedAt && !deletionRequestedAt ? 'suspended' : 'deletionPending';
@@ -29,7 +33,8 @@ export function AccountStatusScreen() {
         contentClassName="gap-3 px-4 pt-6"
         footer={
           <>
-            {deletionRequestedAt ? <CancelDeletionButton /> : null}
+            {status === 'deletionPending' && <CancelDeletionButton />}
+            {status === 'suspended' && policy && <DeleteDataButton policy={policy} />}
             <Button label={t('account.signOut')} variant="secondary" isBusy={isSyncing} onPress={signOut} />
           </>
         }
@@ -39,7 +44,7 @@ export function AccountStatusScreen() {
           iconColor={status === 'suspended' ? 'danger' : 'warning'}
           {...t(`account.statuses.${status}`, { returnObjects: true })}
         />
-        {deletionRequestedAt ? <DeletionSchedule requestedAt={deletionRequestedAt} /> : null}
+        {policy && deletionRequestedAt ? <DeletionSchedule policy={policy} requestedAt={deletionRequestedAt} /> : null}
         <Panel>
           <ContactRow />
         </Panel>

@@ -12,13 +12,13 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { getLanguage } from '@/i18n';
 import { useListBlockedUsersInfiniteQuery } from '@/services/blocks';
+import { useGetCreditAccountQuery } from '@/services/credits';
 import { selectPreferences } from '@/store/preferences';
 import { formatNumber } from '@/utils/formatNumbers';
 
 import { NotificationSettings } from './components/NotificationSettings';
 import { LANGUAGE_NAMES } from './languageNames';
 
-import { useGetCreditAccountQuery } from '@/services/credits';
 
 export function SettingsScreen() {
   const { t } = useTranslation();

@@ -46,8 +46,7 @@ export const account = {
     },
     suspended: {
       title: 'Your account is suspended',
-      description:
-        'A moderator found that it broke the community rules. If you think this is a mistake, or want your data deleted, write to us.',
+      description: 'A moderator found that it broke the community rules. If you think this is a mistake, write to us.',
     },
   },
   purgeDate: 'Will be erased on {{date}}',

@@ -44,8 +44,7 @@ export const account = {
     },
     suspended: {
       title: '利用停止中です',
-      description:
-        'コミュニティルールへの違反が確認されました。心当たりがない場合や、データの削除を希望する場合はご連絡ください。',
+      description: 'コミュニティルールへの違反が確認されました。心当たりがない場合はご連絡ください。',
     },
   },
   purgeDate: '{{date}}に消去',

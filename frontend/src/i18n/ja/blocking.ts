@@ -18,7 +18,7 @@ export const blocking = {
   blocked: '@{{handle}}をブロックしました',
   offline: 'オフラインです。ブロックするには接続してください。',
   listTitle: 'ブロック中のユーザー',
-  emptyTitle: 'ブロック中の人はいません',
+  emptyTitle: 'ブロックはありません',
   emptyDescription: '困ったときは、相手のプロフィール、投稿、コメント、メッセージからブロックできます。',
   unblock: '解除する',
   unblockHandle: '@{{handle}}のブロックを解除する',
