@@ -36,7 +36,8 @@ async def content(session, integrations, user, author):
     shared_room = await create_room(session, third_user, [user, author])
     media = await create_image_media(session, integrations, author)
     oc = await create_oc(session, author, name="Authored OC", visibility=OcVisibility.PUBLIC, main_media_id=media.id)
-    card = await create_card(session, author, media, fields={"title": "Authored card"})
+    card_fields = {"title": "Authored card", "subtitle": "", "quote": "", "traits": []}
+    card = await create_card(session, author, media, fields=card_fields)
     story = await create_snapshot(session, author, title="Authored story")
     comment = await create_comment(session, third_party_post, author, body="Authored comment")
     await create_user_follow(session, user, author)
