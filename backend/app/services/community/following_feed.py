@@ -25,7 +25,11 @@ from app.services.visibility import is_user_visible
 ROWS_PER_PAGE = DEFAULT_PAGE_SIZE + 1
 FIRST_PAGE_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
-_CURSOR_KEY = tuple_(bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid()))
+# The subqueries hide the values from the planner, which then reuses one plan for every page.
+_CURSOR_KEY = tuple_(
+    select(bindparam("cursor_time", type_=DateTime(timezone=True))).scalar_subquery(),
+    select(bindparam("cursor_id", type_=Uuid())).scalar_subquery(),
+)
 
 
 def _select_newest_posts(publishers: Subquery, posts_per_publisher: int) -> Subquery:
