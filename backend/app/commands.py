@@ -4,11 +4,12 @@ import asyncio
 from argparse import ArgumentParser, Namespace
 from collections.abc import Sequence
 
-from pydantic import ValidationError
+from pydantic import BaseModel, ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.config import Settings
 from app.core.errors import ApiError
-from app.integrations.container import IntegrationsFactory
+from app.integrations.container import Integrations, IntegrationsFactory
 from app.models.users import UserRole
 from app.schemas.administration import IdolArguments, RoleArguments, UserArguments
 from app.schemas.validation import build_validation_response
@@ -19,9 +20,13 @@ from app.workers.celery_app import run_service_function
 def run_command(command_line: Sequence[str], settings: Settings, open_integrations: IntegrationsFactory) -> None:
     """Print the result of command_line, or exit with one line that names the cause of its failure."""
     namespace = _parse_command_line(command_line)
+
+    async def print_service_result(session: AsyncSession, integrations: Integrations, arguments: BaseModel) -> None:
+        print(await namespace.service_function(session, integrations, arguments))
+
     try:
         arguments = namespace.schema.model_validate(vars(namespace))
-        print(asyncio.run(run_service_function(settings, open_integrations, namespace.service_function, arguments)))
+        asyncio.run(run_service_function(settings, open_integrations, print_service_result, arguments))
     except ValidationError as error:
         raise SystemExit(build_validation_response(error.errors()).message) from error
     except ApiError as error:

@@ -82,3 +82,9 @@ async def test_lift_suspension_restores_access(execute_command, create_client, s
     await execute_command("lift-suspension", user.auth_subject)
 
     assert (await create_client(user).get("/idols")).status_code == 200
+
+
+async def test_command_prints_its_result(execute_command, user, capsys):
+    await execute_command("set-role", user.auth_subject, "moderator")
+
+    assert capsys.readouterr().out == f"Set the role of @{user.handle} to moderator\n"
