@@ -5,15 +5,16 @@ from uuid import UUID
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.core.errors import ErrorCode, ForbiddenError, UnprocessableError
+from app.core.errors import ErrorCode, UnprocessableError
 from app.integrations.container import Integrations
 from app.models.media import Media
-from app.models.posts import Post, PostKind, PostVisibility
+from app.models.posts import Post, PostKind
 from app.models.users import User
 from app.schemas.posts import MAX_POST_IMAGES, FanArtRequest, IdolPostRequest, PostResponse
 from app.services.accounts.user_locks import lock_user
 from app.services.community.idols import get_idol
 from app.services.community.post_responses import load_post_response
+from app.services.hidden_post_media import require_no_hidden_post
 from app.services.media.media_access import get_owned_media
 from app.services.safety import require_safe_public_content
 
@@ -80,11 +81,7 @@ async def _get_publishable_media(
         raise UnprocessableError(
             ErrorCode.VALIDATION_FAILED, f"mediaIds must hold up to {MAX_POST_IMAGES} images, or exactly 1 video"
         )
-    hidden_post_id = await session.scalar(
-        select(Post.id).where(Post.media_ids.overlap(request.media_ids), Post.visibility == PostVisibility.HIDDEN)
-    )
-    if hidden_post_id:
-        raise ForbiddenError(ErrorCode.HIDDEN_BY_MODERATOR, f"mediaIds holds media of the hidden post {hidden_post_id}")
+    await require_no_hidden_post(session, request.media_ids)
     await require_safe_public_content(session, integrations, texts=[request.caption], media=media)
     return media
 

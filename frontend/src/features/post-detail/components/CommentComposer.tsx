@@ -9,6 +9,7 @@ import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useCreateCommentMutation } from '@/services/comments';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
@@ -46,7 +47,7 @@ export function CommentComposer({ postId, onSent }: Props) {
 
   return (
     <ScreenFooter>
-      {!isOnline && <Notice tone="muted" icon="cloud-offline-outline" message={t('posts.comments.offline')} />}
+      <OfflineNotice message={t('posts.comments.offline')} />
       {isOnline && error && <ErrorNotice error={error} />}
       {isTooLong && <Notice message={t('common.tooLong', { maxLength })} />}
       <View className="flex-row items-end gap-2">
