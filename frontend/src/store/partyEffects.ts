@@ -1,6 +1,8 @@
 import { buildMembershipTags, buildRoomTags, JOINED_ROOMS_TAG, partyRoomsApi } from '@/services/partyRooms';
 
+import { conversationDiscarded } from './outbox';
 import { addRoomMessages, invalidateRoomMessages, removeRoomMessage } from './partyMessageCache';
+import { personaSelected } from './partyPersonas';
 import { recordRoomActivity, updateUnreadCount } from './partyRoomCache';
 import type { StoreEffect } from './types';
 
@@ -20,5 +22,7 @@ export const applyPartyEvents: StoreEffect = ({ dispatch, integrations: { realti
   realtimeClient.onEvent('room_departure', ({ roomId }) => {
     dispatch(invalidateTags(buildMembershipTags(roomId)));
     dispatch(invalidateRoomMessages(roomId));
+    dispatch(conversationDiscarded(roomId));
+    dispatch(personaSelected({ roomId, oc: null }));
   }),
 ];

@@ -4,7 +4,6 @@ import { ROOM_COVERS } from '@/constants/roomCovers';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import { buildTextSchema } from '@/utils/textValidation';
 
-
 export const ROOM_CONSTRAINTS = API_CONSTRAINTS.PartyRoomCreateRequest;
 
 export const roomSchema = z.object({

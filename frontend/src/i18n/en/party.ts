@@ -110,11 +110,12 @@ export const party = {
       two: '{{name}} and {{otherName}} are typing',
       many: 'Several people are typing',
     },
-    departures: {
-      left: 'You left {{name}}',
-      removed: 'You were removed from {{name}}',
-      room_deleted: '{{name}} has closed',
-    },
+    profileOf: 'Profile of @{{handle}}',
+  },
+  departure: {
+    titles: { left: 'You left this room', removed: 'The host removed you', room_deleted: 'This room has closed' },
+    detail: 'You can no longer read or send messages in {{name}}.',
+    unknownReason: 'It may have closed, or the host may have removed you.',
     backToParty: 'Back to Party',
   },
   persona: {

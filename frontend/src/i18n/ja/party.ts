@@ -106,11 +106,12 @@ export const party = {
     empty: 'さあ、開演です',
     emptyDetail: 'あいさつや舞台設定から始めましょう。動作は *アスタリスク* で囲みます。',
     typing: { one: '{{name}}さんが入力中', two: '{{name}}さんと{{otherName}}さんが入力中', many: '数人が入力中' },
-    departures: {
-      left: '「{{name}}」を退出しました',
-      removed: '「{{name}}」のメンバーから外されました',
-      room_deleted: '「{{name}}」は終了しました',
-    },
+    profileOf: '@{{handle}}のプロフィール',
+  },
+  departure: {
+    titles: { left: 'ルームを退出しました', removed: 'メンバーから外されました', room_deleted: 'ルームは終了しました' },
+    detail: '「{{name}}」のメッセージは、読むことも送ることもできません。',
+    unknownReason: 'ルームが終了したか、メンバーから外された可能性があります。',
     backToParty: 'パーティーに戻る',
   },
   persona: {

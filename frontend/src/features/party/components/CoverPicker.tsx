@@ -6,7 +6,6 @@ import { RoomCover } from '@/components/party/RoomCover';
 import { ROOM_COVERS } from '@/constants/roomCovers';
 import type { PartyRoomCover } from '@/services/generated/schema';
 
-
 type Props = { value: PartyRoomCover; onChange: (cover: PartyRoomCover) => void };
 
 export function CoverPicker({ value, onChange }: Props) {

@@ -11,7 +11,7 @@ import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { JoinedPartyRoom, PartyMessagePreview } from '@/services/generated/schema';
 import { formatRelativeTime } from '@/utils/formatDates';
-
+import { stripMarkup } from '@/utils/messageMarkup';
 
 export const JoinedRoomRow = memo(function JoinedRoomRow({ room }: { room: JoinedPartyRoom }) {
   const { t } = useTranslation();
@@ -21,7 +21,8 @@ export const JoinedRoomRow = memo(function JoinedRoomRow({ room }: { room: Joine
   useCurrentTime(millisecondsInMinute);
 
   function formatPreview({ userId, speakerName, body }: PartyMessagePreview): string {
-    return t('party.list.lastMessage', { name: userId === currentUserId ? t('party.list.you') : speakerName, body });
+    const name = userId === currentUserId ? t('party.list.you') : speakerName;
+    return t('party.list.lastMessage', { name, body: stripMarkup(body) });
   }
 
   return (

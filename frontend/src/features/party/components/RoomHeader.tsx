@@ -9,7 +9,6 @@ import { BackButton } from '@/components/screen/BackButton';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
-
 export function RoomHeader({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
 

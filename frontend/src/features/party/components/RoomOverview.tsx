@@ -7,7 +7,6 @@ import { RoomCover } from '@/components/party/RoomCover';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
-
 export function RoomOverview({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
 

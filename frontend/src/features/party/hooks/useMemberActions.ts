@@ -10,7 +10,7 @@ import type { PartyRoomResponse, ReportTargetType, UserSummary } from '@/service
 import { useRemoveRoomMemberMutation } from '@/services/partyRooms';
 
 type ReportTarget = { targetType: ReportTargetType; targetId: string };
-type BuildMemberActions = (member: UserSummary, reportTarget: ReportTarget) => ActionMenu['actions'];
+export type BuildMemberActions = (member: UserSummary, reportTarget: ReportTarget) => ActionMenu['actions'];
 
 /** Returns a function that builds the menu entries for another member of the room. */
 export function useMemberActions({ id: roomId, hostId }: PartyRoomResponse): BuildMemberActions {

@@ -1,0 +1,1 @@
+export { PartyRoomScreen as default } from '@/features/party/PartyRoomScreen';
