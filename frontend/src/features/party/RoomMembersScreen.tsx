@@ -1,12 +1,10 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { MenuRow } from '@/components/MenuRow';
 import { buildReportAction } from '@/components/moderation/menuActions';
 import { Panel } from '@/components/Panel';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
-import { SectionHeader } from '@/components/SectionHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
@@ -44,10 +42,7 @@ function RoomDetails({ room }: { room: PartyRoomResponse }) {
           />
         </Panel>
       )}
-      <View className="gap-2">
-        <SectionHeader title={t('party.members.heading')} />
-        <MemberList room={room} />
-      </View>
+      <MemberList room={room} />
       {!isHost && (
         <Panel>
           <MenuRow

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/AppText';
 import { IconButton } from '@/components/IconButton';
 import { useDialogs } from '@/components/overlays/useDialogs';
-import { Panel } from '@/components/Panel';
+import { PanelSection } from '@/components/PanelSection';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { RowListSkeleton } from '@/components/states/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -28,7 +28,7 @@ export function MemberList({ room }: { room: PartyRoomResponse }) {
   }
 
   return (
-    <Panel className="py-2">
+    <PanelSection title={t('party.members.heading')} panelClassName="py-2">
       <QueryBoundary query={membersQuery} skeleton={<RowListSkeleton rowCount={2} />}>
         {({ items: members }) =>
           members.map((member) => (
@@ -54,6 +54,6 @@ export function MemberList({ room }: { room: PartyRoomResponse }) {
           ))
         }
       </QueryBoundary>
-    </Panel>
+    </PanelSection>
   );
 }

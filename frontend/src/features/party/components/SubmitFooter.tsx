@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/Button';
-import { Notice } from '@/components/Notice';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 type Props = ButtonProps & { error: unknown };
@@ -14,7 +14,7 @@ export function SubmitFooter({ error, ...buttonProps }: Props) {
 
   return (
     <>
-      {!isOnline && <Notice tone="warning" icon="cloud-offline-outline" message={t('party.needsConnection')} />}
+      <OfflineNotice message={t('party.needsConnection')} />
       {isOnline && error ? <ErrorNotice error={error} /> : null}
       <Button isDisabled={!isOnline} {...buttonProps} />
     </>
