@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { personaSelected } from '@/store/partyPersonas';
 import { changeAppState } from '@test/appState';
@@ -95,7 +95,7 @@ describe('messages', () => {
   test('reports a message from its menu', async () => {
     const { user, getSearchParams } = await renderRoom();
 
-    await user.longPress(await screen.findByText('Message 1'));
+    fireEvent(await screen.findByText('Message 1'), 'longPress');
     await user.press(screen.getByRole('button', { name: 'Report' }));
 
     await waitFor(() => expect(getSearchParams()).toMatchObject({ targetType: 'room_message', targetId: 'message-1' }));
