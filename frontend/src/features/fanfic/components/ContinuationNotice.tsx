@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/Notice';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorMessage } from '@/services/errorMessages';
 
@@ -11,7 +12,7 @@ export function ContinuationNotice({ error }: { error: ContinuationError | null 
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
-  if (!isOnline) return <Notice tone="muted" icon="cloud-offline-outline" message={t('fanfic.continuation.offline')} />;
+  if (!isOnline) return <OfflineNotice message={t('fanfic.continuation.offline')} />;
   switch (error?.code) {
     // FanficEditor shows the support card in a sheet.
     case 'self_harm_support':
