@@ -2,6 +2,8 @@ import { expect, test as base, type Page } from '@playwright/test';
 
 import { createAccount, openApp, type Account } from './support/accounts';
 
+const LONG_PRESS_DURATION_MS = 1000;
+
 const test = base.extend<{ guestPage: Page }>({
   /** A page in a second browser context, with its own storage and socket. */
   guestPage: async ({ browser }, runTest) => {
@@ -104,6 +106,31 @@ test("a persona's message shows its owner's handle", async ({ page, guestPage })
 
   await expect(page.getByText('You as Vesper')).toBeVisible();
   await expect(guestPage.getByText(`Vesper · played by @${host.handle}`)).toBeVisible();
+});
+
+test('the chosen persona survives a restart', async ({ page }) => {
+  const host = await createAccount('Hana');
+  await host.api.post('/oc', { data: { name: 'Vesper' } });
+  await openRoom(page, host, await createRoom(host, { isPublic: false }));
+  await pressButtons(page, 'Speaking as Hana. Change');
+  await page.getByRole('radio', { name: 'Vesper' }).click();
+  await expect(page.getByRole('radio', { name: 'Vesper' })).toBeHidden();
+
+  await page.reload();
+
+  await expect(page.getByPlaceholder('Speak as Vesper')).toBeVisible();
+});
+
+test('blocking from a message hides it and removes its author from the hosted room', async ({ page, guestPage }) => {
+  const { host, guest, room } = await createSharedRoom();
+  await Promise.all([openRoom(page, host, room), openRoom(guestPage, guest, room)]);
+  await sendMessage(guestPage, 'Unwelcome remark');
+
+  await page.getByText('Unwelcome remark').click({ delay: LONG_PRESS_DURATION_MS });
+  await pressButtons(page, `Block @${guest.handle}`, 'Block');
+
+  await expect(page.getByText('Unwelcome remark')).toHaveCount(0);
+  await expect(guestPage.getByText('The host removed you')).toBeVisible();
 });
 
 test('after a disconnection, queued and missed messages are both delivered', async ({ page, guestPage }) => {
