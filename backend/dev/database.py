@@ -1,6 +1,8 @@
 """Creates and migrates databases on the server in DATABASE_URL."""
 
 import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from urllib.parse import unquote, urlsplit
 
 import asyncpg
@@ -30,14 +32,34 @@ def create_migrated_database(database_url: PostgresDsn, *, drop_existing: bool) 
     command.upgrade(config, "head")
 
 
+async def drop_database(database_url: PostgresDsn) -> None:
+    async with _connect_to_server(database_url) as connection:
+        await connection.execute(f"DROP DATABASE IF EXISTS {_quote_database_name(database_url)} WITH (FORCE)")
+
+
 async def _create_database(database_url: PostgresDsn, drop_existing: bool) -> None:
-    database_name = unquote(urlsplit(str(database_url)).path.removeprefix("/"))
-    quoted_name = '"' + database_name.replace('"', '""') + '"'
+    if drop_existing:
+        await drop_database(database_url)
+    async with _connect_to_server(database_url) as connection:
+        database_name = _get_database_name(database_url)
+        if not await connection.fetchval("SELECT true FROM pg_database WHERE datname = $1", database_name):
+            await connection.execute(
+                f"CREATE DATABASE {_quote_database_name(database_url)} TEMPLATE template0 ENCODING 'UTF8'"
+            )
+
+
+@asynccontextmanager
+async def _connect_to_server(database_url: PostgresDsn) -> "AsyncIterator[asyncpg.Connection[asyncpg.Record]]":
     connection = await asyncpg.connect(replace_url_path(database_url, "/postgres"), timeout=CONNECT_TIMEOUT_SECONDS)
     try:
-        if drop_existing:
-            await connection.execute(f"DROP DATABASE IF EXISTS {quoted_name} WITH (FORCE)")
-        if not await connection.fetchval("SELECT true FROM pg_database WHERE datname = $1", database_name):
-            await connection.execute(f"CREATE DATABASE {quoted_name} TEMPLATE template0 ENCODING 'UTF8'")
+        yield connection
     finally:
         await connection.close()
+
+
+def _get_database_name(database_url: PostgresDsn) -> str:
+    return unquote(urlsplit(str(database_url)).path.removeprefix("/"))
+
+
+def _quote_database_name(database_url: PostgresDsn) -> str:
+    return '"' + _get_database_name(database_url).replace('"', '""') + '"'
