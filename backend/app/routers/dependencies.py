@@ -12,7 +12,10 @@ from app.services.accounts import authentication
 
 
 async def open_database_session(request: Request) -> AsyncIterator[AsyncSession]:
-    async with request.app.state.session_factory() as session:
+    """The session of a GET request has no transaction, so the request must not write or lock rows."""
+    state = request.app.state
+    session_factory = state.read_session_factory if request.method == "GET" else state.session_factory
+    async with session_factory() as session:
         yield session
 
 
