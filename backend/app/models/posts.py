@@ -31,6 +31,7 @@ class Post(Entity):
         Index(None, "created_at", "id"),
         Index(None, "kind", "created_at", "id"),
         Index(None, "publisher_id", "created_at", "id", postgresql_where=text("visibility = 'public'")),
+        Index(None, "publisher_id", "kind", "created_at", "id", postgresql_where=text("visibility = 'public'")),
         Index(None, "idol_id", "kind", "created_at", "id"),
         Index(None, "media_ids", postgresql_using="gin"),
     )

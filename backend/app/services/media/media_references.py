@@ -4,9 +4,9 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import exists, or_, update
-from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.db.arrays import is_in_any_array
 from app.integrations.container import Integrations
 from app.models.cards import Card
 from app.models.gen_jobs import GenJob
@@ -20,11 +20,11 @@ IS_MEDIA_REFERENCED = or_(
     exists().where(User.avatar_media_id == Media.id),
     exists().where(or_(Idol.avatar_media_id == Media.id, Idol.banner_media_id == Media.id)),
     exists().where(Oc.main_media_id == Media.id),
-    exists().where(Oc.reference_media_ids.contains(array([Media.id]))),
-    exists().where(Oc.former_main_media_ids.contains(array([Media.id]))),
-    exists().where(GenJob.result_media_ids.contains(array([Media.id]))),
+    is_in_any_array(Media.id, Oc.reference_media_ids),
+    is_in_any_array(Media.id, Oc.former_main_media_ids),
+    is_in_any_array(Media.id, GenJob.result_media_ids),
     exists().where(Card.media_id == Media.id),
-    exists().where(Post.media_ids.contains(array([Media.id]))),
+    is_in_any_array(Media.id, Post.media_ids),
 )
 
 

@@ -3,9 +3,10 @@
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Uuid, and_, exists, func, literal, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY, array
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.db.arrays import is_in_any_array
 from app.db.pagination import fetch_scalar_page
 from app.integrations.container import Integrations
 from app.models.cards import Card
@@ -22,7 +23,7 @@ from app.services.oc.oc_access import get_visible_oc
 GALLERY_PAGE_SIZE = 30
 
 _IS_MEDIA_PUBLISHED = or_(
-    exists().where(Post.media_ids.contains(array([Media.id])), IS_POST_PUBLIC),
+    is_in_any_array(Media.id, Post.media_ids, IS_POST_PUBLIC),
     exists().where(Card.media_id == Media.id, Post.ref_id == Card.id, IS_POST_PUBLIC),
 )
 

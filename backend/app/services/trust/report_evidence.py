@@ -2,18 +2,16 @@
 
 from collections.abc import Iterable
 
-from sqlalchemy import exists, select
-from sqlalchemy.dialects.postgresql import array
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.db.arrays import is_in_any_array
 from app.integrations.container import Integrations
 from app.models.media import Media
 from app.models.reports import Report, ReportStatus
 from app.services.media.media_access import MediaResponsesById, build_media_response
 
-IS_MEDIA_UNDER_OPEN_REPORT = exists().where(
-    Report.status == ReportStatus.OPEN, Report.media_ids.contains(array([Media.id]))
-)
+IS_MEDIA_UNDER_OPEN_REPORT = is_in_any_array(Media.id, Report.media_ids, Report.status == ReportStatus.OPEN)
 
 
 async def load_evidence_responses(
