@@ -1,3 +1,4 @@
+import hashlib
 import hmac
 from datetime import datetime
 from enum import StrEnum, auto
@@ -29,4 +30,6 @@ class MediaUrlSigner:
         return now.timestamp() < expires and hmac.compare_digest(signature.encode(), expected_signature.encode())
 
     def _compute_signature(self, media_id: UUID, variant: MediaVariant, expires: int, is_evidence: bool) -> str:
-        return hmac.digest(self._key, f"{media_id}:{variant}:{expires}:{is_evidence}".encode(), "sha256")[:16].hex()
+        message = f"{media_id}:{variant}:{expires}:{is_evidence}".encode()
+        # Keyed BLAKE2 is a MAC, and is faster than HMAC; a feed page holds about 80 signatures.
+        return hashlib.blake2s(message, key=self._key, digest_size=16).hexdigest()
