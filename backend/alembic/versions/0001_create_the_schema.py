@@ -270,7 +270,9 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("follower_id", "followee_id", name=op.f("pk_user_follows")),
     )
-    op.create_index(op.f("ix_user_follows_followee_id"), "user_follows", ["followee_id"], unique=False)
+    op.create_index(
+        op.f("ix_user_follows_followee_id_follower_id"), "user_follows", ["followee_id", "follower_id"], unique=False
+    )
     op.create_table(
         "fanfic_snapshots",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -550,6 +552,13 @@ def upgrade() -> None:
         unique=False,
         postgresql_where=sa.text("visibility = 'public'"),
     )
+    op.create_index(
+        op.f("ix_posts_publisher_id_kind_created_at_id"),
+        "posts",
+        ["publisher_id", "kind", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
     op.create_table(
         "cards",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -686,6 +695,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_cards_media_id"), table_name="cards")
     op.drop_table("cards")
     op.drop_index(
+        op.f("ix_posts_publisher_id_kind_created_at_id"),
+        table_name="posts",
+        postgresql_where=sa.text("visibility = 'public'"),
+    )
+    op.drop_index(
         op.f("ix_posts_publisher_id_created_at_id"),
         table_name="posts",
         postgresql_where=sa.text("visibility = 'public'"),
@@ -721,7 +735,7 @@ def downgrade() -> None:
     op.drop_table("ocs")
     op.drop_table("idols")
     op.drop_table("fanfic_snapshots")
-    op.drop_index(op.f("ix_user_follows_followee_id"), table_name="user_follows")
+    op.drop_index(op.f("ix_user_follows_followee_id_follower_id"), table_name="user_follows")
     op.drop_table("user_follows")
     op.drop_index("uq_reports_open", table_name="reports", postgresql_where=sa.text("status = 'open'"))
     op.drop_index(op.f("ix_reports_status_created_at_id"), table_name="reports")

@@ -1,11 +1,14 @@
 """Issues access tokens and resolves them to users."""
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.access_tokens import ACCESS_TOKEN_LIFETIME, AccessTokenClaims
 from app.core.errors import ErrorCode, ForbiddenError, UnauthenticatedError
 from app.integrations.container import Integrations
 from app.models.users import User, UserRole
+
+_SELECT_USER = select(User).where(User.id == bindparam("user_id"))
 
 
 def issue_access_token(integrations: Integrations, user: User) -> str:
@@ -15,7 +18,7 @@ def issue_access_token(integrations: Integrations, user: User) -> str:
 
 
 async def get_token_user(session: AsyncSession, claims: AccessTokenClaims) -> User:
-    user = await session.get(User, claims.user_id)
+    user = await session.scalar(_SELECT_USER, {"user_id": claims.user_id})
     if user is None or user.token_version != claims.token_version:
         raise UnauthenticatedError("The bearer token was revoked")
     return user

@@ -7,10 +7,10 @@ one index entry per followed publisher, then at most ROWS_PER_PAGE entries for e
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import DateTime, Subquery, Uuid, any_, bindparam, func, select, true, tuple_, union_all
+from sqlalchemy import Subquery, any_, func, select, true, tuple_, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.db.pagination import DEFAULT_PAGE_SIZE, build_literal_limit, decode_keyset_cursor
+from app.db.pagination import CURSOR_KEY, DEFAULT_PAGE_SIZE, build_literal_limit
 from app.integrations.container import Integrations
 from app.models.idols import IdolFollow
 from app.models.posts import Post
@@ -18,25 +18,20 @@ from app.models.user_follows import UserFollow
 from app.models.users import User
 from app.schemas.posts import PostPage
 from app.services.community.post_access import IS_POST_PUBLIC
-from app.services.community.post_responses import VIEWER_ID, load_post_page
-from app.services.visibility import is_user_visible
+from app.services.community.post_responses import build_post_query, load_post_page
+from app.services.visibility import VIEWER_ID, is_user_visible
 
 # The row beyond the page shows whether another page exists.
 ROWS_PER_PAGE = DEFAULT_PAGE_SIZE + 1
-FIRST_PAGE_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
-
-# The subqueries hide the values from the planner, which then reuses one plan for every page.
-_CURSOR_KEY = tuple_(
-    select(bindparam("cursor_time", type_=DateTime(timezone=True))).scalar_subquery(),
-    select(bindparam("cursor_id", type_=Uuid())).scalar_subquery(),
-)
+# The value of CURSOR_KEY in the absence of a cursor.
+FIRST_PAGE_KEY = {"cursor_time": datetime.max.replace(tzinfo=UTC), "cursor_id": UUID(int=0)}
 
 
 def _select_newest_posts(publishers: Subquery, posts_per_publisher: int) -> Subquery:
     posts = (
         select(Post.publisher_id, Post.created_at, Post.id)
         .where(Post.publisher_id == publishers.c.publisher_id, IS_POST_PUBLIC)
-        .where(tuple_(Post.created_at, Post.id) < _CURSOR_KEY)
+        .where(tuple_(Post.created_at, Post.id) < CURSOR_KEY)
         .order_by(Post.created_at.desc(), Post.id.desc())
         .limit(build_literal_limit(posts_per_publisher))
         .correlate(publishers)
@@ -60,13 +55,10 @@ _followed_publishers = union_all(
 _latest_publishers = _select_newest_posts(_followed_publishers, posts_per_publisher=1)
 _page_posts = _select_newest_posts(_latest_publishers, posts_per_publisher=ROWS_PER_PAGE)
 # ARRAY() keeps the subquery out of the planner's join search; IN would add it.
-_IS_POST_ON_PAGE = Post.id == any_(func.array(select(_page_posts.c.id).scalar_subquery()))
+_FOLLOWED_POSTS = build_post_query(Post.id == any_(func.array(select(_page_posts.c.id).scalar_subquery())))
 
 
 async def list_followed_posts(
     session: AsyncSession, integrations: Integrations, user: User, cursor: str | None
 ) -> PostPage:
-    cursor_time, cursor_id = decode_keyset_cursor(cursor) if cursor else FIRST_PAGE_KEY
-    return await load_post_page(
-        session, integrations, user, cursor, _IS_POST_ON_PAGE, cursor_time=cursor_time, cursor_id=cursor_id
-    )
+    return await load_post_page(session, integrations, user, cursor, _FOLLOWED_POSTS, **FIRST_PAGE_KEY)

@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, exists, select
+from sqlalchemy import ColumnElement, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, load_only
 
 from app.core.errors import NotFoundError
-from app.db.pagination import fetch_row_page
+from app.db.pagination import PageQuery
 from app.integrations.container import Integrations
 from app.models.cards import Card
 from app.models.fanfics import FanficSnapshot
@@ -24,11 +24,9 @@ from app.services.accounts.user_summaries import build_user_summary
 from app.services.community.idols import build_idol_summary
 from app.services.community.post_access import is_post_visible
 from app.services.media.media_access import MediaResponsesById, load_media_responses, select_media_responses
-
-VIEWER_ID = bindparam("viewer_id", type_=Uuid())
+from app.services.visibility import VIEWER_ID
 
 _IS_POST_LIKED = exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID)
-# Building the statement takes about as long as executing it, so it is built once.
 _SELECT_VISIBLE_POST_ROWS = (
     select(Post, User, Idol, Oc, Card, FanficSnapshot, _IS_POST_LIKED)
     .select_from(Post)
@@ -45,6 +43,8 @@ _SELECT_VISIBLE_POST_ROWS = (
     )
 )
 
+PostQuery = PageQuery[Post, User, Idol, Oc, Card, FanficSnapshot, bool]
+
 
 class PostRow(NamedTuple):
     post: Post
@@ -56,17 +56,24 @@ class PostRow(NamedTuple):
     is_liked: bool
 
 
+def build_post_query(*conditions: ColumnElement[bool]) -> PostQuery:
+    """Select the visible posts that match conditions, newest first."""
+    return PageQuery(_SELECT_VISIBLE_POST_ROWS.where(*conditions), (Post.created_at, Post.id))
+
+
+_POST_BY_ID = build_post_query(Post.id == bindparam("post_id"))
+
+
 async def load_post_page(
     session: AsyncSession,
     integrations: Integrations,
     user: User,
     cursor: str | None,
-    condition: ColumnElement[bool],
+    query: PostQuery,
     **parameters: object,
 ) -> PostPage:
-    """Return the visible posts that match condition, newest first. parameters holds its bind parameter values."""
-    statement = _SELECT_VISIBLE_POST_ROWS.where(condition).params(viewer_id=user.id, **parameters)
-    rows, next_cursor = await fetch_row_page(session, statement, (Post.created_at, Post.id), cursor)
+    """parameters holds the bind values of the conditions of query."""
+    rows, next_cursor = await query.fetch_page(session, cursor, viewer_id=user.id, **parameters)
     items = await _build_responses(session, integrations, [PostRow(*row) for row in rows])
     return PostPage(items=items, next_cursor=next_cursor)
 
@@ -74,7 +81,7 @@ async def load_post_page(
 async def load_post_response(
     session: AsyncSession, integrations: Integrations, user: User, post_id: UUID
 ) -> PostResponse:
-    page = await load_post_page(session, integrations, user, None, Post.id == post_id)
+    page = await load_post_page(session, integrations, user, None, _POST_BY_ID, post_id=post_id)
     if not page.items:
         raise NotFoundError("Post", post_id)
     return page.items[0]

@@ -1,9 +1,10 @@
 """Loads Media rows for attaching and for display."""
 
 from collections.abc import Iterable, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import ARRAY, Row, Uuid, and_, any_, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ErrorCode, NotFoundError, UnprocessableError
@@ -14,6 +15,12 @@ from app.models.users import User
 from app.schemas.media import MediaResponse
 
 IS_MEDIA_AVAILABLE = and_(Media.hidden_at.is_(None), Media.deleted_at.is_(None))
+
+MEDIA_RESPONSE_COLUMNS = (Media.id, Media.mime, Media.width, Media.height, Media.duration_sec, Media.is_ai_generated)
+
+# Unlike IN, ANY yields the same prepared statement for every number of ids.
+_SELECT_MEDIA = select(Media).where(Media.id == any_(bindparam("media_ids", type_=ARRAY(Uuid))), IS_MEDIA_AVAILABLE)
+_SELECT_MEDIA_RESPONSE_ROWS = _SELECT_MEDIA.with_only_columns(*MEDIA_RESPONSE_COLUMNS)
 
 # None is never a key; the type allows get() with an optional media id.
 MediaResponsesById = dict[UUID | None, MediaResponse]
@@ -48,15 +55,18 @@ async def load_available_media(session: AsyncSession, media_ids: Iterable[UUID |
     unique_ids = set(media_ids) - {None}
     if not unique_ids:
         return {}
-    rows = await session.scalars(select(Media).where(Media.id.in_(unique_ids), IS_MEDIA_AVAILABLE))
+    rows = await session.scalars(_SELECT_MEDIA, {"media_ids": list(unique_ids)})
     return {media.id: media for media in rows}
 
 
 async def load_media_responses(
     session: AsyncSession, integrations: Integrations, media_ids: Iterable[UUID | None]
 ) -> MediaResponsesById:
-    media_by_id = await load_available_media(session, media_ids)
-    return {media_id: build_media_response(integrations, media) for media_id, media in media_by_id.items()}
+    unique_ids = set(media_ids) - {None}
+    if not unique_ids:
+        return {}
+    rows = await session.execute(_SELECT_MEDIA_RESPONSE_ROWS, {"media_ids": list(unique_ids)})
+    return {row.id: build_media_response(integrations, row) for row in rows}
 
 
 def select_media_responses(media_by_id: MediaResponsesById, media_ids: Iterable[UUID]) -> list[MediaResponse]:
@@ -64,7 +74,9 @@ def select_media_responses(media_by_id: MediaResponsesById, media_ids: Iterable[
     return [media_by_id[media_id] for media_id in media_ids if media_id in media_by_id]
 
 
-def build_media_response(integrations: Integrations, media: Media, *, is_evidence: bool = False) -> MediaResponse:
+def build_media_response(
+    integrations: Integrations, media: Media | Row[*tuple[Any, ...]], *, is_evidence: bool = False
+) -> MediaResponse:
     """With is_evidence, the URLs serve media while it is under an open report, even if it is hidden or deleted."""
     now = integrations.clock.get_time()
     return MediaResponse(

@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import Uuid, bindparam, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.db.pagination import fetch_scalar_page
+from app.db.pagination import PageQuery
 from app.integrations.container import Integrations
 from app.models.gen_jobs import GenJob, GenJobSource
 from app.models.notifications import Notification
@@ -16,19 +16,26 @@ from app.schemas.oc_messages import OcMessagePage
 from app.services.oc.oc_access import get_owned_oc, lock_owned_oc
 from app.services.oc_chat.oc_chat_history import add_greeting, get_chat_message, recompute_last_activity
 from app.services.text_generation.conversation_locks import lock_conversation
+from app.services.visibility import VIEWER_ID
 
 MESSAGE_PAGE_SIZE = 30
 
+_OC_ID = bindparam("oc_id", type_=Uuid())
+_OWNED_MESSAGES = PageQuery(
+    select(OcMessage).where(OcMessage.oc_id == _OC_ID, exists().where(Oc.id == _OC_ID, Oc.owner_id == VIEWER_ID)),
+    (OcMessage.created_at, OcMessage.id),
+    MESSAGE_PAGE_SIZE,
+)
+
 
 async def list_messages(session: AsyncSession, user: User, oc_id: UUID, cursor: str | None) -> OcMessagePage:
-    is_owned = select(Oc.id).where(Oc.id == oc_id, Oc.owner_id == user.id).exists()
-    statement = select(OcMessage).where(OcMessage.oc_id == oc_id, is_owned)
-    sort_key = (OcMessage.created_at, OcMessage.id)
-    messages, next_cursor = await fetch_scalar_page(session, statement, sort_key, cursor, MESSAGE_PAGE_SIZE)
-    if not messages:
+    rows, next_cursor = await _OWNED_MESSAGES.fetch_page(session, cursor, viewer_id=user.id, oc_id=oc_id)
+    if not rows:
         # Only an empty page needs a second statement to tell an empty chat from an inaccessible one.
         await get_owned_oc(session, user, oc_id)
-    return OcMessagePage.model_validate({"items": messages, "next_cursor": next_cursor})
+    return OcMessagePage.model_validate(
+        {"items": [message for (message,) in rows], "next_cursor": next_cursor}, by_alias=False, by_name=True
+    )
 
 
 async def mark_messages_read(session: AsyncSession, integrations: Integrations, user: User, oc_id: UUID) -> None:

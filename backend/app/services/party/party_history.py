@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import load_only
 
 from app.core.errors import NotFoundError
-from app.db.pagination import fetch_row_page
+from app.db.pagination import PageQuery, build_literal_limit
 from app.integrations.container import Integrations
 from app.models.party import PartyMessage, PartyRoom
 from app.models.users import User
@@ -31,15 +31,16 @@ _READABLE_MESSAGES_STATEMENT = (
         exists().where(PartyRoom.id == _ROOM_ID, is_room_joined(VIEWER_ID)),
     )
 )
+_READABLE_MESSAGES = PageQuery(
+    _READABLE_MESSAGES_STATEMENT, (PartyMessage.created_at, PartyMessage.id), MESSAGE_PAGE_SIZE
+)
 
 
 async def list_messages(
     session: AsyncSession, integrations: Integrations, user: User, room_id: UUID, cursor: str | None
 ) -> PartyMessagePage:
     """List the messages of room_id, newest first."""
-    sort_key = (PartyMessage.created_at, PartyMessage.id)
-    statement = _READABLE_MESSAGES_STATEMENT.params(viewer_id=user.id, room_id=room_id)
-    rows, next_cursor = await fetch_row_page(session, statement, sort_key, cursor, MESSAGE_PAGE_SIZE)
+    rows, next_cursor = await _READABLE_MESSAGES.fetch_page(session, cursor, viewer_id=user.id, room_id=room_id)
     if not rows:
         # Distinguishes an empty room from one that user has not joined.
         await get_joined_room(session, user, room_id)
@@ -58,7 +59,7 @@ async def list_messages_after(
         _READABLE_MESSAGES_STATEMENT.params(viewer_id=user.id, room_id=room_id)
         .where(PartyMessage.sequence_number > previous_message.sequence_number)
         .order_by(PartyMessage.sequence_number)
-        .limit(MESSAGE_PAGE_SIZE + 1)
+        .limit(build_literal_limit(MESSAGE_PAGE_SIZE + 1))
     )
     rows = result.all()
     items = await build_message_responses(session, integrations, rows[:MESSAGE_PAGE_SIZE])

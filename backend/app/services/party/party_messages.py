@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import DateTime, bindparam, func, select, update
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,9 +19,35 @@ from app.services.party.party_access import is_room_joined
 from app.services.party.party_history import build_message_responses
 from app.services.party.party_rate_limits import enforce_event_limit
 from app.services.safety import require_safe_public_content
-from app.services.visibility import is_user_visible
+from app.services.visibility import VIEWER_ID, is_user_visible
 
 _TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
+
+_IS_ROOM = PartyRoom.id == bindparam("room_id")
+_IS_SAME_REQUEST = (PartyMessage.user_id == VIEWER_ID) & (PartyMessage.client_request_id == bindparam("request_id"))
+_SELECT_SEND_STATE = (
+    select(PartyRoom.allows_personas, PartyMessage)
+    .outerjoin(PartyMessage, _IS_SAME_REQUEST)
+    .where(_IS_ROOM, is_room_joined(VIEWER_ID))
+)
+_ADVANCE_ROOM_SEQUENCE = (
+    update(PartyRoom)
+    .where(_IS_ROOM)
+    .values(
+        last_sequence_number=PartyRoom.last_sequence_number + 1,
+        # greatest() keeps created_at in sequence order when requests wait for the lock or server clocks differ.
+        last_activity_at=func.greatest(
+            bindparam("now", type_=DateTime(timezone=True)), PartyRoom.last_activity_at + _TIMESTAMP_RESOLUTION
+        ),
+    )
+    .returning(PartyRoom.last_sequence_number, PartyRoom.last_activity_at)
+    .execution_options(synchronize_session=False)
+)
+_SELECT_RECIPIENT_IDS = (
+    select(PartyMember.user_id)
+    .join(PartyRoom)
+    .where(_IS_ROOM, PartyRoom.hidden_at.is_(None), is_user_visible(PartyMember.user_id, VIEWER_ID))
+)
 
 
 async def send_message(
@@ -53,11 +79,8 @@ async def _load_send_state(
     session: AsyncSession, user: User, request: PartyMessageRequest
 ) -> tuple[bool, PartyMessage | None]:
     """Return allows_personas of the joined room, and the message that is already stored for client_request_id."""
-    is_same_request = (PartyMessage.user_id == user.id) & (PartyMessage.client_request_id == request.client_request_id)
     result = await session.execute(
-        select(PartyRoom.allows_personas, PartyMessage)
-        .outerjoin(PartyMessage, is_same_request)
-        .where(PartyRoom.id == request.room_id, is_room_joined(user.id))
+        _SELECT_SEND_STATE, {"viewer_id": user.id, "room_id": request.room_id, "request_id": request.client_request_id}
     )
     row = result.one_or_none()
     if row is None:
@@ -87,14 +110,8 @@ async def _append_message(
     session: AsyncSession, integrations: Integrations, user: User, message: PartyMessage
 ) -> list[UUID]:
     """Insert message with the room's next sequence number, and return its recipients."""
-    # greatest() keeps created_at in sequence order when requests wait for the lock or server clocks differ.
-    created_at = func.greatest(integrations.clock.get_time(), PartyRoom.last_activity_at + _TIMESTAMP_RESOLUTION)
     result = await session.execute(
-        update(PartyRoom)
-        .where(PartyRoom.id == message.room_id)
-        .values(last_sequence_number=PartyRoom.last_sequence_number + 1, last_activity_at=created_at)
-        .returning(PartyRoom.last_sequence_number, PartyRoom.last_activity_at)
-        .execution_options(synchronize_session=False)
+        _ADVANCE_ROOM_SEQUENCE, {"room_id": message.room_id, "now": integrations.clock.get_time()}
     )
     # The UPDATE holds the room's row lock, so recipient_ids reflects a removal made during the safety check.
     recipient_ids = await _list_recipient_ids(session, user, message.room_id)
@@ -112,12 +129,7 @@ async def _append_message(
 
 async def _list_recipient_ids(session: AsyncSession, sender: User, room_id: UUID) -> list[UUID]:
     """Return the members who see sender, sender included. Raises NotFoundError unless sender is a member."""
-    statement = (
-        select(PartyMember.user_id)
-        .join(PartyRoom)
-        .where(PartyRoom.id == room_id, PartyRoom.hidden_at.is_(None), is_user_visible(PartyMember.user_id, sender.id))
-    )
-    recipient_ids = list(await session.scalars(statement))
+    recipient_ids = list(await session.scalars(_SELECT_RECIPIENT_IDS, {"viewer_id": sender.id, "room_id": room_id}))
     if sender.id not in recipient_ids:
         raise NotFoundError("PartyRoom", room_id)
     return recipient_ids

@@ -6,7 +6,7 @@ from sqlalchemy import func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle
 
-from app.db.pagination import build_literal_limit, fetch_row_page, fetch_scalar_page
+from app.db.pagination import PageQuery, build_literal_limit
 from app.models.party import PartyMember, PartyMessage, PartyRoom
 from app.models.users import User
 from app.schemas.party_rooms import (
@@ -39,19 +39,30 @@ _last_message = (
     .limit(build_literal_limit(1))
     .lateral()
 )
-_JOINED_ROOMS_STATEMENT = (
+_JOINED_ROOMS = PageQuery(
     select(ROOM_RESPONSE_COLUMNS, UNREAD_COUNT, Bundle[Any]("last_message", *_last_message.c))
     .join_from(PartyRoom, PartyMember)
     .outerjoin(_last_message, true())
-    .where(PartyMember.user_id == VIEWER_ID, PartyRoom.hidden_at.is_(None))
+    .where(PartyMember.user_id == VIEWER_ID, PartyRoom.hidden_at.is_(None)),
+    _ROOM_SORT_KEY,
+)
+_UNJOINED_PUBLIC_ROOMS = PageQuery(
+    select(ROOM_RESPONSE_COLUMNS).where(
+        PartyRoom.is_public,
+        PartyRoom.hidden_at.is_(None),
+        is_user_visible(PartyRoom.host_id, VIEWER_ID),
+        ~is_room_joined(VIEWER_ID),
+    ),
+    _ROOM_SORT_KEY,
 )
 
 
 async def list_joined_rooms(session: AsyncSession, user: User, cursor: str | None) -> JoinedPartyRoomPage:
-    statement = _JOINED_ROOMS_STATEMENT.params(viewer_id=user.id)
-    rows, next_cursor = await fetch_row_page(session, statement, _ROOM_SORT_KEY, cursor)
+    rows, next_cursor = await _JOINED_ROOMS.fetch_page(session, cursor, viewer_id=user.id)
     rooms = [
-        JoinedPartyRoom(**room._asdict(), unread_count=unread_count, last_message=message if message.user_id else None)
+        JoinedPartyRoom(
+            **room._asdict(), unread_count=unread_count, last_message=message._asdict() if message.user_id else None
+        )
         for room, unread_count, message in rows
     ]
     return JoinedPartyRoomPage(items=rooms, next_cursor=next_cursor)
@@ -59,11 +70,5 @@ async def list_joined_rooms(session: AsyncSession, user: User, cursor: str | Non
 
 async def list_public_rooms(session: AsyncSession, user: User, cursor: str | None) -> PartyRoomPage:
     """List the public rooms that user has not joined."""
-    statement = select(ROOM_RESPONSE_COLUMNS).where(
-        PartyRoom.is_public,
-        PartyRoom.hidden_at.is_(None),
-        is_user_visible(PartyRoom.host_id, user.id),
-        ~is_room_joined(user.id),
-    )
-    rooms, next_cursor = await fetch_scalar_page(session, statement, _ROOM_SORT_KEY, cursor)
-    return PartyRoomPage(items=rooms, next_cursor=next_cursor)
+    rows, next_cursor = await _UNJOINED_PUBLIC_ROOMS.fetch_page(session, cursor, viewer_id=user.id)
+    return PartyRoomPage(items=[room._asdict() for (room,) in rows], next_cursor=next_cursor)
