@@ -41,6 +41,8 @@ class UserNamespace(socketio.AsyncNamespace):  # type: ignore[misc]  # python-so
             claims = await self._authenticate_handshake(auth)
         except ApiError as error:
             raise socketio.exceptions.ConnectionRefusedError(error.code) from error
+        except OUTAGE_ERROR_TYPES as error:
+            raise socketio.exceptions.ConnectionRefusedError(OUTAGE_RESPONSE.code) from error
         await self.enter_room(sid, get_user_room_name(claims.user_id))
         self._claims_by_sid[sid] = claims
         self._expiry_tasks_by_sid[sid] = asyncio.create_task(self._disconnect_at_expiry(sid, claims))
