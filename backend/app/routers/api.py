@@ -25,9 +25,14 @@ from app.routers import (
 )
 from app.routers.errors import build_error_responses
 
+# About twice the JSON of the largest valid story.
+MAX_JSON_BODY_BYTES = 5 * 1024 * 1024
+
 # The name of a route function is its OpenAPI operation id.
 api_router = APIRouter(
-    responses=build_error_responses(401, 403, 422, 503), generate_unique_id_function=lambda route: route.name
+    responses=build_error_responses(401, 403, 422, 503),
+    generate_unique_id_function=lambda route: route.name,
+    max_body_size=MAX_JSON_BODY_BYTES,
 )
 
 api_router.include_router(account_deletion.router)

@@ -1,3 +1,4 @@
+import sys
 from uuid import UUID
 
 from fastapi import APIRouter, Request
@@ -15,7 +16,14 @@ MEDIA_FILE_HEADERS = {"Cache-Control": "private, max-age=86400", "X-Content-Type
 router = APIRouter(prefix="/media", tags=["media"])
 
 
-@router.post("", status_code=201, responses=build_error_responses(413, 429), openapi_extra=UPLOAD_OPENAPI_EXTRA)
+# receive_uploaded_file enforces the size limit, with an error code that the app translates.
+@router.post(
+    "",
+    status_code=201,
+    max_body_size=sys.maxsize,
+    responses=build_error_responses(413, 429),
+    openapi_extra=UPLOAD_OPENAPI_EXTRA,
+)
 async def upload_media(
     request: Request, user: AuthenticatedUser, session: DatabaseSession, integrations: AppIntegrations
 ) -> MediaResponse:
