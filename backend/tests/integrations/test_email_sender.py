@@ -1,28 +1,15 @@
-from email import message_from_bytes, policy
-
 import pytest
-from aiosmtpd.controller import Controller
 
 from app.core.config import SmtpSettings
 from app.core.errors import UnavailableError
 from app.integrations.email_sender import SmtpEmailSender
-
-
-class RecordingSmtpHandler:
-    def __init__(self):
-        self.messages = []
-
-    async def handle_DATA(self, server, session, envelope):  # noqa: N802  # aiosmtpd requires this name.
-        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
-        return "250 OK"
+from tests.fakes.smtp_server import run_smtp_server
 
 
 @pytest.fixture
 def received_messages(unused_tcp_port):
-    controller = Controller(RecordingSmtpHandler(), hostname="127.0.0.1", port=unused_tcp_port)
-    controller.start()
-    yield controller.handler.messages
-    controller.stop()
+    with run_smtp_server(unused_tcp_port) as messages:
+        yield messages
 
 
 def create_sender(port, security="none"):
