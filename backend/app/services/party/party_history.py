@@ -1,11 +1,12 @@
 """Reads the messages of a room."""
 
 from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import Uuid, bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
+from sqlalchemy.orm import Bundle
 
 from app.core.errors import NotFoundError
 from app.db.pagination import PageQuery, build_literal_limit
@@ -13,7 +14,7 @@ from app.integrations.container import Integrations
 from app.models.party import PartyMessage, PartyRoom
 from app.models.users import User
 from app.schemas.party_messages import PartyMessagePage, PartyMessageResponse, PartyPersona
-from app.services.accounts.user_summaries import build_user_summary
+from app.services.accounts.user_summaries import USER_SUMMARY_COLUMNS, build_user_summary
 from app.services.media.media_access import load_media_responses
 from app.services.party.party_access import get_joined_room, is_message_visible, is_room_joined
 from app.services.visibility import VIEWER_ID
@@ -21,10 +22,20 @@ from app.services.visibility import VIEWER_ID
 MESSAGE_PAGE_SIZE = 30
 
 _ROOM_ID = bindparam("room_id", type_=Uuid())
+_MESSAGE_COLUMNS = Bundle[Any](
+    "message",
+    PartyMessage.id,
+    PartyMessage.room_id,
+    PartyMessage.sequence_number,
+    PartyMessage.client_request_id,
+    PartyMessage.persona_name,
+    PartyMessage.persona_media_id,
+    PartyMessage.body,
+    PartyMessage.created_at,
+)
 _READABLE_MESSAGES_STATEMENT = (
-    select(PartyMessage, User)
-    .join(User, User.id == PartyMessage.user_id)
-    .options(load_only(User.handle, User.display_name, User.avatar_media_id))
+    select(_MESSAGE_COLUMNS, USER_SUMMARY_COLUMNS)
+    .join_from(PartyMessage, User)
     .where(
         PartyMessage.room_id == _ROOM_ID,
         is_message_visible(VIEWER_ID),
@@ -80,12 +91,12 @@ async def build_message_responses(
             room_id=message.room_id,
             sequence_number=message.sequence_number,
             client_request_id=message.client_request_id,
-            author=authors_by_id[message.user_id],
+            author=authors_by_id[author.id],
             persona=PartyPersona(name=message.persona_name, image=media_by_id.get(message.persona_media_id))
             if message.persona_name
             else None,
             body=message.body,
             created_at=message.created_at,
         )
-        for message, _ in rows
+        for message, author in rows
     ]
