@@ -1,20 +1,18 @@
-import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 
 import { expect, test } from '@playwright/test';
 
 import { createAccount, openApp } from './support/accounts';
-import { submitGenJob } from './support/genJobs';
+import { completeGenJob, FAILING_PROMPT, HANGING_PROMPT, submitGenJob } from './support/genJobs';
 import { createOc } from './support/ocs';
 
 const MAX_ACTIVE_JOBS = 3;
-const DAILY_VIDEO_LIMIT = 3;
 
 test('acceptance check 6: a fourth job is blocked while three are active', async ({ page }) => {
   const account = await createAccount();
+  await Promise.all(Array.from({ length: MAX_ACTIVE_JOBS }, () => submitGenJob(account, { prompt: HANGING_PROMPT })));
   await openApp(page, account, '/generate');
   await page.getByLabel('What should we make?').fill('One more');
-  await Promise.all(Array.from({ length: MAX_ACTIVE_JOBS }, () => submitGenJob(account)));
 
   await page.getByRole('button', { name: 'Generate 2 images' }).click();
 
@@ -55,19 +53,27 @@ test('a video generates, plays and saves', async ({ page }) => {
   expect(content.toString('ascii', 4, 8)).toBe('ftyp');
 });
 
-test('a video beyond the allowance spends purchased credits after confirmation', async ({ page }) => {
+test('a failed job shows its reason and is refunded', async ({ page }) => {
+  await openApp(page, await createAccount(), '/generate');
+  await page.getByLabel('What should we make?').fill(FAILING_PROMPT);
+
+  await page.getByRole('button', { name: 'Generate 2 images' }).click();
+
+  await expect(page.getByText("The AI didn't answer this time.")).toBeVisible();
+  await expect(page.getByText('20 of 20 free images left')).toBeVisible();
+});
+
+test('the results of a listed job open while offline', async ({ page, context }) => {
   const account = await createAccount();
-  await account.api.post('/credits/purchases', {
-    data: { store: 'app_store', productId: 'credits_20', token: randomUUID() },
-  });
-  await Promise.all(Array.from({ length: DAILY_VIDEO_LIMIT }, () => submitGenJob(account, { kind: 'video' })));
-  await openApp(page, account, '/generate?kind=video&prompt=Waving');
-  await expect(page.getByRole('link', { name: /Ready/ })).toHaveCount(DAILY_VIDEO_LIMIT);
+  await completeGenJob(account, { prompt: 'First snow' });
+  await openApp(page, account, '/generations');
+  const jobLink = page.getByRole('link', { name: 'First snow' });
+  await jobLink.waitFor();
+  await context.setOffline(true);
 
-  await page.getByRole('button', { name: 'Generate video' }).click();
-  await page.getByRole('button', { name: 'Use 5 credits' }).click();
+  await jobLink.click();
 
-  await expect(page.getByRole('button', { name: '15 credits. Open Credits' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'View full screen' })).toBeVisible();
 });
 
 test('a chat message becomes a picture, then a published card', async ({ page }) => {

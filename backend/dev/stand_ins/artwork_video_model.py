@@ -6,9 +6,9 @@ import av
 from PIL import Image
 
 from app.integrations.media_model_input import MediaModelInput
-from dev.stand_ins.artwork_image_model import SIMULATED_LATENCY_SECONDS
 from dev.stand_ins.artwork_selection import select_artwork_paths
 from dev.stand_ins.artwork_styles import load_styled_artwork
+from dev.stand_ins.model_call_simulation import simulate_model_call
 
 FRAME_SIZE = (512, 640)
 FRAMES_PER_SECOND = 24
@@ -18,7 +18,7 @@ MAX_CROP_FRACTION = 0.22
 
 class ArtworkVideoModel:
     async def generate_video(self, model_input: MediaModelInput) -> bytes:
-        await asyncio.sleep(SIMULATED_LATENCY_SECONDS)
+        await simulate_model_call(model_input.prompt)
         return await asyncio.to_thread(encode_artwork_video, model_input)
 
 
