@@ -1,3 +1,5 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+
 import { api } from './api';
 import type { GenJobPage, GenJobRequest, GenJobResponse, GenJobSource, GenQuotaResponse } from './generated/schema';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
@@ -38,6 +40,11 @@ export const genJobsApi = api.injectEndpoints({
     }),
   }),
 });
+
+/** The action that stores `job` as the result of getGenJob, unless a later version is cached. */
+export function cacheGenJob(job: GenJobResponse): UnknownAction {
+  return genJobsApi.util.upsertQueryEntries([{ endpointName: 'getGenJob', arg: job.id, value: job }]);
+}
 
 export const {
   useCancelGenJobMutation,

@@ -3,7 +3,7 @@ import { isBefore } from 'date-fns';
 
 import { hasErrorCode } from '@/integrations/apiResult';
 import type { GenJobPage, GenJobResponse } from '@/services/generated/schema';
-import { genJobsApi, pickLatestGenJob, type GenJobFilter } from '@/services/genJobs';
+import { cacheGenJob, genJobsApi, pickLatestGenJob, type GenJobFilter } from '@/services/genJobs';
 import { flattenPages } from '@/services/pagination';
 import { isGenJobActive } from '@/utils/genJobs';
 import { startInterval } from '@/utils/subscriptions';
@@ -15,7 +15,7 @@ import type { AppThunk, StoreEffect } from './types';
 const POLL_INTERVAL_MS = 3000;
 
 const { cancelGenJob, createGenJob, deleteGenJob, getGenJob, listGenJobs } = genJobsApi.endpoints;
-const { invalidateTags, selectCachedArgsForQuery, updateQueryData, upsertQueryEntries } = genJobsApi.util;
+const { invalidateTags, selectCachedArgsForQuery, updateQueryData } = genJobsApi.util;
 
 const jobUpdateReceived = createAction<GenJobResponse>('genJobs/jobUpdateReceived');
 const hasJobPayload = isAnyOf(
@@ -75,7 +75,7 @@ export const synchronizeGenJobs: StoreEffect = ({ dispatch, getState, startListe
     matcher: hasJobPayload,
     effect: ({ payload: job }, listener) => {
       const wasActive = selectActiveJobIds(listener.getOriginalState()).has(job.id);
-      dispatch(upsertQueryEntries([{ endpointName: 'getGenJob', arg: job.id, value: job }]));
+      dispatch(cacheGenJob(job));
       dispatch(
         updateJobLists((pages, filter) => {
           if (matchesFilter(job, filter)) upsertJob(pages, job);

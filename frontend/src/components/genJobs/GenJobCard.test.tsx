@@ -47,6 +47,13 @@ test('opens the results of a succeeded job', async () => {
   expect(getPathname()).toBe('/generations/job-1');
 });
 
+test('does not call a job ready if a moderator hid its results', async () => {
+  await renderCard(buildSucceededGenJob({ results: [] }));
+
+  expect(screen.getByText('Hidden by a moderator')).toBeOnTheScreen();
+  expect(screen.queryByText('Your scene is ready')).toBeNull();
+});
+
 test('shows the reason for a failure', async () => {
   await renderCard(buildGenJob({ status: 'failed', error: 'timed_out' }));
 

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -14,10 +13,11 @@ import { GenJobProgress } from './GenJobProgress';
 import { GenJobStatusIcon } from './GenJobStatusIcon';
 import { RetryGenJobButton } from './RetryGenJobButton';
 import { useCancelGenJob } from './useCancelGenJob';
+import { useOpenGenJob } from './useOpenGenJob';
 
 type Props = {
   job: GenJobResponse;
-  /** The two lines of a succeeded job. Other jobs show their prompt and their progress or failure. */
+  /** The two lines of a job that has results. Other jobs show their prompt and their status. */
   successTitle: string;
   successDetail: string;
 };
@@ -26,16 +26,16 @@ type Props = {
 export function GenJobRow({ job, successTitle, successDetail }: Props) {
   const { t } = useTranslation();
   const { cancelJob, isCancelling } = useCancelGenJob(job.id);
+  const openJob = useOpenGenJob(job);
   useDisplayedPushTarget(job.id);
   const [firstResult] = job.results;
-  const hasSucceeded = job.status === 'succeeded';
 
   return (
     <View>
       <View className="flex-row items-center pr-1">
         <Pressable
           role="link"
-          onPress={() => router.push(`/generations/${job.id}`)}
+          onPress={openJob}
           className="flex-1 flex-row items-center gap-3 py-2 pl-3 pr-2 active:opacity-70"
         >
           {firstResult ? (
@@ -45,12 +45,12 @@ export function GenJobRow({ job, successTitle, successDetail }: Props) {
           )}
           <View className="flex-1 gap-0.5">
             <AppText font="semibold" numberOfLines={1}>
-              {hasSucceeded ? successTitle : job.prompt}
+              {firstResult ? successTitle : job.prompt}
             </AppText>
             {isGenJobActive(job) && <GenJobProgress job={job} />}
-            {hasSucceeded && (
+            {job.status === 'succeeded' && (
               <AppText variant="caption" color="muted" numberOfLines={1}>
-                {successDetail}
+                {firstResult ? successDetail : t('generation.results.hidden')}
               </AppText>
             )}
             {job.status === 'failed' && job.error && (

@@ -41,6 +41,8 @@ export function useSubmitGenJob(): GenJobSubmission {
   async function confirmCreditCost({ kind, resultCount }: GenJobSettings): Promise<number | null> {
     const quota = await fetchQuota().unwrap();
     const creditCost = calculateCreditCost(quota[kind], resultCount);
+    // A refund or the daily reset can follow the server's refusal.
+    if (creditCost === 0) return 0;
     const isAffordable = creditCost <= quota.creditBalance;
     const values = { count: creditCost, balance: quota.creditBalance, time: formatResetTime(quota[kind].resetsAt) };
     const isConfirmed = await requestConfirmation({
@@ -49,7 +51,7 @@ export function useSubmitGenJob(): GenJobSubmission {
       confirmLabel: isAffordable ? t('generation.credits.spend', values) : t('generation.credits.get'),
       cancelLabel: t('generation.credits.decline'),
     });
-    if (isConfirmed && !isAffordable) router.push('/credits');
+    if (isConfirmed && !isAffordable) router.navigate('/credits');
     return isConfirmed && isAffordable ? creditCost : null;
   }
 

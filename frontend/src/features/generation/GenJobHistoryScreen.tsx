@@ -11,7 +11,7 @@ import { useListGenJobsInfiniteQuery } from '@/services/genJobs';
 import { HistorySkeleton } from './components/GenerationSkeletons';
 import { GenJobTile } from './components/GenJobTile';
 
-const openGenerateScreen = () => router.push('/generate');
+const openGenerateScreen = () => router.navigate('/generate');
 
 export function GenJobHistoryScreen() {
   const { t } = useTranslation();

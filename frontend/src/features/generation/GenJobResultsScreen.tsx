@@ -5,11 +5,11 @@ import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { hasErrorCode } from '@/integrations/apiResult';
 import type { GenJobResponse } from '@/services/generated/schema';
 import { useGetGenJobQuery } from '@/services/genJobs';
 import { isGenJobActive } from '@/utils/genJobs';
-import { navigateBack } from '@/utils/navigation';
 
 import { ActiveJobView } from './components/ActiveJobView';
 import { FailedJobView } from './components/FailedJobView';
@@ -19,7 +19,8 @@ import { useGenJobActions } from './useGenJobActions';
 
 function HeaderActions({ job }: { job: GenJobResponse }) {
   const { t } = useTranslation();
-  const { reusePrompt, deleteJob, isDeleting } = useGenJobActions(job, navigateBack);
+  const closeScreen = useCloseScreen();
+  const { reusePrompt, deleteJob, isDeleting } = useGenJobActions(job, closeScreen);
 
   return (
     <>

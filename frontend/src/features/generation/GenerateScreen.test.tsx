@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
-import { buildGenJob, buildGenQuota } from '@test/factories/genJobs';
+import { buildGenJob, buildGenQuota, buildSucceededGenJob } from '@test/factories/genJobs';
 import { buildOcListItem } from '@test/factories/ocs';
 import { buildPage } from '@test/factories/pages';
 import { advanceTime, renderScreen } from '@test/renderScreen';
@@ -9,6 +10,7 @@ import { advanceTime, renderScreen } from '@test/renderScreen';
 import { GenerateScreen } from './GenerateScreen';
 
 const SETTLE_DURATION_MS = 500;
+const CHAT_PARAMS = { prompt: 'Rooftop', ocId: 'oc-1', source: 'chat' };
 
 const getPromptField = () => screen.getByLabelText('What should we make?');
 
@@ -111,8 +113,6 @@ describe('form', () => {
 });
 
 describe('submission', () => {
-  const chatParams = { prompt: 'Rooftop', ocId: 'oc-1', source: 'chat' };
-
   test('shows the progress of the new job', async () => {
     const { pressButton } = await renderGenerate();
 
@@ -122,7 +122,7 @@ describe('submission', () => {
   });
 
   test('returns to the chat that opened the screen', async () => {
-    const { pressButton, getPathname } = await renderGenerate({ params: chatParams });
+    const { pressButton, getPathname } = await renderGenerate({ params: CHAT_PARAMS });
 
     await pressButton('Generate 2 images');
 
@@ -130,7 +130,7 @@ describe('submission', () => {
   });
 
   test('keeps a job for another OC out of the chat', async () => {
-    const { user, pressButton, getRequestBodies } = await renderGenerate({ params: chatParams });
+    const { user, pressButton, getRequestBodies } = await renderGenerate({ params: CHAT_PARAMS });
     await user.press(screen.getByRole('radio', { name: 'Juno' }));
 
     await pressButton('Generate 2 images');
@@ -153,6 +153,17 @@ describe('submission', () => {
     expect(getPromptField()).toHaveDisplayValue('First light');
   });
 
+  test('removes the wait message when an active job finishes', async () => {
+    const { httpClient, realtimeClient, pressButton } = await renderGenerate();
+    await pressButton('Generate 2 images');
+    httpClient.stubError('POST /gen', 409, 'active_job_limit');
+    await pressButton('Generate 2 images');
+
+    await act(async () => realtimeClient.publishEvent('job_update', buildSucceededGenJob()));
+
+    expect(screen.queryByText(/Wait for a job to finish/)).toBeNull();
+  });
+
   test('reuses clientRequestId when it resubmits after a failure', async () => {
     const { httpClient, pressButton, getRequestBodies } = await renderGenerate();
     httpClient.stubError('POST /gen', 503, 'service_unavailable');
@@ -172,6 +183,34 @@ describe('submission', () => {
 
     const [firstBody, secondBody] = getRequestBodies();
     expect(secondBody.clientRequestId).not.toBe(firstBody.clientRequestId);
+  });
+});
+
+describe('pending request', () => {
+  async function startSubmission(params) {
+    const rendered = await renderGenerate({ params });
+    let resolveResponse;
+    rendered.httpClient.stubHandler('POST /gen', () => new Promise((resolve) => (resolveResponse = resolve)));
+    await rendered.pressButton('Generate 2 images');
+    return { ...rendered, completeRequest: () => act(async () => resolveResponse({ data: buildGenJob(params) })) };
+  }
+
+  test('keeps a prompt that is typed during the request', async () => {
+    const { user, completeRequest } = await startSubmission({ prompt: 'First light' });
+    await user.paste(getPromptField(), 'The next scene');
+
+    await completeRequest();
+
+    expect(getPromptField()).toHaveDisplayValue('The next scene');
+  });
+
+  test('does not close a screen that is opened during the request', async () => {
+    const { completeRequest, getPathname } = await startSubmission(CHAT_PARAMS);
+    await act(async () => router.push('/credits'));
+
+    await completeRequest();
+
+    expect(getPathname()).toBe('/credits');
   });
 });
 
@@ -202,6 +241,15 @@ describe('quota', () => {
     await pressButton('Use 1 credit');
 
     expect(getRequestBodies().map((body) => body.confirmedCreditCost)).toEqual([undefined, 1]);
+  });
+
+  test('resubmits without asking if the allowance has reset since the refusal', async () => {
+    const { httpClient, pressButton, getRequestBodies } = await renderGenerate();
+    httpClient.stubError('POST /gen', 409, 'credit_confirmation_required');
+
+    await pressButton('Generate 2 images');
+
+    expect(getRequestBodies().map((body) => body.confirmedCreditCost)).toEqual([undefined, 0]);
   });
 
   test('spends nothing if the user declines', async () => {

@@ -10,16 +10,16 @@ import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmatio
 import { useSubmitGenJob } from '@/components/genJobs/useSubmitGenJob';
 import { OcPicker } from '@/components/ocs/OcPicker';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useToast } from '@/components/overlays/useToast';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SupportCard } from '@/components/SupportCard';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { hasErrorCode } from '@/integrations/apiResult';
-import { useGetGenQuotaQuery } from '@/services/genJobs';
+import { useGetGenQuotaQuery, useListGenJobsInfiniteQuery } from '@/services/genJobs';
+import { flattenPages } from '@/services/pagination';
 import type { GenJobSettings } from '@/utils/genJobs';
-import { navigateBack } from '@/utils/navigation';
 
 import { GenerateFooter } from './components/GenerateFooter';
 import { PromptField } from './components/PromptField';
@@ -27,12 +27,13 @@ import { QuotaButton } from './components/QuotaButton';
 import { RecentJobs } from './components/RecentJobs';
 import { StylePicker } from './components/StylePicker';
 import { GEN_JOB_KINDS, generateFormSchema, parseGenerateParams } from './generateFormSchema';
+import { useSubmissionError } from './useSubmissionError';
 
 export function GenerateScreen() {
   const { t } = useTranslation();
-  const { showErrorToast } = useToast();
+  const closeScreen = useCloseScreen();
   const defaultValues = parseGenerateParams(useLocalSearchParams());
-  const { control, handleSubmit, setValue, reset, formState } = useForm({
+  const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
     resolver: zodResolver(generateFormSchema),
     defaultValues,
   });
@@ -41,7 +42,8 @@ export function GenerateScreen() {
   const { allowNavigation } = useDiscardConfirmation(Boolean(formState.dirtyFields.prompt));
   const quota = useGetGenQuotaQuery().data;
   const { submitGenJob, isSubmitting } = useSubmitGenJob();
-  const [submissionError, setSubmissionError] = useState<unknown>(null);
+  const jobs = flattenPages(useListGenJobsInfiniteQuery({}).data);
+  const [submissionError, setSubmissionError] = useSubmissionError(jobs);
   const needsSupport = hasErrorCode(submissionError, 'self_harm_support');
   const clearSubmissionError = () => setSubmissionError(null);
   const [submittedJobId, setSubmittedJobId] = useState<string>();
@@ -52,30 +54,29 @@ export function GenerateScreen() {
     if (submittedJobId) scrollViewRef.current?.scrollToEnd();
   }, [submittedJobId]);
 
+  useEffect(() => {
+    if (hasErrorCode(submissionError, 'active_job_limit')) scrollViewRef.current?.scrollToEnd();
+  }, [submissionError]);
+
   async function submitValues(values: GenJobSettings): Promise<void> {
     // A job for another OC does not belong in the chat that opened this screen.
     const source = values.ocId === defaultValues.ocId ? values.source : 'standalone';
     const job = await submitGenJob({ ...values, source, resultCount });
-    if (job?.source === 'chat') {
+    if (!job) return;
+    setSubmittedJobId(job.id);
+    // A prompt that was edited during the request is still unsubmitted.
+    if (getValues('prompt').trim() !== values.prompt) return;
+    reset(getValues());
+    if (job.source === 'chat') {
       allowNavigation();
-      navigateBack();
-    } else if (job) {
-      reset(values);
-      setSubmittedJobId(job.id);
+      closeScreen();
     }
   }
 
   async function submitForm(): Promise<void> {
     Keyboard.dismiss();
     clearSubmissionError();
-    try {
-      await handleSubmit(submitValues)();
-    } catch (error) {
-      if (!hasErrorCode(error, 'active_job_limit')) return setSubmissionError(error);
-      // This limit ends by itself, so its message does not stay on the screen.
-      showErrorToast(error);
-      scrollViewRef.current?.scrollToEnd();
-    }
+    await handleSubmit(submitValues)().catch(setSubmissionError);
   }
 
   return (
@@ -110,7 +111,7 @@ export function GenerateScreen() {
         />
         <PromptField control={control} kind={kind} />
         <StylePicker value={style} onChange={(value) => setValue('style', value)} />
-        <RecentJobs />
+        <RecentJobs jobs={jobs} />
       </ScreenScrollView>
       <Sheet isOpen={needsSupport} onClose={clearSubmissionError}>
         <SupportCard onDismiss={clearSubmissionError} />

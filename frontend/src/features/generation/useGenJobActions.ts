@@ -16,7 +16,7 @@ export function useGenJobActions(job: GenJobResponse, onDeleted?: () => void): G
 
   function reusePrompt(): void {
     const { kind, ocId, prompt, style, resultCount } = job;
-    router.push({ pathname: '/generate', params: { kind, prompt, style, resultCount, ...(ocId && { ocId }) } });
+    router.navigate({ pathname: '/generate', params: { kind, prompt, style, resultCount, ...(ocId && { ocId }) } });
   }
 
   async function deleteJob(): Promise<void> {

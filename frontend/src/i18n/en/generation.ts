@@ -91,9 +91,6 @@ export const generation = {
     hidden: 'Hidden by a moderator',
     hiddenDetail: "This result didn't fit our community rules.",
     chooseOc: 'Whose picture is this?',
-    replaceOcImageTitle: "Replace {{name}}'s picture?",
-    replaceOcImageMessage: 'This one takes the place of the picture you uploaded. Reference images stay.',
-    replaceOcImage: 'Replace',
   },
   history: {
     title: 'Generations',

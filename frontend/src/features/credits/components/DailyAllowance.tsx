@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { formatResetTime } from '@/components/genJobs/genJobText';
 import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { SectionHeader } from '@/components/SectionHeader';
@@ -10,7 +11,6 @@ import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useTheme } from '@/hooks/useTheme';
 import type { GenAllowanceResponse, GenJobKind } from '@/services/generated/schema';
 import { useGetGenQuotaQuery } from '@/services/genJobs';
-import { formatTimeOfDay } from '@/utils/formatDates';
 
 const KIND_STYLES = {
   image: { icon: 'image', color: 'ai-accent' },
@@ -25,7 +25,7 @@ export function DailyAllowance() {
     <View className="gap-2">
       <SectionHeader
         title={t('credits.allowance.title')}
-        detail={quota && t('credits.allowance.resetsAt', { time: formatTimeOfDay(quota.image.resetsAt) })}
+        detail={quota && t('credits.allowance.resetsAt', { time: formatResetTime(quota.image.resetsAt) })}
       />
       {quota && (
         <View className="flex-row gap-2.5">

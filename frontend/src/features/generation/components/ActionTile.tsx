@@ -21,7 +21,7 @@ export function ActionTile({ label, icon, onPress, isBusy = false, isCompleted =
       aria-busy={isBusy}
       disabled={isBusy || isCompleted}
       onPress={() => onPress()}
-      className="min-w-[72px] shrink grow items-center gap-1.5 rounded-card border border-border bg-card-background px-1.5 py-3.5 active:opacity-70"
+      className="flex-1 items-center gap-1.5 rounded-card border border-border bg-card-background px-0.5 py-3.5 active:opacity-70"
     >
       <View className="h-6 justify-center">
         {isBusy ? (

@@ -3,17 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
 import { RetryGenJobButton } from '@/components/genJobs/RetryGenJobButton';
 import { Notice } from '@/components/Notice';
-import { Panel } from '@/components/Panel';
-import { EmptyState } from '@/components/states/EmptyState';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
 import type { GenJobResponse } from '@/services/generated/schema';
 
-import { getMissingResultsTitle } from '../getMissingResultsTitle';
 import { useGenJobActions } from '../useGenJobActions';
 import { JobDetailLayout } from './JobDetailLayout';
+import { MissingResultsPanel } from './MissingResultsPanel';
 
 export function FailedJobView({ job }: { job: GenJobResponse }) {
   const { t } = useTranslation();
@@ -42,13 +39,7 @@ export function FailedJobView({ job }: { job: GenJobResponse }) {
         </>
       }
     >
-      <Panel>
-        <EmptyState
-          illustration={<GenJobStatusIcon job={job} size={80} />}
-          title={getMissingResultsTitle(job)}
-          description={job.error ? t(`generation.failureReasons.${job.error}`) : undefined}
-        />
-      </Panel>
+      <MissingResultsPanel job={job} />
       <Notice tone="success" icon="checkmark-circle-outline" message={t('generation.results.refunded')} />
     </JobDetailLayout>
   );

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -7,6 +6,7 @@ import { AppText } from '@/components/AppText';
 import { GenJobProgress } from '@/components/genJobs/GenJobProgress';
 import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
 import { useCancelGenJob } from '@/components/genJobs/useCancelGenJob';
+import { useOpenGenJob } from '@/components/genJobs/useOpenGenJob';
 import { IconButton } from '@/components/IconButton';
 import { MediaThumbnail } from '@/components/media/MediaThumbnail';
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -49,6 +49,7 @@ export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobRespons
   const { showActionMenu } = useDialogs();
   const { reusePrompt, deleteJob } = useGenJobActions(job);
   const { cancelJob } = useCancelGenJob(job.id);
+  const openJob = useOpenGenJob(job);
   useDisplayedPushTarget(job.id);
 
   function openMenu(): void {
@@ -68,12 +69,7 @@ export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobRespons
 
   return (
     <View className="px-1.5 pb-3">
-      <Pressable
-        role="link"
-        onPress={() => router.push(`/generations/${job.id}`)}
-        onLongPress={openMenu}
-        className="gap-1 active:opacity-80"
-      >
+      <Pressable role="link" onPress={openJob} onLongPress={openMenu} className="gap-1 active:opacity-80">
         <JobCover job={job} />
         <View className="min-h-11 justify-center pl-1 pr-8">
           <AppText variant="label" numberOfLines={1}>

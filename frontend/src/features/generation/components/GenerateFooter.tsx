@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -7,6 +7,7 @@ import { formatResetTime, getSubmissionErrorMessage } from '@/components/genJobs
 import { Notice } from '@/components/Notice';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { GenAllowanceResponse } from '@/services/generated/schema';
 import { calculateCreditCost, type GenJobSettings } from '@/utils/genJobs';
@@ -51,8 +52,7 @@ export function GenerateFooter({
 }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = kind === 'image' && width / fontScale < FULL_LABEL_MIN_WIDTH;
+  const isCompact = useIsCompactWidth(FULL_LABEL_MIN_WIDTH) && kind === 'image';
   const submitLabel =
     kind === 'image' ? t('generation.form.generateImages', { count: resultCount }) : t('generation.form.generateVideo');
 

@@ -19,7 +19,7 @@ export function QuotaButton({ quota, kind }: { quota: GenQuotaResponse; kind: Ge
       label={summary}
       leading={<Icon name="flash" size={15} color="warning" />}
       accessibilityLabel={t('generation.quota.openCredits', { summary })}
-      onPress={() => router.push('/credits')}
+      onPress={() => router.navigate('/credits')}
     />
   );
 }

@@ -6,20 +6,18 @@ import { Button } from '@/components/Button';
 import { GenJobRow } from '@/components/genJobs/GenJobRow';
 import { Panel } from '@/components/Panel';
 import { SectionHeader } from '@/components/SectionHeader';
-import { useListGenJobsInfiniteQuery } from '@/services/genJobs';
-import { flattenPages } from '@/services/pagination';
+import type { GenJobResponse } from '@/services/generated/schema';
 import { formatRelativeTime } from '@/utils/formatDates';
 import { isGenJobActive } from '@/utils/genJobs';
 
 const RECENT_JOB_COUNT = 3;
 
-/** The latest jobs, and any older one that is still active. */
-export function RecentJobs() {
+/** The latest of `jobs`, and any older one that is still active. */
+export function RecentJobs({ jobs }: { jobs: GenJobResponse[] }) {
   const { t } = useTranslation();
-  const { data } = useListGenJobsInfiniteQuery({});
-  const jobs = flattenPages(data).filter((job, index) => index < RECENT_JOB_COUNT || isGenJobActive(job));
+  const recentJobs = jobs.filter((job, index) => index < RECENT_JOB_COUNT || isGenJobActive(job));
 
-  if (jobs.length === 0) return null;
+  if (recentJobs.length === 0) return null;
   return (
     <View className="gap-2.5">
       <SectionHeader
@@ -29,13 +27,13 @@ export function RecentJobs() {
             label={t('generation.form.seeAll')}
             variant="text"
             size="small"
-            onPress={() => router.push('/generations')}
+            onPress={() => router.navigate('/generations')}
             className="-my-3 -mr-4"
           />
         }
       />
       <Panel className="py-1">
-        {jobs.map((job) => (
+        {recentJobs.map((job) => (
           <GenJobRow
             key={job.id}
             job={job}

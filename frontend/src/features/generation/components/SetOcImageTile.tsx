@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import { OcPicker } from '@/components/ocs/OcPicker';
 import { Sheet } from '@/components/overlays/Sheet';
-import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import type { OcSummary } from '@/services/generated/schema';
 import { useUpdateOcMutation } from '@/services/ocs';
@@ -15,24 +14,12 @@ import { ActionTile } from './ActionTile';
 export function SetOcImageTile({ jobOc, mediaId }: { jobOc: OcSummary | null; mediaId: string }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
-  const { requestConfirmation } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const [updateOc, { isLoading }] = useUpdateOcMutation();
   const [picker, setPicker] = useState<{ isOpen: boolean; selectedOc?: OcSummary | null }>({ isOpen: false });
   const isCurrentImage = jobOc?.image?.id === mediaId;
 
-  function confirmReplacement(oc: OcSummary): Promise<boolean> {
-    return requestConfirmation({
-      title: t('generation.results.replaceOcImageTitle', { name: oc.name }),
-      message: t('generation.results.replaceOcImageMessage'),
-      confirmLabel: t('generation.results.replaceOcImage'),
-    });
-  }
-
   async function setOcImage(oc: OcSummary): Promise<void> {
-    // A replaced upload is deleted, whereas a generated image stays with its job.
-    const hasUploadedImage = oc.image !== null && !oc.image.isAiGenerated;
-    if (hasUploadedImage && !(await confirmReplacement(oc))) return;
     const { error } = await updateOc({ ocId: oc.id, changes: { mainMediaId: mediaId } });
     if (error) showErrorToast(error);
     else showToast(t('ocs.gallery.mainImageSet', { name: oc.name }));

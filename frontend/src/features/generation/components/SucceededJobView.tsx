@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { GenJobStatusIcon } from '@/components/genJobs/GenJobStatusIcon';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { Notice } from '@/components/Notice';
-import { EmptyState } from '@/components/states/EmptyState';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { GenJobResponse } from '@/services/generated/schema';
 
-import { getMissingResultsTitle } from '../getMissingResultsTitle';
 import { JobDetailLayout } from './JobDetailLayout';
+import { MissingResultsPanel } from './MissingResultsPanel';
 import { ResultActions } from './ResultActions';
 import { ResultGrid } from './ResultGrid';
 
@@ -30,7 +28,7 @@ function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobRespon
             label={t('ocs.makeCard')}
             icon="id-card-outline"
             variant="secondary"
-            onPress={() => router.push({ pathname: '/cards/new', params: { mediaId, ...(ocId && { ocId }) } })}
+            onPress={() => router.navigate({ pathname: '/cards/new', params: { mediaId, ...(ocId && { ocId }) } })}
             className="grow"
           />
         )}
@@ -38,7 +36,7 @@ function PublishingButtons({ job: { kind, ocId }, mediaId }: { job: GenJobRespon
           label={t('common.publish')}
           icon="paper-plane"
           isDisabled={!isOnline}
-          onPress={() => router.push({ pathname: '/compose/fan-art', params: { mediaId } })}
+          onPress={() => router.navigate({ pathname: '/compose/fan-art', params: { mediaId } })}
           className="grow"
         />
       </View>
@@ -53,11 +51,9 @@ export function SucceededJobView({ job }: { job: GenJobResponse }) {
 
   if (!selectedMedia) {
     return (
-      <EmptyState
-        illustration={<GenJobStatusIcon job={job} size={80} />}
-        title={getMissingResultsTitle(job)}
-        description={t('generation.results.hiddenDetail')}
-      />
+      <JobDetailLayout job={job}>
+        <MissingResultsPanel job={job} />
+      </JobDetailLayout>
     );
   }
   return (
