@@ -31,6 +31,8 @@ class CardResponse(CardSummary):
     # Null if a moderator has hidden the image.
     image: MediaResponse | None = None
     published_post_id: UUID | None
+    # True if a moderator has hidden the post of the card.
+    is_hidden: bool = False
     created_at: datetime
 
 

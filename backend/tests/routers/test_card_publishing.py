@@ -52,6 +52,14 @@ async def test_post_shows_the_card_and_its_image(client, other_client, card, ima
     assert [media["id"] for media in post["media"]] == [str(image.id)]
 
 
+async def test_post_of_a_generated_image_is_labelled_ai_generated(client, other_client, card):
+    post_id = await publish_card(client, card)
+
+    post = (await other_client.get(f"/posts/{post_id}")).json()
+
+    assert post["isAiGenerated"] is True
+
+
 async def test_post_discloses_nothing_about_the_oc(client, other_client, card, oc):
     post_id = await publish_card(client, card)
 
@@ -90,6 +98,16 @@ async def test_delete_removes_the_post(client, session, card):
     await client.delete(f"/cards/{card.id}")
 
     assert await list_public_post_ids(session) == []
+
+
+async def test_list_marks_only_the_card_of_a_hidden_post(client, session, user, card, image):
+    await publish_card(client, card)
+    hidden_card = await create_card(session, user, image)
+    await create_post(session, user, kind=PostKind.CARD, ref_id=hidden_card.id, visibility=PostVisibility.HIDDEN)
+
+    items = (await client.get("/cards")).json()["items"]
+
+    assert {item["id"]: item["isHidden"] for item in items} == {str(card.id): False, str(hidden_card.id): True}
 
 
 async def test_hidden_post_cannot_be_published_again(client, session, card):

@@ -10,6 +10,7 @@ export function buildCard(overrides: Partial<CardResponse> = {}): CardResponse {
     ocId: null,
     image: buildMedia(),
     publishedPostId: null,
+    isHidden: false,
     createdAt: '2027-01-09T12:00:00Z',
     ...overrides,
   };

@@ -7,15 +7,15 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ErrorCode, ForbiddenError, NotFoundError
-from app.db.pagination import fetch_scalar_page
+from app.db.pagination import fetch_row_page
 from app.integrations.container import Integrations
 from app.models.cards import Card
-from app.models.posts import PostKind
+from app.models.posts import Post, PostKind, PostVisibility
 from app.models.users import User
 from app.schemas.cards import CardCreateRequest, CardPage, CardResponse, CardUpdateRequest
 from app.services.community.post_publishing import delete_post_by_ref_id, publish_post, withdraw_post
@@ -25,11 +25,13 @@ from app.services.media.media_references import release_media
 from app.services.oc.oc_access import get_owned_oc
 from app.services.safety import require_safe_public_content
 
+_IS_CARD_HIDDEN = exists().where(Post.ref_id == Card.id, Post.visibility == PostVisibility.HIDDEN)
+
 
 async def list_cards(session: AsyncSession, integrations: Integrations, user: User, cursor: str | None) -> CardPage:
-    statement = select(Card).where(Card.owner_id == user.id)
-    cards, next_cursor = await fetch_scalar_page(session, statement, (Card.created_at, Card.id), cursor)
-    return CardPage(items=await _build_card_responses(session, integrations, cards), next_cursor=next_cursor)
+    statement = select(Card, _IS_CARD_HIDDEN).where(Card.owner_id == user.id)
+    rows, next_cursor = await fetch_row_page(session, statement, (Card.created_at, Card.id), cursor)
+    return CardPage(items=await _build_card_responses(session, integrations, rows), next_cursor=next_cursor)
 
 
 async def get_card(session: AsyncSession, integrations: Integrations, user: User, card_id: UUID) -> CardResponse:
@@ -120,14 +122,19 @@ def _build_column_values(request: CardUpdateRequest) -> dict[str, Any]:
 
 
 async def _build_card_response(session: AsyncSession, integrations: Integrations, card: Card) -> CardResponse:
-    (response,) = await _build_card_responses(session, integrations, [card])
+    is_hidden = await session.scalar(select(_IS_CARD_HIDDEN).select_from(Card).where(Card.id == card.id))
+    [response] = await _build_card_responses(session, integrations, [(card, bool(is_hidden))])
     return response
 
 
 async def _build_card_responses(
-    session: AsyncSession, integrations: Integrations, cards: Sequence[Card]
+    session: AsyncSession, integrations: Integrations, rows: Sequence[tuple[Card, bool]]
 ) -> list[CardResponse]:
-    media_by_id = await load_media_responses(session, integrations, [card.media_id for card in cards])
-    return [
-        CardResponse.model_validate(card).model_copy(update={"image": media_by_id.get(card.media_id)}) for card in cards
-    ]
+    media_by_id = await load_media_responses(session, integrations, [card.media_id for card, _ in rows])
+    responses = []
+    for card, is_hidden in rows:
+        response = CardResponse.model_validate(card)
+        response.image = media_by_id.get(card.media_id)
+        response.is_hidden = is_hidden
+        responses.append(response)
+    return responses

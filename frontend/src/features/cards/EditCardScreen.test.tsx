@@ -8,9 +8,9 @@ import { EditCardScreen } from './EditCardScreen';
 
 const PUBLISHED_CARD = buildCard({ publishedPostId: 'post-1' });
 
-function renderPublishedCard() {
+function renderPublishedCard(overrides = {}) {
   const integrations = createFakeIntegrations();
-  integrations.httpClient.stubResponse('GET /cards/:id', PUBLISHED_CARD);
+  integrations.httpClient.stubResponse('GET /cards/:id', { ...PUBLISHED_CARD, ...overrides });
   return renderScreen(EditCardScreen, { integrations, params: { cardId: PUBLISHED_CARD.id } });
 }
 
@@ -37,6 +37,13 @@ test('offers Publish again after unpublishing', async () => {
   await selectMenuAction(user, 'Unpublish');
 
   expect(await screen.findByRole('button', { name: 'Publish' })).toBeOnTheScreen();
+});
+
+test('disables publishing of a card that a moderator hid, and says why', async () => {
+  await renderPublishedCard({ isHidden: true });
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  expect(screen.getByText(/A moderator hid this/)).toBeOnTheScreen();
 });
 
 test('warns that deleting a published card deletes its post', async () => {

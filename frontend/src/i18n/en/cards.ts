@@ -38,6 +38,7 @@ export const cards = {
     newCard: 'New card',
     published: 'Published',
     private: 'Only you',
+    hidden: 'Hidden',
     emptyTitle: 'Start your collection',
     emptyDescription: 'Turn any picture of your character into a card to keep or share.',
     makeCard: 'Make a card',

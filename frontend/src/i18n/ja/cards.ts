@@ -38,6 +38,7 @@ export const cards = {
     newCard: '新しいカード',
     published: '公開中',
     private: '自分のみ',
+    hidden: '非表示',
     emptyTitle: 'カードを集めよう',
     emptyDescription: 'キャラの画像をカードにして、集めたりシェアしたりできます。',
     makeCard: 'カードをつくる',

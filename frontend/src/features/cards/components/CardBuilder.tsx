@@ -14,6 +14,7 @@ import { PublishingNotice, usePublishingBlocker } from '@/components/publishing/
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 
 import {
   buildCardFields,
@@ -29,6 +30,9 @@ import { CardFormFields } from './CardFormFields';
 import { CardMenuButton } from './CardMenuButton';
 import { CollapsingPreviewLayout } from './CollapsingPreviewLayout';
 
+// Below this window width, the labels of the footer buttons wrap beside their icons.
+const BUTTON_ICONS_MIN_WIDTH = 360;
+
 type Props = {
   /** Undefined for a new card. */
   cardId?: string;
@@ -38,6 +42,7 @@ type Props = {
 export function CardBuilder({ cardId, initialValues }: Props) {
   const { t } = useTranslation();
   const { handle } = useCurrentUser();
+  const isCompact = useIsCompactWidth(BUTTON_ICONS_MIN_WIDTH);
   const canvasRef = useRef<View>(null);
   const form = useForm({ resolver: zodResolver(cardSchema), defaultValues: initialValues, mode: 'onChange' });
   const values = useWatch({ control: form.control, compute: (currentValues: CardValues) => ({ ...currentValues }) });
@@ -48,8 +53,9 @@ export function CardBuilder({ cardId, initialValues }: Props) {
   const hasChanges = !hasSameContent(values, savedCard ? convertCardToValues(savedCard) : initialValues);
   const { allowNavigation } = useDiscardConfirmation(hasChanges);
   const incompleteMessage = getIncompleteCardMessage(values);
-  const blocker = usePublishingBlocker(uploads, incompleteMessage);
-  const postId = savedCard?.publishedPostId;
+  const isHidden = savedCard?.isHidden;
+  const blocker = usePublishingBlocker(uploads, isHidden ? t('errors.hidden_by_moderator') : incompleteMessage);
+  const postId = isHidden ? null : savedCard?.publishedPostId;
 
   function getSubmitProps(action: CardAction) {
     return {
@@ -71,7 +77,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
         {!isPermissionDenied && (
           <Button
             label={t('media.saveToDevice')}
-            icon="download-outline"
+            icon={isCompact ? undefined : 'download-outline'}
             variant="secondary"
             className="shrink grow"
             isBusy={isExporting}
@@ -82,12 +88,16 @@ export function CardBuilder({ cardId, initialValues }: Props) {
         {postId && !hasChanges ? (
           <Button
             label={t('cards.viewPost')}
-            icon="checkmark-circle"
+            icon={isCompact ? undefined : 'checkmark-circle'}
             className="shrink grow"
-            onPress={() => router.push(`/posts/${postId}`)}
+            onPress={() => router.navigate(`/posts/${postId}`)}
           />
         ) : (
-          <Button icon="paper-plane" className="shrink grow" {...getSubmitProps(postId ? 'updatePost' : 'publish')} />
+          <Button
+            icon={isCompact ? undefined : 'paper-plane'}
+            className="shrink grow"
+            {...getSubmitProps(postId ? 'updatePost' : 'publish')}
+          />
         )}
       </View>
     </>

@@ -1,12 +1,13 @@
-import { useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useDeleteCardMutation, useSetCardPublishedMutation } from '@/services/cards';
 import type { CardResponse } from '@/services/generated/schema';
-import { navigateBack } from '@/utils/navigation';
+
+import { getCardStatus } from '../getCardStatus';
 
 type Props = {
   card: CardResponse;
@@ -16,12 +17,12 @@ type Props = {
 
 export function CardMenuButton({ card, onDeleted }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showActionMenu, requestConfirmation } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const [setCardPublished, { isLoading: isUnpublishing }] = useSetCardPublishedMutation();
   const [deleteCard, { isLoading: isDeleting }] = useDeleteCardMutation();
-  const isPublished = card.publishedPostId !== null;
+  const isPublished = getCardStatus(card) === 'published';
 
   async function unpublishCard(): Promise<void> {
     const { error } = await setCardPublished({ cardId: card.id, isPublished: false });
@@ -41,8 +42,7 @@ export function CardMenuButton({ card, onDeleted }: Props) {
     if (error) return showErrorToast(error);
     onDeleted();
     showToast(t('cards.deleted'));
-    // The user can leave the screen while the request is in flight.
-    if (navigation.isFocused()) navigateBack();
+    closeScreen();
   }
 
   return (

@@ -12,13 +12,21 @@ import { cacheCard } from '@/services/cards';
 import type { CardResponse } from '@/services/generated/schema';
 import { formatDay } from '@/utils/formatDates';
 
+import { getCardStatus } from '../getCardStatus';
+
+const STATUS_STYLES = {
+  published: { icon: 'earth', color: 'success' },
+  private: { icon: 'lock-closed', color: 'muted' },
+  hidden: { icon: 'eye-off', color: 'warning' },
+} as const;
+
 export const CardTile = memo(function CardTile({ card, width }: { card: CardResponse; width: number }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { handle } = useCurrentUser();
-  const isPublished = card.publishedPostId !== null;
-  const status = t(isPublished ? 'cards.library.published' : 'cards.library.private');
-  const statusColor = isPublished ? 'success' : 'muted';
+  const status = getCardStatus(card);
+  const statusLabel = t(`cards.library.${status}`);
+  const { icon, color } = STATUS_STYLES[status];
 
   function openCard(): void {
     // The builder then opens without a request, also offline.
@@ -29,15 +37,15 @@ export const CardTile = memo(function CardTile({ card, width }: { card: CardResp
   return (
     <Pressable
       role="button"
-      aria-label={`${card.fields.title}, ${t(`cards.templates.${card.template}`)}, ${status}`}
+      aria-label={`${card.fields.title}, ${t(`cards.templates.${card.template}`)}, ${statusLabel}`}
       onPress={openCard}
       className="gap-2 p-2 active:opacity-70"
     >
       <CharacterCard template={card.template} fields={card.fields} image={card.image} handle={handle} width={width} />
       <View className="flex-row items-center gap-1.5 px-1">
-        <Icon name={isPublished ? 'earth' : 'lock-closed'} size={14} color={statusColor} />
-        <AppText variant="caption" font="semibold" color={statusColor}>
-          {status}
+        <Icon name={icon} size={14} color={color} />
+        <AppText variant="caption" font="semibold" color={color}>
+          {statusLabel}
         </AppText>
         <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1 text-right">
           {formatDay(card.createdAt)}
