@@ -13,6 +13,8 @@ OUTAGE_ERROR_TYPES: tuple[type[Exception], ...] = (
     redis.exceptions.ConnectionError,
     redis.exceptions.TimeoutError,
     sqlalchemy.exc.InterfaceError,
+    # asyncpg raises it on a connection that has received the shutdown notice of PostgreSQL but is not closed yet.
+    sqlalchemy.exc.InternalError,
     sqlalchemy.exc.OperationalError,
     sqlalchemy.exc.TimeoutError,
 )
