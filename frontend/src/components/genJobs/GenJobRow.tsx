@@ -44,7 +44,7 @@ export function GenJobRow({ job, successTitle, successDetail }: Props) {
             <GenJobStatusIcon job={job} size={48} />
           )}
           <View className="flex-1 gap-0.5">
-            <AppText font="semibold" numberOfLines={1}>
+            <AppText font="semibold" numberOfLines={2}>
               {firstResult ? successTitle : job.prompt}
             </AppText>
             {isGenJobActive(job) && <GenJobProgress job={job} />}

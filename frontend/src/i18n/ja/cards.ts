@@ -37,10 +37,10 @@ export const cards = {
     title: 'カード',
     newCard: '新しいカード',
     published: '公開中',
-    private: '自分のみ',
+    private: '非公開',
     hidden: '非表示',
     emptyTitle: 'カードを集めよう',
     emptyDescription: 'キャラの画像をカードにして、集めたりシェアしたりできます。',
-    makeCard: 'カードをつくる',
+    makeCard: 'カードを作る',
   },
 };

@@ -6,7 +6,7 @@ export const credits = {
   balanceHint: '使う前に確認します',
   allowance: {
     title: '今日の無料枠',
-    resetsAt: '{{time}}に回復',
+    resetsAt: '{{time}}にリセット',
     image: '画像',
     video: '動画',
     remaining: '残り {{remainingCount}} / {{dailyLimit}}',
@@ -19,11 +19,11 @@ export const credits = {
   restore: '購入を復元',
   granted: '{{creditCount, number}}クレジットを追加しました',
   upToDate: '購入はすべて反映済みです',
-  purchasesUnavailable: 'このバージョンでは購入できません。画像と動画の無料枠は毎日回復します。',
+  purchasesUnavailable: 'このバージョンでは購入できません。画像と動画の無料枠は毎日リセットされます。',
   storeUnreachable: 'ストアに接続できませんでした。',
   purchaseRefused: '購入を完了できませんでした。お支払い方法を確認して、もう一度お試しください。',
   redemptionFailed: '購入は完了していますが、まだ反映できていません。「購入を復元」をタップしてください。',
   history: '履歴',
   emptyHistory: '購入や利用の履歴がここに表示されます。',
-  entryKinds: { purchase: 'クレジット購入', charge: '生成', refund: '生成分の返却' },
+  entryKinds: { purchase: 'クレジット購入', charge: '生成', refund: '生成分の返還' },
 };

@@ -7,8 +7,8 @@ export const generation = {
   ready: { image: 'シーンができました', video: '動画ができました' },
   cancelJob: '生成をキャンセル',
   tryAgain: 'もう一度試す',
-  offline: 'オフラインです。生成するには再接続してください。',
-  promptRefused: 'この内容は生成できません。Penlightは全年齢向けです。プロンプトかキャラの外見を変えてみてください。',
+  offline: 'オフラインです。生成するには接続してください。',
+  promptRefused: 'この内容は生成できません。Penlightは全年齢向けです。プロンプトかキャラの見た目を変えてみてください。',
   referenceBlocked: 'このキャラの画像にコミュニティルールに合わないものがあります。差し替えてからお試しください。',
   failureReasons: {
     cancelled: 'この生成はキャンセルしました。',
@@ -87,7 +87,7 @@ export const generation = {
     emptyTitle: 'まだ何もありません',
     emptyDescription: '衣装やシーン、短い動画を作ってみましょう。作ったものはあなた専用のこの場所に残ります。',
     emptyAction: '画像を生成',
-    options: '「{{prompt}}」のオプション',
+    options: '「{{prompt}}」のメニュー',
     deleteTitle: 'この生成を削除しますか？',
     deleteMessage:
       '生成履歴とキャラのギャラリーから完全に削除されます。これを使ったカード、投稿、キャラ画像は残ります。',
