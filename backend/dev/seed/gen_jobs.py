@@ -27,7 +27,7 @@ class GenJobSeed:
 
 
 GEN_JOB_SEEDS = [
-    GenJobSeed("Mira", "Rooftop under the stars", timedelta(hours=20), source=GenJobSource.CHAT),
+    GenJobSeed("Mira", "Rooftop under the stars", timedelta(hours=19, minutes=55), source=GenJobSource.CHAT),
     GenJobSeed("Mira", "A day out: café, beach, city, snow", timedelta(days=2), result_count=4),
     GenJobSeed("Pip", "Pip waves from the stage", timedelta(days=3), kind=GenJobKind.VIDEO),
     GenJobSeed("Juno", "Racing fireflies from forest to snow", timedelta(days=4), result_count=2),

@@ -15,6 +15,7 @@ FIRST_CHUNK_INTERVAL_COUNT = 6
 RECENT_TEMPLATE_COUNT = 40
 
 _JAPANESE_PATTERN = re.compile(r"[ぁ-ヿ一-鿿]")
+_WORD_PATTERN = re.compile(r"[a-z]{3,}|[ァ-ヿ一-鿿]+")
 _CHUNK_PATTERN = re.compile(r"\s*(?:[!-~]+|\S{1,2})")
 # A capitalized word before a verb that usually has a person as its subject.
 _STORY_NAME_PATTERN = re.compile(r"\b(?!She|They|You)([A-Z][a-z]{2,}) (?:said|asked|smiled|looked|walked|stood|sat)\b")
@@ -29,17 +30,12 @@ class ScriptedTextModel:
         self._recent_templates: deque[str] = deque(maxlen=RECENT_TEMPLATE_COUNT)
 
     def stream_reply(self, context: ChatContext) -> ModelStream:
-        user_text = _get_last_user_text(context)
-        script = _select_script(user_text or context.oc.greeting)
+        script = _select_chat_script(context)
         values = _collect_chat_values(context)
-        topic_replies = _filter_templates(find_matching_templates(script.replies_by_topic, user_text), values)
-        template_groups = (
-            [topic_replies] if topic_replies else [script.reactions, script.profile_remarks, script.questions]
-        )
-        return self._stream_text(self._compose_text(script, [_get_actions(script, context), *template_groups], values))
+        return self._stream_text(self._compose_text(script, _select_reply_groups(script, context, values), values))
 
     async def generate_proactive_message(self, context: ChatContext) -> ModelOutput:
-        script = _select_script(_get_last_user_text(context) or context.oc.greeting or context.oc.name)
+        script = _select_chat_script(context)
         template_groups = [_get_actions(script, context), script.proactive_messages]
         return ModelOutput(self._compose_text(script, template_groups, _collect_chat_values(context)))
 
@@ -78,6 +74,24 @@ def _select_script(text: str) -> Script:
     return JAPANESE_SCRIPT if _JAPANESE_PATTERN.search(text) else ENGLISH_SCRIPT
 
 
+def _select_chat_script(context: ChatContext) -> Script:
+    return _select_script(_get_last_user_text(context) or context.oc.greeting or context.oc.name)
+
+
+def _select_reply_groups(script: Script, context: ChatContext, values: dict[str, str]) -> list[Sequence[str]]:
+    """Return one group of alternative templates for each part of the reply."""
+    actions = _get_actions(script, context)
+    if not context.messages or context.messages[-1].sender is OcMessageSender.OC:
+        # A regenerated greeting or proactive message has no user message to answer.
+        return [actions, script.proactive_messages]
+    user_text = _get_last_user_text(context)
+    if supportive_replies := find_matching_templates(script.supportive_replies_by_topic, user_text):
+        return [supportive_replies]
+    if topic_replies := _filter_templates(find_matching_templates(script.replies_by_topic, user_text), values):
+        return [actions, topic_replies]
+    return [actions, script.reactions, script.questions]
+
+
 def _get_last_user_text(context: ChatContext) -> str:
     return next((message.body for message in reversed(context.messages) if message.sender is OcMessageSender.USER), "")
 
@@ -95,18 +109,25 @@ def _get_actions(script: Script, context: ChatContext) -> Sequence[str]:
     return find_matching_templates(script.actions_by_personality, personality) or script.default_actions
 
 
+def _select_memory(context: ChatContext) -> str:
+    """Return the memory that shares the most words with the last user message. Ties are random."""
+    user_words = set(_WORD_PATTERN.findall(_get_last_user_text(context).lower()))
+
+    def count_shared_words(memory: str) -> int:
+        return len(user_words.intersection(_WORD_PATTERN.findall(memory.lower())))
+
+    return max(context.oc.memories, key=lambda memory: (count_shared_words(memory), random.random()), default="")
+
+
 def _collect_chat_values(context: ChatContext) -> dict[str, str]:
     oc = context.oc
-    keywords = re.findall(r"[A-Za-z]{5,20}|[ァ-ヿ一-鿿]{2,10}", _get_last_user_text(context))
     return {
         "user": context.user_display_name,
         "name": oc.name,
         "trait": random.choice(oc.traits or [""]),
-        "memory": _get_first_sentence(random.choice(oc.memories or [""])),
+        "memory": _get_first_sentence(_select_memory(context)),
         "backstory": _get_first_sentence(oc.backstory),
         "appearance": _get_first_sentence(oc.appearance),
-        "keyword": max(keywords, key=len, default=""),
-        "time": f"{context.user_local_time:%H:%M}",
     }
 
 

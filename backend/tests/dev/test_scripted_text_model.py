@@ -5,7 +5,7 @@ import pytest
 
 from app.integrations.text_model import StoryCharacter
 from dev.stand_ins.scripted_text_model import ScriptedTextModel
-from tests.factories.oc_messages import build_chat_context, build_story_context, build_user_message
+from tests.factories.oc_messages import build_chat_context, build_oc_message, build_story_context, build_user_message
 
 
 @pytest.fixture
@@ -30,6 +30,19 @@ async def test_reply_quotes_a_memory_when_asked(model):
     context = build_chat_context([build_user_message("What do you remember?")], memories=["Sam likes tea."])
 
     assert "Sam likes tea" in await read_text(model.stream_reply(context))
+
+
+async def test_reply_quotes_the_memory_that_matches_the_question(model):
+    memories = ["Sam likes tea", "Sam's cat is called Nori", "Sam plays bass"]
+    context = build_chat_context([build_user_message("What's my cat called?")], memories=memories)
+
+    assert "Nori" in await read_text(model.stream_reply(context))
+
+
+async def test_regenerated_proactive_message_does_not_answer_an_earlier_message(model):
+    context = build_chat_context([build_user_message("Are you human?"), build_oc_message("No.")])
+
+    assert "an AI" not in await read_text(model.stream_reply(context))
 
 
 async def test_japanese_message_gets_a_japanese_reply(model):

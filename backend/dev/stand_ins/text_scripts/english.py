@@ -34,6 +34,17 @@ ENGLISH_SCRIPT = Script(
         "*{name} thinks for a moment.*",
         "*{name} puts everything down to listen.*",
     ],
+    supportive_replies_by_topic={
+        r"\b(didn['’]?t (get|go|pass)|failed|messed up|went (bad|wrong)\w*|not (good|great|okay|well))\b": [
+            "*{name} sits down beside you.* Oh, {user}. That stings. You still showed up, and that counts.",
+            "*{name} slides a warm mug your way.* One bad scene isn't the whole story. Want to tell me what happened?",
+        ],
+        r"\b(sad|tired|nervous|scared|worried|stressed|lonely|upset|awful|terrible|(bad|rough|long) day)\b": [
+            "*{name} sits down beside you.* That sounds heavy, {user}. Want to talk it through, or a distraction?",
+            "*{name} puts everything down to listen.* One slow breath first. There. Which part weighs the most?",
+            "*{name} nods gently.* I'm glad you said it. Is there someone nearby you could tell, too?",
+        ],
+    },
     replies_by_topic={
         r"are you (an? )?(real|human|ai|bot|person)\b": [
             "I'm an AI character, {user}, and you made me up. I think you did a rather good job.",
@@ -43,25 +54,20 @@ ENGLISH_SCRIPT = Script(
             "That's not our kind of story, {user}. I'm the friend who brings snacks on the adventure. Where to?",
             "Let's stay teammates, {user}. I make a very good teammate. What are we working on today?",
         ],
-        r"\b(remember|forget|forgot|about me)\b": [
+        r"\b(remember|forget|about me|what(['’]?s| is) my)\b": [
             "Of course. I wrote it down: “{memory}.” Is there anything I should add?",
             "“{memory}.” See? I keep the important things, {user}.",
         ],
-        r"\b(sad|tired|nervous|scared|worried|stressed|lonely|upset|bad day)\b": [
-            "That sounds heavy, {user}. We don't have to fix it right now. Talk it through, or a distraction?",
-            "One slow breath first. There. Which part is weighing on you most?",
-            "I'm glad you said it out loud. Is there someone nearby you could tell, too? I'm listening either way.",
-        ],
-        r"\b(got the|won|passed|celebrate|did it|good news|birthday)\b": [
+        r"\b(got the|won(?!['’])|passed|celebrate|(did|nailed) it|went (great|well)|good news|birthday)\b": [
             "I knew it! Rooftop, tonight, and I'm bringing the sparklers. Who did you tell first?",
             "{user}! That's wonderful. Start from the beginning and skip nothing.",
             "This calls for cake. Possibly two cakes. How does it feel?",
         ],
         r"\b(bye|good ?night|see you|gotta go|going to bed)\b": [
             "Off you go, {user}. Today was a good chapter. Rest well!",
-            "It's {time} already? Take care of yourself. The story will keep.",
+            "Already? Time flies. Take care of yourself. The story will keep.",
         ],
-        r"\b(yourself|who are you|your (story|past)|grow up)\b": [
+        r"\b(yourself|who are you|your (name|story|past)|grow up|you from)\b": [
             "The short version? “{backstory}.” The long version needs snacks. Which part shall I start with?",
             "I'm {name}. People sum me up as “{trait},” which is fair. What would you like to know?",
             "I'm {name}, and I'm still finding out the rest. Ask me something I've never been asked!",
@@ -72,7 +78,7 @@ ENGLISH_SCRIPT = Script(
             "I want something that catches the stage lights. You pick the color, {user}.",
             "Anything with pockets. Big ones. What would you design for me?",
         ],
-        r"\b(sing|song|music|concert|stage|dance|verse|audition)": [
+        r"\b(sing(ing)?|songs?|music(al)?|concert|stage|danc(e|ing)|verse|audition)\b": [
             "I've had one melody stuck in my head all day. It starts tiny, then opens like a window. Will you name it?",
             "The best part is the second before the first note. Every penlight holds still. What would you open with?",
             "Something slow, with a chorus everyone can shout. You take the harmony, {user}?",
@@ -91,10 +97,30 @@ ENGLISH_SCRIPT = Script(
             "I spent the day living up to my “{trait}” reputation. It's hard work. How was yours?",
             "I burned the toast and wrote half a song about it. Tell me your day went better, {user}.",
         ],
+        r"\b(stars?|sky|moon|roof(top)?)\b": [
+            "The roof is best just after dark, when the first star is still making up its mind. Bring a blanket?",
+            "I've named a new constellation: the Lost Umbrella. The one beside it is yours to name, {user}.",
+        ],
+        r"\b(school|homework|exams?|class|study(ing)?)\b": [
+            "Here's my method: twenty minutes of work, then one very small parade. What's first on the pile?",
+            "Try explaining it to me, {user}. I ask excellent silly questions. Which subject is it?",
+        ],
+        r"\bfavou?rite colou?r\b": [
+            "The blue that the sky turns just before the streetlights come on. What's yours?",
+            "Penlight pink, a whole arena of it. Which color would you wave, {user}?",
+        ],
+        r"\b(thanks|thank you|thx)\b": [
+            "Any time, {user}. You did the hard part.",
+            "You're very welcome. I accept payment in snacks and good stories.",
+        ],
+        r"^\W*(yes|yeah|yep|sure|ok(ay)?|lol|(ha){2,})\W*$": [
+            "That's what I like to hear! Don't stop there, {user}. I want the details.",
+            "I was hoping you'd say that. So, what's next for us?",
+        ],
         r"^\W*(hi|hello|hey|yo|good (morning|evening)|morning)\b": [
             "Hi, {user}! Perfect timing. What kind of day are we having?",
             "There you are, {user}. I have one good idea and one terrible one. Which first?",
-            "Hello! It's {time}, which is exactly the right time for a chat. What's new?",
+            "Hello, hello! I was just looking for an excuse to stop tidying. What's new?",
         ],
         r"^\W*(do|would|can|will|should|shall|want|wanna)\b.*\?": [
             "Yes. I didn't even have to think about it. And you, {user}?",
@@ -107,23 +133,16 @@ ENGLISH_SCRIPT = Script(
         ],
     },
     reactions=[
-        "Wait, go back to the “{keyword}” part.",
-        "You had me at “{keyword}.”",
-        "Huh. I hadn't thought of it that way, {user}.",
         "Okay, now you have my full attention.",
-        "I'll be thinking about that all day.",
-    ],
-    profile_remarks=[
-        "It reminds me of something I wrote down: “{memory}.”",
         "My {trait} side wants every detail.",
-        "I didn't get my “{trait}” reputation by ignoring things like this.",
-        "It sounds like the first line of a song.",
         "That's going in my notebook, with a star beside it.",
+        "I never know what you'll say next, {user}.",
+        "That could be the first line of a song.",
     ],
     questions=[
-        "What happens next?",
+        "Tell me more?",
         "What made you think of it?",
-        "Where do we start?",
+        "What happens next?",
         "If it were a scene in our story, how would it end?",
     ],
     proactive_messages=[

@@ -14,10 +14,11 @@ class Script:
 
     actions_by_personality: TemplatesByPattern
     default_actions: Sequence[str]
+    # These take precedence and include their action, because a playful one would not fit.
+    supportive_replies_by_topic: TemplatesByPattern
     replies_by_topic: TemplatesByPattern
-    # A message without a known topic gets a reaction, a profile remark and a question.
+    # A message without a known topic gets a reaction and a question.
     reactions: Sequence[str]
-    profile_remarks: Sequence[str]
     questions: Sequence[str]
     proactive_messages: Sequence[str]
 
