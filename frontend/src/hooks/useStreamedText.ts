@@ -4,8 +4,16 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useIntegrations } from './useIntegrations';
 
 const WORD_INTERVAL_MS = 35;
+// Each step also reveals this fraction of the remaining text, so that the display keeps up with a fast model.
+const BACKLOG_RATIO_PER_STEP = 0.03;
 // Japanese has no spaces, so each of its characters is one step.
 const NEXT_WORD_PATTERN = /^\s*([\u3000-\u9fff]|[^\s\u3000-\u9fff]*)/;
+
+function getNextRevealedLength(text: string, revealedLength: number): number {
+  const startIndex = revealedLength + Math.floor((text.length - revealedLength) * BACKLOG_RATIO_PER_STEP);
+  const [nextWord = ''] = NEXT_WORD_PATTERN.exec(text.slice(startIndex)) ?? [];
+  return startIndex + nextWord.length;
+}
 
 /**
  * Returns the approved text of the request clientRequestId, revealed word by word.
@@ -26,9 +34,8 @@ export function useStreamedText(clientRequestId: string | null, finalText?: stri
   }, [realtimeClient, clientRequestId]);
 
   useEffect(() => {
-    const nextWord = NEXT_WORD_PATTERN.exec(text.slice(stream.revealedLength))?.[0];
-    if (!nextWord || isMotionReduced) return;
-    const revealedLength = stream.revealedLength + nextWord.length;
+    if (stream.revealedLength >= text.length || isMotionReduced) return;
+    const revealedLength = getNextRevealedLength(text, stream.revealedLength);
     const timeoutId = setTimeout(() => setStream((current) => ({ ...current, revealedLength })), WORD_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, [text, stream.revealedLength, isMotionReduced]);

@@ -8,7 +8,7 @@ type ComposerDraft = {
   text: string;
   /** Set while `text` is an edit of a sent message. `previousText` returns to the composer afterwards. */
   edit?: { messageId: string; previousText: string };
-  /** The error with which the server refused the last message, whose body returned to the composer. */
+  /** The error with which the server refused a message. It shows until it is dismissed or a message is queued. */
   refusal?: ApiError;
 };
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { hasErrorCode } from '@/integrations/apiResult';
 import type { OcMessageRequest, OcMessageResponse } from '@/services/generated/schema';
 import { ocMessagesApi } from '@/services/ocMessages';
 import { OC_LIST_TAG, ocsApi } from '@/services/ocs';
@@ -33,16 +34,24 @@ function refreshOcList(): AppThunk<Promise<void>> {
   };
 }
 
-const applyChatChange: typeof patchOcMessages = (ocId, recipe) => (dispatch) => {
+const applyChatChange: typeof patchOcMessages = (ocId, recipe) => (dispatch, getState) => {
   dispatch(patchOcMessages(ocId, recipe));
+  // A chat that failed to load has no pages to patch.
+  const { isError, data } = endpoints.listOcMessages.select(ocId)(getState());
+  if (isError && !data) void dispatch(endpoints.listOcMessages.initiate(ocId, { subscribe: false }));
   void dispatch(refreshOcList());
 };
 
 /** Unlike a refetch, keeps the older pages that the user may be reading. A failure changes nothing. */
 export function fetchNewestOcMessages(ocId: string): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    const getCachedPages = () => endpoints.listOcMessages.select(ocId)(getState()).data;
+    const pagesBeforeRequest = getCachedPages();
     const { data: page } = await dispatch(endpoints.getNewestOcMessages.initiate(ocId, UNTRACKED));
-    if (page) dispatch(patchOcMessages(ocId, (cache) => mergeNewestPage(cache, page)));
+    if (!page) return;
+    // `page` may predate a change that was cached during the request, and merging it would revert that change.
+    if (getCachedPages() !== pagesBeforeRequest) return dispatch(fetchNewestOcMessages(ocId));
+    dispatch(patchOcMessages(ocId, (cache) => mergeNewestPage(cache, page)));
   };
 }
 
@@ -68,6 +77,10 @@ export function regenerateOcReply({ ocId, id: messageId }: OcMessageResponse): R
     try {
       const { reply } = await dispatch(endpoints.regenerateOcReply.initiate(regeneration, UNTRACKED)).unwrap();
       if (reply) dispatch(applyChatChange(ocId, (cache) => upsertMessage(cache, reply)));
+    } catch (error) {
+      // Another device has continued the chat.
+      if (hasErrorCode(error, 'message_not_latest')) void dispatch(fetchNewestOcMessages(ocId));
+      throw error;
     } finally {
       dispatch(regenerationEnded(ocId));
     }

@@ -59,9 +59,13 @@ function recordFailure({ clientRequestId, conversationId, isDeferred }: OutboxMe
     // After a 401 the message stays as it is, and the account's next store resends it.
     if (!selectIsSignedIn(getState())) return;
     dispatch(attemptFailed({ clientRequestId, error }));
-    if (isRetryableError(error) || isDeferred || selectComposerDraft(getState(), conversationId).text) return;
-    dispatch(returnToComposer(clientRequestId));
-    dispatch(draftChanged({ conversationId, refusal: error }));
+    if (isRetryableError(error)) return;
+    const returnsToComposer = !isDeferred && !selectComposerDraft(getState(), conversationId).text;
+    if (returnsToComposer) dispatch(returnToComposer(clientRequestId));
+    // The support card stays at the end of the conversation, where later queued messages cannot displace it.
+    if (returnsToComposer || error.code === 'self_harm_support') {
+      dispatch(draftChanged({ conversationId, refusal: error }));
+    }
   };
 }
 
