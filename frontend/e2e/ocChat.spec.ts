@@ -10,6 +10,19 @@ function getBubble(page: Page, body: string) {
   return page.getByTestId('message-list').getByText(body.replaceAll('*', ''), { exact: true });
 }
 
+async function scrollToTop(page: Page) {
+  const list = page.getByTestId('message-list');
+  await list.hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -1000);
+    expect(await list.evaluate((element) => element.scrollTop)).toBe(0);
+  }).toPass();
+}
+
+async function waitUntilPersisted(page: Page, body: string) {
+  await page.waitForFunction((json) => Object.values(localStorage).join().includes(json), `"body":"${body}"`);
+}
+
 test('a reply streams in and is stored', async ({ page }) => {
   const { account, ocId } = await openNewChat(page);
 
@@ -70,6 +83,42 @@ test('acceptance check 11: an offline message is pending and sends on reconnecti
   expect(await listStoredMessages(account, ocId)).toMatchObject([{ body: 'Are you there?' }, { sender: 'oc' }]);
 });
 
+test('a cold start without the server shows the cached chat and its pending message', async ({ page }) => {
+  await openNewChat(page);
+  await sendMessage(page, 'Hello');
+  await page.getByRole('button', { name: 'Regenerate' }).waitFor();
+  await waitUntilPersisted(page, 'Hello');
+  await page.route(`${API_URL}/**`, (route) => route.abort());
+  await sendMessage(page, 'Are you there?');
+  await waitUntilPersisted(page, 'Are you there?');
+
+  await page.reload();
+
+  await expect(page.getByRole('alert').getByText('Offline', { exact: true })).toBeVisible();
+  await expect(getBubble(page, 'Hello')).toBeVisible();
+  await expect(page.getByText('Pending')).toBeVisible();
+});
+
+test('a reply that arrives while the list is scrolled up moves nothing', async ({ page }) => {
+  const longBody = Array.from({ length: 60 }, (_, index) => `Line ${index}`).join('\n');
+  await openNewChat(page);
+  const sendRoute = new Promise<Route>(
+    (resolve) =>
+      void page.route(`${API_URL}/oc/*/messages`, (route) =>
+        route.request().method() === 'POST' ? resolve(route) : route.continue(),
+      ),
+  );
+  await sendMessage(page, longBody);
+  await expect(page.getByRole('status', { name: 'Typing' })).toBeInViewport();
+  await scrollToTop(page);
+  const expectedBox = await getBubble(page, longBody).boundingBox();
+
+  await (await sendRoute).continue();
+
+  await expect(page.getByRole('button', { name: 'Jump to latest' }).getByText('1')).toBeVisible();
+  expect(await getBubble(page, longBody).boundingBox()).toEqual(expectedBox);
+});
+
 test.describe('a chat of more than one page', () => {
   async function openSeededChat(page: Page) {
     const account = await authenticateAccount('creator@example.com');
@@ -80,15 +129,6 @@ test.describe('a chat of more than one page', () => {
     await openApp(page, account, `/oc/${ocId}/chat`);
     await expect(page.getByRole('button', { name: 'Regenerate' })).toBeInViewport();
     return listStoredMessages(account, ocId);
-  }
-
-  async function scrollToTop(page: Page) {
-    const list = page.getByTestId('message-list');
-    await list.hover();
-    await expect(async () => {
-      await page.mouse.wheel(0, -1000);
-      expect(await list.evaluate((element) => element.scrollTop)).toBe(0);
-    }).toPass();
   }
 
   test('loading an older page moves nothing', async ({ page }) => {
@@ -103,6 +143,16 @@ test.describe('a chat of more than one page', () => {
     await expect(page.getByTestId('message-list').getByRole('progressbar')).toBeHidden();
     await expect(page.getByTestId('message-list')).not.toHaveJSProperty('scrollTop', 0);
     await expect.poll(() => bubble.boundingBox()).toEqual(expectedBox);
+  });
+
+  test('Show history makes the faded messages pressable', async ({ page }) => {
+    await openSeededChat(page);
+
+    await page.getByRole('button', { name: 'Show history' }).click();
+    await getBubble(page, 'Mochi is walking me there').hover();
+    await page.mouse.down();
+
+    await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
   });
 
   test('Jump to latest returns to the end', async ({ page }) => {

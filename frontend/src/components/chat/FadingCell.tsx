@@ -1,20 +1,26 @@
 import { createContext, use, useLayoutEffect, useRef, useState, type ComponentPropsWithRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { TRANSITION_DURATION_MS } from '@/constants/theme';
+import { MessageAction } from './MessageAction';
+import { useFadeStyle } from './useFadeStyle';
 
-/** A vertical offset in the list's content. */
-export const FadeBoundaryContext = createContext(-Infinity);
+/** `fadeBoundary` is a vertical offset in the list's content. */
+export const FadeContext = createContext({ fadeBoundary: -Infinity, onShowHistory: () => {} });
 
-/** A FlashList cell that is transparent while its bottom edge is above the offset in FadeBoundaryContext. */
-export function FadingCell({ children, onLayout, ...cellProps }: ComponentPropsWithRef<typeof View>) {
-  const fadeBoundary = use(FadeBoundaryContext);
-  const [height, setHeight] = useState(Infinity);
-  const isFaded = Number(StyleSheet.flatten(cellProps.style)?.top) + height < fadeBoundary;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: withTiming(isFaded ? 0 : 1, { duration: TRANSITION_DURATION_MS }),
-  }));
+/**
+ * A FlashList cell that is transparent while it is entirely above `fadeBoundary`.
+ * The first visible cell displays the Show history button above itself.
+ */
+export function FadingCell({ children, onLayout, style, ...cellProps }: ComponentPropsWithRef<typeof View>) {
+  const { t } = useTranslation();
+  const { fadeBoundary, onShowHistory } = use(FadeContext);
+  const [height, setHeight] = useState(0);
+  const top = Number(StyleSheet.flatten(style)?.top);
+  const isFaded = top + height < fadeBoundary;
+  const isFirstVisible = !isFaded && top < fadeBoundary;
+  const fadeStyle = useFadeStyle(!isFaded);
 
   // A layout event can arrive after its row was removed, and FlashList's handler throws for that index.
   const onLayoutRef = useRef(onLayout);
@@ -26,11 +32,17 @@ export function FadingCell({ children, onLayout, ...cellProps }: ComponentPropsW
   }, [onLayout]);
 
   return (
-    <View {...cellProps} onLayout={(event) => onLayoutRef.current?.(event)}>
-      <Animated.View
-        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-        style={[fadeStyle, { pointerEvents: isFaded ? 'none' : 'auto' }]}
-      >
+    <View
+      {...cellProps}
+      onLayout={(event) => onLayoutRef.current?.(event)}
+      style={[style, { pointerEvents: isFaded ? 'none' : 'auto' }]}
+    >
+      {isFirstVisible && (
+        <View className="absolute inset-x-0 -top-11 items-center">
+          <MessageAction label={t('chat.showHistory')} icon="chevron-up" onPress={onShowHistory} />
+        </View>
+      )}
+      <Animated.View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={fadeStyle}>
         {children}
       </Animated.View>
     </View>

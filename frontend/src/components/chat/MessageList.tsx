@@ -1,5 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useImperativeHandle, useMemo, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { clsx } from 'clsx';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -8,7 +18,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { Chip } from '../Chip';
 import type { InfiniteQueryResult } from '../PaginatedList';
 import { Spinner } from '../Spinner';
-import { FadeBoundaryContext, FadingCell } from './FadingCell';
+import { FadeContext, FadingCell } from './FadingCell';
 import { JumpToLatestButton } from './JumpToLatestButton';
 import { buildListItems, type MessageListItem, type MessageListRow } from './messageListItems';
 import { MessageListSkeleton } from './MessageListSkeleton';
@@ -32,19 +42,25 @@ type Props<Row> = {
   header?: ReactNode;
   /** The row at which the list opens. By default it opens at its end. */
   initialRowId?: string;
-  /** While the list rests at its end, rows farther than this from the end fade out to reveal the backdrop. */
+  /** While the list is at its end, rows farther than this from the end fade out to reveal the backdrop. */
   fadeDistance?: number;
+  onFarFromEndChange?: (isFarFromEnd: boolean) => void;
   ref?: Ref<MessageListHandle>;
 };
 
 /** A virtualized conversation. Older pages and new messages never move the rows that are being read. */
 export function MessageList<Row extends MessageListRow>({ emptyState, ...listProps }: Props<Row>) {
   if (listProps.rows.length > 0) return <VirtualizedMessages {...listProps} />;
+  const hasFailed = listProps.query.error !== undefined && listProps.query.currentData === undefined;
+  // Over a backdrop, the error state needs an opaque background and belongs below the face.
+  const errorStateClass = clsx('mx-4 rounded-card bg-background', listProps.fadeDistance ? 'mt-auto' : 'my-auto');
   return (
     <ScrollView className="flex-1" contentContainerClassName="grow" keyboardShouldPersistTaps="handled">
-      <QueryBoundary query={listProps.query} skeleton={<MessageListSkeleton />}>
-        {() => emptyState}
-      </QueryBoundary>
+      <View className={hasFailed ? errorStateClass : 'grow'}>
+        <QueryBoundary query={listProps.query} skeleton={<MessageListSkeleton />}>
+          {() => emptyState}
+        </QueryBoundary>
+      </View>
     </ScrollView>
   );
 }
@@ -55,7 +71,8 @@ function VirtualizedMessages<Row extends MessageListRow>({
   renderRow,
   header,
   initialRowId,
-  fadeDistance = Infinity,
+  fadeDistance,
+  onFarFromEndChange,
   ref,
 }: Omit<Props<Row>, 'emptyState'>) {
   const { t } = useTranslation();
@@ -63,13 +80,23 @@ function VirtualizedMessages<Row extends MessageListRow>({
   const listRef = useRef<FlashListRef<MessageListItem<Row>>>(null);
   const items = useMemo(() => buildListItems(rows, query.hasNextPage), [rows, query.hasNextPage]);
   const initialIndex = initialRowId ? items.findIndex(({ id }) => id === initialRowId) : -1;
-  const { isFarFromEnd, restingContentHeight, scrollToLatest, listHandlers } = useAutoScroll(
+  const { isFarFromEnd, pinnedContentHeight, scrollToLatest, scrollToHistory, listHandlers } = useAutoScroll(
     listRef,
     initialIndex === -1,
+  );
+  const fadeBoundary = fadeDistance ? pinnedContentHeight - fadeDistance : -Infinity;
+  const fadeContextValue = useMemo(
+    () => ({ fadeBoundary, onShowHistory: scrollToHistory }),
+    [fadeBoundary, scrollToHistory],
   );
   const canLoadOlderPage = query.hasNextPage && !query.isFetching && isOnline;
 
   useImperativeHandle(ref, () => ({ scrollToLatest }));
+
+  useEffect(() => {
+    onFarFromEndChange?.(isFarFromEnd);
+    return () => onFarFromEndChange?.(false);
+  }, [isFarFromEnd, onFarFromEndChange]);
 
   const renderItem = useCallback<ListRenderItem<MessageListItem<Row>>>(
     ({ item }) => {
@@ -85,7 +112,7 @@ function VirtualizedMessages<Row extends MessageListRow>({
 
   return (
     <View className="flex-1">
-      <FadeBoundaryContext value={restingContentHeight - fadeDistance}>
+      <FadeContext value={fadeContextValue}>
         <FlashList
           ref={listRef}
           testID="message-list"
@@ -98,6 +125,7 @@ function VirtualizedMessages<Row extends MessageListRow>({
           maintainVisibleContentPosition={SCROLL_ANCHORING}
           onStartReached={loadOlderPage}
           onStartReachedThreshold={0.5}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           showsVerticalScrollIndicator={false}
           ListHeaderComponent={
@@ -109,7 +137,7 @@ function VirtualizedMessages<Row extends MessageListRow>({
           }
           {...listHandlers}
         />
-      </FadeBoundaryContext>
+      </FadeContext>
       {isFarFromEnd && <JumpToLatestButton rows={rows} onPress={scrollToLatest} />}
     </View>
   );

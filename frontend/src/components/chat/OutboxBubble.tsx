@@ -57,7 +57,7 @@ export function OutboxBubble({ message, label }: Props) {
     if (status === 'pending' || status === 'backoff') {
       return <DeliveryStatus icon="time-outline" color="muted" text={t('chat.message.pending')} />;
     }
-    // A support card follows a message that was flagged for self-harm.
+    // The conversation shows a support card for self_harm_support.
     const reason = error?.code === 'self_harm_support' ? t('chat.message.notSent') : getErrorMessage(error);
     return (
       <>

@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type RefObject } from 'react';
+import { useCallback, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 const END_TOLERANCE = 8;
@@ -7,9 +7,10 @@ const FAR_FROM_END_DISTANCE = 120;
 
 type AutoScroll = {
   isFarFromEnd: boolean;
-  /** The content height while the list rests at its end and can scroll up, else 0. */
-  restingContentHeight: number;
+  /** The content height while the list is pinned to its end and can scroll up, else 0. */
+  pinnedContentHeight: number;
   scrollToLatest: () => void;
+  scrollToHistory: () => void;
   listHandlers: Pick<FlashListProps<unknown>, 'onContentSizeChange' | 'onLayout' | 'onLoad' | 'onScroll'>;
 };
 
@@ -21,7 +22,7 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
   const isPinnedRef = useRef(startsAtEnd);
   const metricsRef = useRef({ offset: 0, contentHeight: 0, viewportHeight: 0 });
   const [isFarFromEnd, setIsFarFromEnd] = useState(false);
-  const [restingContentHeight, setRestingContentHeight] = useState(0);
+  const [pinnedContentHeight, setPinnedContentHeight] = useState(0);
 
   function getDistanceToEnd(): number {
     const { offset, contentHeight, viewportHeight } = metricsRef.current;
@@ -32,7 +33,7 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     const { contentHeight, viewportHeight } = metricsRef.current;
     const isScrollable = contentHeight - viewportHeight > FAR_FROM_END_DISTANCE;
     setIsFarFromEnd(!isPinnedRef.current && getDistanceToEnd() > FAR_FROM_END_DISTANCE);
-    setRestingContentHeight(isPinnedRef.current && isScrollable ? contentHeight : 0);
+    setPinnedContentHeight(isPinnedRef.current && isScrollable ? contentHeight : 0);
   }
 
   function handleResize(size: { contentHeight: number } | { viewportHeight: number }): void {
@@ -65,10 +66,16 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
     updateScrollState();
   }
 
+  const scrollToHistory = useCallback(() => {
+    const { offset, viewportHeight } = metricsRef.current;
+    listRef.current?.getNativeScrollRef()?.scrollTo({ y: Math.max(0, offset - viewportHeight / 3) });
+  }, [listRef]);
+
   return {
     isFarFromEnd,
-    restingContentHeight,
+    pinnedContentHeight,
     scrollToLatest,
+    scrollToHistory,
     listHandlers: {
       onContentSizeChange: (_width, contentHeight) => handleResize({ contentHeight }),
       onLayout: ({ nativeEvent }) => handleResize({ viewportHeight: nativeEvent.layout.height }),

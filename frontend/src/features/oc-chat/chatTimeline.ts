@@ -22,8 +22,8 @@ type TimelineSources = {
   outboxMessages: OutboxMessage[];
   genJobs: GenJobResponse[];
   regeneration: OcRegeneration | undefined;
-  /** Whether the text in the composer was refused with self_harm_support. */
-  isDraftFlagged: boolean;
+  /** Whether the conversation has an undismissed self_harm_support refusal. */
+  hasSupportCard: boolean;
 };
 
 // A message keeps its row id when the server confirms it.
@@ -68,7 +68,7 @@ function buildConfirmedRows({ messages, regeneration }: TimelineSources, queuedM
 
 /** Merges `sources` into rows, oldest first. Messages that await delivery come last, whatever their createdAt. */
 export function buildChatTimeline(sources: TimelineSources): ChatRow[] {
-  const { messages, outboxMessages, genJobs, regeneration, isDraftFlagged } = sources;
+  const { messages, outboxMessages, genJobs, regeneration, hasSupportCard } = sources;
   const refusedMessages = outboxMessages.filter(({ status }) => status === 'refused');
   const queuedMessages = outboxMessages.filter(({ status }) => status !== 'refused');
   const latestMessage = messages.at(-1);
@@ -86,7 +86,7 @@ export function buildChatTimeline(sources: TimelineSources): ChatRow[] {
     rows.push(buildOutboxRow(message));
     if (message.status === 'sending') rows.push(buildStreamingRow(message, message.clientRequestId));
   }
-  if (isDraftFlagged) rows.push({ type: 'support', id: 'support' });
+  if (hasSupportCard) rows.push({ type: 'support', id: 'support' });
   const hasOnlyGreeting = rows.length === 1 && latestMessage?.sender === 'oc';
   if (hasOnlyGreeting) rows.push({ type: 'starters', id: 'starters' });
   return rows;

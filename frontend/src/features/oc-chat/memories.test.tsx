@@ -42,6 +42,17 @@ test('keeps the text of a memory that the server refuses', async () => {
   expect(screen.getByDisplayValue('Unsafe')).toBeOnTheScreen();
 });
 
+test('changing a refused memory clears the error', async () => {
+  const { httpClient, user, pressButton } = await openMemoriesSheet([]);
+  httpClient.stubError(ADD_ROUTE, 422, 'content_blocked');
+  await user.paste(screen.getByLabelText('New memory'), 'Unsafe');
+  await pressButton('Add memory');
+
+  await user.paste(screen.getByLabelText('New memory'), 'Likes tea');
+
+  expect(screen.queryByText(/community rules/)).not.toBeOnTheScreen();
+});
+
 test('edits a memory', async () => {
   const { user, pressButton } = await openMemoriesSheet(['Likes tea']);
   await pressButton('Edit: Likes tea');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
-import { buildOcExchange } from '@test/factories/ocMessages';
+import { buildOcExchange, buildOcMessage } from '@test/factories/ocMessages';
 import { buildPage } from '@test/factories/pages';
 import { renderOcChat, REPLY, revealWords, USER_MESSAGE } from '@test/renderOcChat';
 
@@ -30,6 +30,16 @@ test('a failed Regenerate keeps the reply', async () => {
 
   expect(screen.getByText(REPLY.body)).toBeOnTheScreen();
   expect(screen.getByText(/The AI didn't answer/)).toBeOnTheScreen();
+});
+
+test('a Regenerate of an outdated reply loads the newer messages', async () => {
+  const { httpClient, pressButton } = await renderOcChat();
+  httpClient.stubError(REGENERATE_ROUTE, 409, 'message_not_latest');
+  httpClient.stubResponse('GET /oc/oc-1/messages', buildPage([buildOcMessage(3), REPLY, USER_MESSAGE]));
+
+  await pressButton('Regenerate');
+
+  expect(screen.getByText('Message 3')).toBeOnTheScreen();
 });
 
 test('requests a reply to an unanswered message', async () => {

@@ -3,6 +3,7 @@ export const chat = {
   viewProfile: 'View profile',
   generate: 'Picture a scene',
   jumpToLatest: 'Jump to latest',
+  showHistory: 'Show history',
   loadOlder: 'Earlier messages',
   composer: {
     placeholder: 'Message {{name}}',
@@ -51,7 +52,7 @@ export const chat = {
     description: '{{name}} keeps these in mind in every reply. Only you can see them.',
     listTitle: 'Saved',
     emptyTitle: 'Nothing to remember yet',
-    emptyDescription: 'Add a fact below, or hold a message and choose Remember.',
+    emptyDescription: 'Add a fact above, or hold a message and choose Remember.',
     addLabel: 'New memory',
     editLabel: 'Edit memory',
     placeholder: 'My cat is called Miso',

@@ -3,9 +3,10 @@ export const chat = {
   viewProfile: 'プロフィールを見る',
   generate: 'シーンを絵にする',
   jumpToLatest: '最新のメッセージへ',
+  showHistory: '履歴を見る',
   loadOlder: '以前のメッセージ',
   composer: {
-    placeholder: '{{name}}に話す',
+    placeholder: '{{name}}に話しかける',
     shortPlaceholder: 'メッセージ',
     send: '送信',
     stop: '停止',
@@ -51,7 +52,7 @@ export const chat = {
     description: '{{name}}が返信のたびに思い出す内容です。あなたにしか見えません。',
     listTitle: '保存済み',
     emptyTitle: 'メモリーはまだありません',
-    emptyDescription: '下から追加するか、メッセージを長押しして「覚えてもらう」を選びましょう。',
+    emptyDescription: '上の欄から追加するか、メッセージを長押しして「覚えてもらう」を選びましょう。',
     addLabel: '新しいメモリー',
     editLabel: 'メモリーを編集',
     placeholder: 'うちの猫の名前はミソ',
@@ -66,7 +67,7 @@ export const chat = {
   },
   support: {
     source: 'Penlightからのメッセージ',
-    title: 'ひとりで抱えこまないで',
+    title: 'ひとりで悩まないで',
     message:
       'いま、とてもつらい気持ちなのかもしれません。信頼できる人に話してみてください。無料で話を聞いてくれる相談窓口もあります。',
     call: '988に電話',

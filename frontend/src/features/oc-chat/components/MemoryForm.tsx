@@ -32,6 +32,11 @@ export function MemoryForm({ text, isFull = false, onChangeText, onSubmit, onCan
   const [submitErrorMessage, setSubmitErrorMessage] = useState<string>();
   const validationMessage = textSchema.safeParse(text).error?.issues[0]?.message;
 
+  function changeText(nextText: string): void {
+    setSubmitErrorMessage(undefined);
+    onChangeText(nextText);
+  }
+
   async function submitText(): Promise<void> {
     setSubmitErrorMessage(undefined);
     setIsSubmitting(true);
@@ -48,7 +53,7 @@ export function MemoryForm({ text, isFull = false, onChangeText, onSubmit, onCan
         placeholder={t('chat.memories.placeholder')}
         characterLimit={TEXT_CONSTRAINTS.maxLength}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={changeText}
         errorMessage={text.trim() ? (validationMessage ?? submitErrorMessage) : undefined}
       />
       {isFull && <Notice tone="warning" message={t('errors.memory_limit')} />}

@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useCallback, useMemo, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { ConversationLayout } from '@/components/chat/ConversationLayout';
 import { MessageList, type MessageListHandle } from '@/components/chat/MessageList';
@@ -20,17 +20,25 @@ import { useOcMessagesQuery } from '../hooks/useOcMessagesQuery';
 import { useRememberMessage } from '../hooks/useRememberMessage';
 
 // The share of the window's height that the latest messages occupy, so that the OC's face stays visible.
-const LATEST_MESSAGES_HEIGHT_RATIO = 0.44;
+const LATEST_MESSAGES_HEIGHT_RATIO = 0.4;
 
 export function OcChat({ oc }: { oc: OcSummary }) {
   const windowHeight = useWindowDimensions().height;
   const listRef = useRef<MessageListHandle>(null);
   const memoriesSheetRef = useRef<MemoriesSheetHandle>(null);
+  const [isReadingHistory, setIsReadingHistory] = useState(false);
   const messagesQuery = useOcMessagesQuery(oc.id);
   const messages = useMemo(() => flattenPages(messagesQuery.currentData).reverse(), [messagesQuery.currentData]);
-  const { rows, activeRequestId } = useChatTimeline(oc.id, messages, messagesQuery.hasNextPage);
+  const { rows, activeRequestId } = useChatTimeline(oc.id, messages, {
+    isLoaded: messagesQuery.currentData !== undefined,
+    hasOlderMessages: messagesQuery.hasNextPage,
+  });
   const rememberMessage = useRememberMessage(oc.name, memoriesSheetRef);
   useMarkMessagesRead(oc.id, messages);
+
+  const fadeDistance = oc.image ? windowHeight * LATEST_MESSAGES_HEIGHT_RATIO : undefined;
+  // Rows fade only in a list that can scroll, so the spacer makes it scroll before they cover the OC's face.
+  const spacer = useMemo(() => <View style={{ height: fadeDistance }} />, [fadeDistance]);
 
   const renderRow = useCallback(
     (row: ChatRow) => <TimelineRow ocId={oc.id} row={row} onRemember={rememberMessage} />,
@@ -39,7 +47,7 @@ export function OcChat({ oc }: { oc: OcSummary }) {
 
   return (
     <Screen isFullBleed>
-      <ChatBackdrop oc={oc} />
+      <ChatBackdrop oc={oc} isDimmed={isReadingHistory} />
       <ChatHeader oc={oc} onOpenMemories={() => memoriesSheetRef.current?.openSheet()} />
       <ConversationLayout>
         <MessageList
@@ -47,7 +55,9 @@ export function OcChat({ oc }: { oc: OcSummary }) {
           query={messagesQuery}
           rows={rows}
           renderRow={renderRow}
-          fadeDistance={oc.image ? windowHeight * LATEST_MESSAGES_HEIGHT_RATIO : undefined}
+          header={spacer}
+          fadeDistance={fadeDistance}
+          onFarFromEndChange={setIsReadingHistory}
           emptyState={<EmptyChat oc={oc} />}
         />
         <ChatComposer oc={oc} activeRequestId={activeRequestId} onSubmit={() => listRef.current?.scrollToLatest()} />

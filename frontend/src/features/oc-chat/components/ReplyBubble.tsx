@@ -2,11 +2,11 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { MessageAction } from '@/components/chat/MessageAction';
 import { MessageBubble } from '@/components/chat/MessageBubble';
 import { AwayLabel } from '@/components/ocs/AwayLabel';
 import type { OcMessageResponse } from '@/services/generated/schema';
 
-import { MessageAction } from './MessageAction';
 import { RegenerateAction } from './RegenerateAction';
 import { VersionSwitcher } from './VersionSwitcher';
 import { useMessageMenu } from '../hooks/useMessageMenu';

@@ -39,16 +39,7 @@ export function TimelineRow({ ocId, row, onRemember }: Props) {
         />
       );
     case 'outboxMessage':
-      return (
-        <>
-          <OutboxBubble message={row.message} />
-          {row.message.error?.code === 'self_harm_support' && (
-            <View className="px-4 py-1">
-              <SupportCard />
-            </View>
-          )}
-        </>
-      );
+      return <OutboxBubble message={row.message} />;
     case 'support':
       return (
         <View className="px-4 py-1">

@@ -15,17 +15,25 @@ type ChatTimeline = {
   activeRequestId: string | undefined;
 };
 
+type PagingState = { isLoaded: boolean; hasOlderMessages: boolean };
+
 /** `messages` are oldest first. */
-export function useChatTimeline(ocId: string, messages: OcMessageResponse[], hasOlderMessages: boolean): ChatTimeline {
+export function useChatTimeline(
+  ocId: string,
+  messages: OcMessageResponse[],
+  { isLoaded, hasOlderMessages }: PagingState,
+): ChatTimeline {
   const outboxMessages = useOutboxMessages(ocId, messages);
   const genJobs = useChatGenJobs(ocId, hasOlderMessages ? messages[0]?.createdAt : undefined);
   const regeneration = useAppSelector((state) => selectRegeneration(state, ocId));
-  const isDraftFlagged = useAppSelector(
+  const hasSupportCard = useAppSelector(
     (state) => selectComposerDraft(state, ocId).refusal?.code === 'self_harm_support',
   );
   const rows = useMemo(
-    () => buildChatTimeline({ messages, outboxMessages, genJobs, regeneration, isDraftFlagged }),
-    [messages, outboxMessages, genJobs, regeneration, isDraftFlagged],
+    // A job's row would replace the loading or error state of the messages.
+    () =>
+      buildChatTimeline({ messages, outboxMessages, genJobs: isLoaded ? genJobs : [], regeneration, hasSupportCard }),
+    [messages, outboxMessages, isLoaded, genJobs, regeneration, hasSupportCard],
   );
   const activeRequest = regeneration ?? outboxMessages.find(({ status }) => status === 'sending');
 

@@ -26,8 +26,9 @@ export function useRememberMessage(
     async ({ ocId, sender, body }) => {
       // Without the speaker's name, the model cannot tell who "I" is.
       const text = t('chat.memories.quote', { name: sender === 'oc' ? ocName : displayName, text: stripMarkup(body) });
-      if (countCharacters(text) > API_CONSTRAINTS.OcMemoryRequest.text.maxLength)
+      if (countCharacters(text) > API_CONSTRAINTS.OcMemoryRequest.text.maxLength) {
         return sheetRef.current?.openSheet(text);
+      }
 
       const { error } = await addMemory({ ocId, text });
       if (!error) showToast(t('chat.memories.saved'));

@@ -1,11 +1,11 @@
 import { Pressable, View } from 'react-native';
 
-import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { AppText } from '../AppText';
+import { Icon, type IconName } from '../Icon';
 
 type Props = { label: string; icon: IconName; onPress: () => void };
 
-/** A compact button under a bubble. Its touch target is taller than its background. */
+/** A compact button next to a bubble. Its touch target is taller than its background. */
 export function MessageAction({ label, icon, onPress }: Props) {
   return (
     <Pressable
