@@ -29,13 +29,13 @@ export function ChatHeader({ oc, onOpenMemories }: Props) {
         <GradientFill colors={[`${scrim}99`, `${scrim}00`]} />
       </View>
       <LightStatusBar />
-      <View className="min-h-[60px] flex-row items-center pl-2">
+      <View className="min-h-[60px] flex-row items-center px-2">
         <BackButton variant="overlay" />
         <Pressable
           role="link"
           accessibilityHint={t('chat.viewProfile')}
           onPress={() => router.push(`/oc/${oc.id}`)}
-          className="min-h-11 flex-1 justify-center py-1 pl-1.5 active:opacity-70"
+          className="min-h-11 flex-1 justify-center py-1 pl-2 active:opacity-70"
         >
           <AppText role="heading" variant="subheading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {oc.name}
