@@ -11,7 +11,7 @@ from app.services.community import comments, likes, media_posts, post_deletion, 
 router = APIRouter(tags=["posts"], responses=build_error_responses(404))
 
 
-@router.post("/posts", status_code=201)
+@router.post("/posts", status_code=201, responses=build_error_responses(429))
 async def create_fan_art(
     request: FanArtRequest, user: AuthenticatedUser, session: DatabaseSession, integrations: AppIntegrations
 ) -> PostResponse:

@@ -6,6 +6,7 @@ import pytest
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.posts import PostVisibility
 from app.models.users import UserRole
+from app.services.community.media_posts import FAN_ART_RATE_LIMIT
 from tests.factories.follows import create_idol_follow
 from tests.factories.idols import create_idol
 from tests.factories.media import create_image_media, create_video_media
@@ -81,6 +82,23 @@ async def test_publishing_the_same_media_again_updates_its_post(client, image):
     await client.post("/posts", json=build_request(image, caption="Second"))
 
     assert [post["caption"] for post in await fetch_feed_posts(client)] == ["Second"]
+
+
+async def test_publishing_the_same_media_without_a_caption_keeps_the_caption(client, image):
+    await client.post("/posts", json=build_request(image, caption="First"))
+
+    response = await client.post("/posts", json=build_request(image))
+
+    assert response.json()["caption"] == "First"
+
+
+async def test_fan_art_over_the_rate_limit_returns_429(client, image):
+    for _ in range(FAN_ART_RATE_LIMIT.amount):
+        await client.post("/posts", json=build_request(image))
+
+    response = await client.post("/posts", json=build_request(image))
+
+    assert response.status_code == 429
 
 
 async def test_media_of_another_user_returns_404(other_client, image):

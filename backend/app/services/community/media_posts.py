@@ -2,6 +2,7 @@
 
 from uuid import UUID
 
+from limits import RateLimitItemPerMinute
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,11 +19,14 @@ from app.services.hidden_post_media import require_no_hidden_post
 from app.services.media.media_access import get_owned_media
 from app.services.safety import require_safe_public_content
 
+FAN_ART_RATE_LIMIT = RateLimitItemPerMinute(10)
+
 
 async def create_fan_art(
     session: AsyncSession, integrations: Integrations, user: User, request: FanArtRequest
 ) -> PostResponse:
-    """Publish request.media_ids. If user has a post with exactly those media, update its caption and idol instead."""
+    """Publish request.media_ids. If user has a post with exactly those media, apply the non-empty fields to it."""
+    await integrations.rate_limiter.enforce_limit(FAN_ART_RATE_LIMIT, "create_fan_art", user.id)
     if request.idol_id:
         await get_idol(session, request.idol_id)
     await _get_publishable_media(session, integrations, user, request)
@@ -38,8 +42,10 @@ async def create_fan_art(
             media_ids=request.media_ids,
             created_at=integrations.clock.get_time(),
         )
-        post.caption = request.caption
-        post.idol_id = request.idol_id
+        if request.caption:
+            post.caption = request.caption
+        if request.idol_id:
+            post.idol_id = request.idol_id
         session.add(post)
     await session.commit()
     return await load_post_response(session, integrations, user, post.id)

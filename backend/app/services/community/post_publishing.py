@@ -1,4 +1,4 @@
-"""The post of an Oc, Card or Fanfic, identified by its ref_id. The caller commits."""
+"""The post of an Oc, Card or FanficSnapshot, identified by its ref_id. The caller commits."""
 
 from uuid import UUID
 
