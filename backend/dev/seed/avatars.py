@@ -4,6 +4,7 @@ from dev.seed.context import SeedContext
 AVATAR_PATHS_BY_HANDLE = {
     "kiki": "fan-art/aria-1.webp",
     "mochi": "fan-art/nova-1.webp",
+    "tavi": "fan-art/sol-1.webp",
     "inkwell": "fan-art/yuna-1.webp",
 }
 

@@ -11,7 +11,7 @@ from app.models.posts import Comment, Like, Post, PostKind
 from app.models.user_follows import UserFollow
 from app.models.users import User
 from dev.seed.context import SeedContext
-from dev.seed.post_content import COMMENT_BODIES_BY_KIND
+from dev.seed.post_content import COMMENT_BODIES_BY_KIND, IDOL_POSTS
 
 FAN_NAME_PREFIXES = ["Star", "Moon", "Peach", "Neon", "Velvet", "Mint", "Cloud", "Honey", "Pixel", "Cherry", "Echo"]
 FAN_NAME_SUFFIXES = ["bunny", "beam", "soda", "fox", "wave", "drop", "moth", "note", "puff", "bell", "kite"]
@@ -47,10 +47,10 @@ async def seed_engagement(context: SeedContext, posts: list[Post]) -> None:
     creator_ids = [context.users_by_handle[handle].id for handle in CREATOR_HANDLES]
     for post in posts:
         peer_ids = random.sample([user_id for user_id in creator_ids if user_id != post.author_user_id], 2)
-        fan_count = random.randint(180, 460) if post.kind is PostKind.IDOL_POST else random.randint(20, 180)
-        liker_ids = random.sample(fan_ids, fan_count)
+        fan_count = random.randint(400, 1_300) if post.kind is PostKind.IDOL_POST else random.randint(20, 180)
+        liker_ids = peer_ids + random.sample(fan_ids, fan_count)
         await _seed_likes(context, post, liker_ids)
-        _seed_comments(context, random, post, peer_ids + liker_ids)
+        _seed_comments(context, random, post, liker_ids)
 
 
 async def _seed_fans(context: SeedContext, random: Random) -> list[UUID]:
@@ -89,9 +89,13 @@ async def _seed_likes(context: SeedContext, post: Post, user_ids: list[UUID]) ->
 
 
 def _seed_comments(context: SeedContext, random: Random, post: Post, user_ids: list[UUID]) -> None:
-    available_bodies = COMMENT_BODIES_BY_KIND[post.kind]
-    bodies = random.sample(available_bodies, random.randint(len(available_bodies) // 2, len(available_bodies)))
-    post_age = context.integrations.clock.get_time() - post.created_at
+    """The comments that are specific to post are the newest, so the list shows them first."""
+    specific_bodies = [body for seed in IDOL_POSTS if seed.caption == post.caption for body in seed.comment_bodies]
+    generic_bodies = COMMENT_BODIES_BY_KIND[post.kind]
+    generic_count = random.randint(len(generic_bodies) // 2, len(generic_bodies))
+    bodies = specific_bodies + random.sample(generic_bodies, generic_count)
+    now = context.integrations.clock.get_time()
+    interval = (now - post.created_at) / (len(bodies) + 1)
     post.comment_count = len(bodies)
     context.session.add_all(
         Comment(
@@ -99,9 +103,9 @@ def _seed_comments(context: SeedContext, random: Random, post: Post, user_ids: l
             user_id=user_id,
             client_request_id=uuid4(),
             body=body,
-            created_at=post.created_at + post_age * random.random(),
+            created_at=now - interval * position,
         )
-        for user_id, body in zip(user_ids, bodies, strict=False)
+        for position, (user_id, body) in enumerate(zip(user_ids, bodies, strict=False), start=1)
     )
 
 

@@ -1,24 +1,108 @@
 """The captions and comments of the seeded posts. Each list of posts is ordered from newest to oldest."""
 
+from typing import NamedTuple
+
 from app.models.gen_jobs import GenJobStyle
 from app.models.posts import PostKind
 
-# (idol, suffixes of files under artwork/idols, caption)
-IDOL_POSTS: list[tuple[str, list[str], str]] = [
-    ("Aria", ["stage", "banner"], "You turned the whole arena pink tonight. I’m still shaking. Thank you!"),
-    ("Yuna", ["portrait"], "Jacket shoot for “Orbit Lullaby”. Out on Friday at midnight, so put the kettle on."),
-    ("Ren", ["portrait"], "Missed the last train on purpose. Walked home and finished the bridge."),
-    ("Sol", ["portrait"], "One day off and I spent all of it in the sea. No regrets, some sunburn."),
-    ("Nova", ["portrait"], "Recorded the sound of snow under my boots. It’s the snare on track three."),
-    ("Haru", ["portrait"], "Today’s latte art was meant to be a cat. Please tell me that you see a cat."),
-    ("Aria", [], "Setlist emergency! One slot left for Saturday. Which song do you need to hear?"),
-    ("Ren", ["stage"], "Ten thousand people went silent for one note. I’ll remember that."),
-    ("Sol", ["stage", "banner"], "Who learned the chorus dance already? I saw you, block C!"),
-    ("Yuna", [], "It’s 3 a.m. and the last verse finally rhymes. Sleep well, everyone."),
-    ("Aria", ["portrait"], "Snuck out of rehearsal to see the blossoms. Don’t tell Sol."),
-    ("Haru", ["stage"], "First solo stage: done! I only forgot one step."),
-    ("Nova", ["stage"], "New synth, new intro, same volume complaints from Ren."),
-    ("Yuna", ["stage"], "A violet ocean, all the way to the back row. I almost forgot to sing."),
+
+class IdolPostSeed(NamedTuple):
+    idol_name: str
+    # Of the files under artwork/idols.
+    file_suffixes: list[str]
+    caption: str
+    comment_bodies: list[str]
+
+
+IDOL_POSTS = [
+    IdolPostSeed(
+        "Aria",
+        ["stage", "banner"],
+        "You turned the whole arena pink tonight. I’m still shaking. Thank you!",
+        [
+            "I was in row 40 and I swear you waved at me",
+            "My voice is gone and it was worth it",
+            "That encore!! I’m still not over it",
+        ],
+    ),
+    IdolPostSeed(
+        "Yuna",
+        ["portrait"],
+        "Jacket shoot for “Orbit Lullaby”. Out on Friday at midnight, so put the kettle on.",
+        ["Kettle is on. Alarm is set.", "The planet in the background, hello??"],
+    ),
+    IdolPostSeed(
+        "Ren",
+        ["portrait"],
+        "Missed the last train on purpose. Walked home and finished the bridge.",
+        ["Only you would call that a writing method", "Play us ten seconds of it, please"],
+    ),
+    IdolPostSeed(
+        "Sol",
+        ["portrait"],
+        "One day off and I spent all of it in the sea. No regrets, some sunburn.",
+        ["Sunscreen, captain. We talked about this.", "You earned that day off"],
+    ),
+    IdolPostSeed(
+        "Nova",
+        ["portrait"],
+        "Recorded the sound of snow under my boots. It’s the snare on track three.",
+        ["Now I’ll hear snow every time it plays", "Release the sample pack!"],
+    ),
+    IdolPostSeed(
+        "Haru",
+        ["portrait"],
+        "Today’s latte art was meant to be a cat. Please tell me that you see a cat.",
+        ["I see a cat! A very round one", "That’s a bear, Haru, and I love it"],
+    ),
+    IdolPostSeed(
+        "Aria",
+        [],
+        "Setlist emergency! One slot left for Saturday. Which song do you need to hear?",
+        ["“Pink Comet”, no question", "The acoustic one from your debut, please!"],
+    ),
+    IdolPostSeed(
+        "Ren",
+        ["stage"],
+        "Ten thousand people went silent for one note. I’ll remember that.",
+        ["I held my breath for the whole note", "You could hear the lights humming"],
+    ),
+    IdolPostSeed(
+        "Sol",
+        ["stage", "banner"],
+        "Who learned the chorus dance already? I saw you, block C!",
+        ["BLOCK C MENTIONED", "I practised in my kitchen for a week"],
+    ),
+    IdolPostSeed(
+        "Yuna",
+        [],
+        "It’s 3 a.m. and the last verse finally rhymes. Sleep well, everyone.",
+        ["Now it’s your turn to sleep", "Can’t wait to hear that verse"],
+    ),
+    IdolPostSeed(
+        "Aria",
+        ["portrait"],
+        "Snuck out of rehearsal to see the blossoms. Don’t tell Sol.",
+        ["Sol can read this, you know", "Your secret is safe with all of us"],
+    ),
+    IdolPostSeed(
+        "Haru",
+        ["stage"],
+        "First solo stage: done! I only forgot one step.",
+        ["Nobody noticed, I promise", "Our youngest is all grown up"],
+    ),
+    IdolPostSeed(
+        "Nova",
+        ["stage"],
+        "New synth, new intro, same volume complaints from Ren.",
+        ["Ren is wrong, turn it up", "That intro shook my seat"],
+    ),
+    IdolPostSeed(
+        "Yuna",
+        ["stage"],
+        "A violet ocean, all the way to the back row. I almost forgot to sing.",
+        ["Back row here. We saw you too!", "I’ve never seen so much violet"],
+    ),
 ]
 
 # (author's handle, idol, file under artwork/fan-art, caption)
@@ -33,14 +117,18 @@ FAN_ART = [
     ("mochi", "Aria", "aria-2", "My first watercolour. Be gentle!"),
 ]
 
-# (author's handle, idol, style applied to the idol's avatar, caption)
+# (author's handle, idol, suffix of the file under artwork/idols, style applied to it, caption)
 GENERATED_FAN_ART = [
-    ("rue", "Ren", GenJobStyle.MANGA, "If Ren had his own manga"),
-    ("tavi", "Aria", GenJobStyle.RETRO, "Aria, but it’s 1986"),
-    ("mochi", "Yuna", GenJobStyle.PASTEL, "Yuna in soft focus"),
-    ("inkwell", "Sol", GenJobStyle.RETRO, "Found on an old cassette"),
-    ("mochi", "Nova", GenJobStyle.PASTEL, "Mint macaron Nova"),
-    ("rue", "Haru", GenJobStyle.MANGA, "Chapter one: the new kid"),
+    ("rue", "Ren", "avatar", GenJobStyle.MANGA, "If Ren had his own manga"),
+    ("tavi", "Aria", "avatar", GenJobStyle.RETRO, "Aria, but it’s 1986"),
+    ("mochi", "Yuna", "avatar", GenJobStyle.PASTEL, "Yuna in soft focus"),
+    ("inkwell", "Sol", "avatar", GenJobStyle.RETRO, "Found on an old cassette"),
+    ("mochi", "Nova", "avatar", GenJobStyle.PASTEL, "Mint macaron Nova"),
+    ("rue", "Haru", "avatar", GenJobStyle.MANGA, "Chapter one: the new kid"),
+    ("inkwell", "Ren", "stage", GenJobStyle.RETRO, "Ren live, on VHS"),
+    ("tavi", "Nova", "stage", GenJobStyle.MANGA, "Final boss entrance"),
+    ("rue", "Sol", "portrait", GenJobStyle.PASTEL, "Peach soda summer"),
+    ("tavi", "Haru", "portrait", GenJobStyle.PASTEL, "Café Haru, now open"),
 ]
 
 COMMENT_BODIES_BY_KIND = {
@@ -54,6 +142,15 @@ COMMENT_BODIES_BY_KIND = {
         "今日も最高でした！",
         "Reading this in class and trying not to scream",
         "So proud of you",
+        "The notification made me drop my phone",
+        "Four years a fan and it keeps getting better",
+        "Showed this to my mum and now she’s a fan too",
+        "Exams tomorrow. This is the energy I needed",
+        "Hello from Manila!",
+        "ずっと応援してます",
+        "Drink some water and eat something warm",
+        "Brb, drawing this",
+        "Saving up for the next tour as we speak",
     ],
     PostKind.FAN_ART: [
         "the details on this!!",

@@ -25,7 +25,7 @@ async def seed_posts(context: SeedContext) -> None:
 
 
 async def _seed_idol_posts(context: SeedContext) -> None:
-    for idol_name, suffixes, caption in IDOL_POSTS:
+    for idol_name, suffixes, caption, _ in IDOL_POSTS:
         paths = [f"idols/{idol_name.lower()}-{suffix}.webp" for suffix in suffixes]
         media_ids = [(await store_artwork(context, None, path)).id for path in paths]
         idol = context.idols_by_name[idol_name]
@@ -37,8 +37,8 @@ async def _seed_fan_art(context: SeedContext) -> None:
         media = await store_artwork(context, context.users_by_handle[handle], f"fan-art/{file_name}.webp")
         _add_fan_art(context, media, idol_name, caption)
 
-    for handle, idol_name, style, caption in GENERATED_FAN_ART:
-        content = encode_styled_artwork(ARTWORK_DIRECTORY / f"idols/{idol_name.lower()}-avatar.webp", style)
+    for handle, idol_name, suffix, style, caption in GENERATED_FAN_ART:
+        content = encode_styled_artwork(ARTWORK_DIRECTORY / f"idols/{idol_name.lower()}-{suffix}.webp", style)
         owner_id = context.users_by_handle[handle].id
         image = process_image(BytesIO(content))
         media = await store_media(context.session, context.integrations, owner_id, image, is_ai_generated=True)
