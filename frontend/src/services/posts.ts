@@ -24,6 +24,7 @@ type ApiState = Parameters<typeof api.util.selectInvalidatedBy>[0];
 type CacheThunk<Result = void> = ThunkAction<Result, ApiState, unknown, UnknownAction>;
 
 export const FOLLOWING_FEED_TAG = { type: 'Post', id: 'following' } as const;
+const POST_DELETION_TAGS = ['Post', 'User', 'Oc', 'OcGallery', 'Card', 'Fanfic'] as const;
 
 export const postsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -54,7 +55,8 @@ export const postsApi = api.injectEndpoints({
     }),
     deletePost: build.mutation<void, string>({
       query: (postId) => ({ method: 'DELETE', path: `/posts/${postId}` }),
-      invalidatesTags: (_result, error) => (error ? [] : ['User', 'Oc', 'OcGallery', 'Card', 'Fanfic']),
+      // not_found means that the post was already removed.
+      invalidatesTags: (_result, error) => (error && !hasErrorCode(error, 'not_found') ? [] : POST_DELETION_TAGS),
       async onQueryStarted(postId, { dispatch, queryFulfilled }) {
         const restorePost = dispatch(removePostFromLists(postId));
         await queryFulfilled.catch(restorePost);
@@ -64,12 +66,14 @@ export const postsApi = api.injectEndpoints({
       query: ({ postId, isLiked }) => ({ method: isLiked ? 'POST' : 'DELETE', path: `/posts/${postId}/like` }),
       async onQueryStarted({ postId, isLiked }, { dispatch, queryFulfilled }) {
         dispatch(updateCachedPost(postId, (post) => applyLike(post, isLiked)));
-        try {
-          const { data } = await queryFulfilled;
-          dispatch(updateCachedPost(postId, (post) => Object.assign(post, data)));
-        } catch {
-          dispatch(updateCachedPost(postId, (post) => applyLike(post, !isLiked)));
-        }
+        const result = await queryFulfilled.catch(() => null);
+        const applyResult = updateCachedPost(postId, (post) =>
+          result ? Object.assign(post, result.data) : applyLike(post, !isLiked),
+        );
+        dispatch(applyResult);
+        // A running list request overwrites every cached page with a copy that predates this result.
+        await dispatch(waitForListRequests());
+        dispatch(applyResult);
       },
     }),
   }),
@@ -78,6 +82,15 @@ export const postsApi = api.injectEndpoints({
 function applyLike(post: PostResponse, isLiked: boolean): void {
   post.likeCount += Number(isLiked) - Number(post.isLiked);
   post.isLiked = isLiked;
+}
+
+function waitForListRequests(): CacheThunk<Promise<unknown>> {
+  return (dispatch, getState) =>
+    Promise.all(
+      postsApi.util
+        .selectCachedArgsForQuery(getState(), 'listPosts')
+        .map((source) => dispatch(postsApi.util.getRunningQueryThunk('listPosts', source))),
+    );
 }
 
 /** Applies `updatePage` to every cached page of posts, and returns a function that reverts the change. */

@@ -13,14 +13,14 @@ type Props = FollowButtonLayoutProps & {
 
 export function FollowButton({ name, isFollowed, onChange, size = 'small', className }: Props) {
   const { t } = useTranslation();
-  const toggleFollow = useToggleRequest(() => onChange(!isFollowed));
-  const followIcon = size === 'large' ? 'add' : undefined;
+  const toggleFollow = useToggleRequest(() => onChange(!isFollowed), name);
+  const icon = isFollowed ? 'checkmark' : 'add';
 
   return (
     <Button
       label={t(isFollowed ? 'profiles.following' : 'profiles.follow')}
       accessibilityLabel={t(isFollowed ? 'profiles.followingName' : 'profiles.followName', { name })}
-      icon={isFollowed ? 'checkmark' : followIcon}
+      icon={size === 'large' ? icon : undefined}
       variant={isFollowed ? 'secondary' : 'primary'}
       size={size}
       className={className}

@@ -31,7 +31,7 @@ export function LikeButton({ post: { id, isLiked, likeCount }, size = 'large' }:
   const toggleLike = useToggleRequest(() => {
     if (!isLiked) scale.set(withSequence(withTiming(POP_SCALE, POP_TIMING), withTiming(1, POP_TIMING)));
     return setPostLike({ postId: id, isLiked: !isLiked }).unwrap();
-  });
+  }, id);
 
   return (
     <Pressable
