@@ -28,6 +28,7 @@ const CARD_WIDTH_RATIO = 0.68;
 export const PostCard = memo(function PostCard({ post }: { post: PostResponse }) {
   const { t } = useTranslation();
   const openPost = useOpenPost(post);
+  const openComments = useOpenPost(post, 'comments');
   const openMenu = usePostMenu();
   const coverWidth = useSafeAreaFrame().width - 2 * COVER_INSET;
 
@@ -72,7 +73,7 @@ export const PostCard = memo(function PostCard({ post }: { post: PostResponse })
         ) : null}
         <FanArtIdolChip post={post} />
       </View>
-      <PostActions post={post} onPressComments={openPost} />
+      <PostActions post={post} onPressComments={openComments} />
     </Panel>
   );
 });

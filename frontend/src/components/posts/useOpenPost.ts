@@ -4,12 +4,12 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import type { PostResponse } from '@/services/generated/schema';
 import { postsApi } from '@/services/posts';
 
-/** Opens Post Detail with `post` in its cache, so that it shows at once, offline too. */
-export function useOpenPost(post: PostResponse): () => void {
+/** Opens Post Detail at `section`, with `post` in its cache, so that it shows at once, offline too. */
+export function useOpenPost(post: PostResponse, section?: 'comments'): () => void {
   const dispatch = useAppDispatch();
 
   return () => {
     dispatch(postsApi.util.upsertQueryEntries([{ endpointName: 'getPost', arg: post.id, value: post }]));
-    router.navigate(`/posts/${post.id}`);
+    router.navigate({ pathname: `/posts/${post.id}`, params: { section } });
   };
 }

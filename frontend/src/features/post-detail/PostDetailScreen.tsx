@@ -16,7 +16,7 @@ import { PostThread } from './components/PostThread';
 
 export function PostDetailScreen() {
   const { t } = useTranslation();
-  const { postId } = useLocalSearchParams<{ postId: string }>();
+  const { postId, section } = useLocalSearchParams<{ postId: string; section?: 'comments' }>();
   const postQuery = useGetPostQuery(postId);
   const openMenu = usePostMenu(navigateBack);
   const menuTarget = hasErrorCode(postQuery.error, 'not_found') ? undefined : postQuery.currentData;
@@ -45,7 +45,7 @@ export function PostDetailScreen() {
           </Skeleton>
         }
       >
-        {(post) => <PostThread post={post} onRefresh={postQuery.refetch} />}
+        {(post) => <PostThread post={post} startsAtComments={section === 'comments'} onRefresh={postQuery.refetch} />}
       </QueryBoundary>
     </Screen>
   );

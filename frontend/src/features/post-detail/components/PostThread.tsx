@@ -1,5 +1,5 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,15 +15,21 @@ import { CommentComposer } from './CommentComposer';
 import { CommentRow } from './CommentRow';
 import { PostBody } from './PostBody';
 
-type Props = { post: PostResponse; onRefresh: () => void };
+type Props = { post: PostResponse; startsAtComments: boolean; onRefresh: () => void };
 
 /** A post, followed by its comments and the comment composer. */
-export function PostThread({ post, onRefresh }: Props) {
+export function PostThread({ post, startsAtComments, onRefresh }: Props) {
   const { t } = useTranslation();
   const commentsQuery = useListCommentsInfiniteQuery(post.id);
   const listRef = useRef<FlashListRef<CommentResponse>>(null);
-  const bodyHeightRef = useRef(0);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const hasLoadedComments = commentsQuery.currentData !== undefined;
   const authorId = post.author?.id;
+
+  // The scroll range grows when the comments load, and bodyHeight when the text of a story does.
+  useEffect(() => {
+    if (startsAtComments && hasLoadedComments) listRef.current?.scrollToOffset({ offset: bodyHeight, animated: true });
+  }, [startsAtComments, hasLoadedComments, bodyHeight]);
 
   const renderComment = useCallback<ListRenderItem<CommentResponse>>(
     ({ item }) => <CommentRow comment={item} isByPostAuthor={item.author.id === authorId} />,
@@ -31,7 +37,7 @@ export function PostThread({ post, onRefresh }: Props) {
   );
 
   function scrollToComments(): void {
-    listRef.current?.scrollToOffset({ offset: bodyHeightRef.current, animated: true });
+    listRef.current?.scrollToOffset({ offset: bodyHeight, animated: true });
   }
 
   return (
@@ -45,7 +51,7 @@ export function PostThread({ post, onRefresh }: Props) {
         skeleton={<RowListSkeleton rowCount={3} />}
         ListHeaderComponent={
           <>
-            <View onLayout={({ nativeEvent }) => (bodyHeightRef.current = nativeEvent.layout.height)}>
+            <View onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
               <PostBody post={post} />
             </View>
             <PostActions post={post} onPressComments={scrollToComments} />
