@@ -15,7 +15,7 @@ export function IdolProfileScreen() {
   const { idolId } = useLocalSearchParams<{ idolId: string }>();
   const idolsQuery = useListIdolsQuery();
   const idol = idolsQuery.data?.find(({ id }) => id === idolId);
-  if (idol) return <IdolProfile idol={idol} />;
+  if (idol) return <IdolProfile idol={idol} onRefresh={idolsQuery.refetch} />;
 
   return (
     <Screen>

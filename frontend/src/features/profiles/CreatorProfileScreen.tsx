@@ -1,4 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UserFollowButton } from '@/components/follows/UserFollowButton';
@@ -13,21 +14,27 @@ import { hasErrorCode } from '@/integrations/apiResult';
 import { useGetUserProfileQuery } from '@/services/users';
 
 import { EditProfileButton } from './components/EditProfileButton';
-import { ProfileSummary, ProfileSummarySkeleton } from './components/ProfileSummary';
+import { ProfileSkeleton } from './components/ProfileSkeleton';
+import { ProfileSummary } from './components/ProfileSummary';
 import { PublishedWorkGrid } from './components/PublishedWorkGrid';
+
+// The scroll offset at which the display name passes under the header.
+const NAME_SCROLL_RANGE = 136;
 
 export function CreatorProfileScreen() {
   const { t } = useTranslation();
   const { userId } = useLocalSearchParams<{ userId: string }>();
   const { showActionMenu } = useDialogs();
+  const [isNameVisible, setIsNameVisible] = useState(true);
   const isOwnProfile = useCurrentUser().id === userId;
   const profileQuery = useGetUserProfileQuery(userId);
-  const menuTarget =
-    isOwnProfile || hasErrorCode(profileQuery.error, 'not_found') ? undefined : profileQuery.currentData;
+  const visibleProfile = hasErrorCode(profileQuery.error, 'not_found') ? undefined : profileQuery.currentData;
+  const menuTarget = isOwnProfile ? undefined : visibleProfile;
 
   return (
     <Screen>
       <ScreenHeader
+        title={isNameVisible ? undefined : visibleProfile?.displayName}
         actions={
           menuTarget && (
             <IconButton
@@ -43,9 +50,14 @@ export function CreatorProfileScreen() {
           )
         }
       />
-      <QueryBoundary query={profileQuery} skeleton={<ProfileSummarySkeleton />} notFoundTitle={t('profiles.notFound')}>
+      <QueryBoundary query={profileQuery} skeleton={<ProfileSkeleton />} notFoundTitle={t('profiles.notFound')}>
         {(profile) => (
-          <PublishedWorkGrid author={profile} isOwnProfile={isOwnProfile} onRefresh={profileQuery.refetch}>
+          <PublishedWorkGrid
+            author={profile}
+            isOwnProfile={isOwnProfile}
+            onRefresh={profileQuery.refetch}
+            onScroll={({ nativeEvent }) => setIsNameVisible(nativeEvent.contentOffset.y < NAME_SCROLL_RANGE)}
+          >
             <ProfileSummary
               user={profile}
               counts={profile}

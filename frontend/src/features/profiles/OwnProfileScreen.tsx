@@ -1,11 +1,13 @@
-import { router, useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { router, useFocusEffect, useScrollToTop } from 'expo-router';
+import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import type { PostResponse } from '@/services/generated/schema';
 import { useGetUserProfileQuery } from '@/services/users';
 
 import { EditProfileButton } from './components/EditProfileButton';
@@ -18,6 +20,8 @@ export function OwnProfileScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { currentData: counts, refetch: refetchCounts } = useGetUserProfileQuery(user.id);
+  const listRef = useRef<FlashListRef<PostResponse>>(null);
+  useScrollToTop(listRef);
 
   // The tab stays mounted while other users change its follower count.
   useFocusEffect(useCallback(() => void refetchCounts(), [refetchCounts]));
@@ -35,7 +39,7 @@ export function OwnProfileScreen() {
           />
         }
       />
-      <PublishedWorkGrid author={user} isOwnProfile onRefresh={refetchCounts}>
+      <PublishedWorkGrid ref={listRef} author={user} isOwnProfile onRefresh={refetchCounts}>
         <ProfileSummary user={user} counts={counts} action={<EditProfileButton />} />
         <LibraryLinks />
         {user.role !== 'user' && <StaffLink role={user.role} />}

@@ -5,7 +5,7 @@ export const posts = {
     all: 'すべて',
     oc_share: 'キャラ',
     card: 'カード',
-    fan_art: 'ファンアート',
+    fan_art: 'アート',
     fanfic: '小説',
     idol_post: 'アイドル',
   },

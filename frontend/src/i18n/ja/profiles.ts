@@ -1,5 +1,5 @@
 export const profiles = {
-  title: 'プロフィール',
+  title: 'マイページ',
   follow: 'フォロー',
   following: 'フォロー中',
   followName: '{{name}}をフォロー',

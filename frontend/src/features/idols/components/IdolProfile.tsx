@@ -19,7 +19,7 @@ const POST_KINDS = ['idol_post', 'fan_art'] as const;
 // The scroll offset at which the avatar reaches the header.
 const BANNER_SCROLL_RANGE = 120;
 
-export function IdolProfile({ idol }: { idol: IdolResponse }) {
+export function IdolProfile({ idol, onRefresh }: { idol: IdolResponse; onRefresh: () => void }) {
   const { t } = useTranslation();
   const [kind, setKind] = useState<(typeof POST_KINDS)[number]>('idol_post');
   const [isBannerVisible, setIsBannerVisible] = useState(true);
@@ -36,6 +36,7 @@ export function IdolProfile({ idol }: { idol: IdolResponse }) {
       <PaginatedList
         {...(kind === 'fan_art' ? FAN_ART_GRID_LAYOUT : POST_CARD_LAYOUT)}
         query={postsQuery}
+        onRefresh={onRefresh}
         onScroll={({ nativeEvent }) => setIsBannerVisible(nativeEvent.contentOffset.y < BANNER_SCROLL_RANGE)}
         progressViewOffset={insets.top}
         ListHeaderComponent={

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
-import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useTheme } from '@/hooks/useTheme';
 import type { UserProfileResponse } from '@/services/generated/schema';
 import { formatCompactNumber } from '@/utils/formatNumbers';
@@ -44,17 +43,5 @@ export function ProfileSummary({ user, counts, action }: Props) {
       </View>
       <View className="min-w-[200px]">{action}</View>
     </View>
-  );
-}
-
-export function ProfileSummarySkeleton() {
-  return (
-    <Skeleton className="items-center gap-4">
-      <SkeletonBlock className="h-24 w-24 rounded-full" />
-      <SkeletonBlock className="h-6 w-28 rounded-full" />
-      <SkeletonBlock className="h-4 w-64 rounded-full" />
-      <SkeletonBlock className="h-10 w-60 rounded-full" />
-      <SkeletonBlock className="h-12 w-[200px] rounded-full" />
-    </Skeleton>
   );
 }

@@ -8,13 +8,13 @@ import {
   getFilterKind,
   type PostFilter,
 } from '@/components/posts/postFilters';
-import { POST_GRID_LAYOUT } from '@/components/posts/postListLayouts';
+import { POST_GRID_LAYOUT, type PostListLayout } from '@/components/posts/postListLayouts';
 import { EmptyState } from '@/components/states/EmptyState';
 import { UnderlineTabs } from '@/components/UnderlineTabs';
 import type { UserSummary } from '@/services/generated/schema';
 import { useListPostsInfiniteQuery } from '@/services/posts';
 
-type Props = {
+type Props = Pick<PostListLayout, 'ref' | 'onScroll'> & {
   author: UserSummary;
   isOwnProfile: boolean;
   /** Runs with pull to refresh, for the data of `children`. */
@@ -23,7 +23,7 @@ type Props = {
   children: ReactNode;
 };
 
-export function PublishedWorkGrid({ author, isOwnProfile, onRefresh, children }: Props) {
+export function PublishedWorkGrid({ author, isOwnProfile, children, ...listProps }: Props) {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<PostFilter>('all');
   const postsQuery = useListPostsInfiniteQuery({ path: `/users/${author.id}/posts`, kind: getFilterKind(filter) });
@@ -31,8 +31,8 @@ export function PublishedWorkGrid({ author, isOwnProfile, onRefresh, children }:
   return (
     <PaginatedList
       {...POST_GRID_LAYOUT}
+      {...listProps}
       query={postsQuery}
-      onRefresh={onRefresh}
       ListHeaderComponent={
         <>
           {children}
