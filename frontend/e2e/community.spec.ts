@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { createAccount, openApp, type Account } from './support/accounts';
 import { uploadArtwork } from './support/artwork';
 import { API_URL } from './support/environment';
+import { createOc } from './support/ocs';
 
 /** Creates a fan who follows an artist with one fan art post. */
 async function createFollowedPost() {
@@ -73,6 +74,69 @@ test('a removed post is no longer available and leaves the feed', async ({ page 
   await expect(page.getByText('This post is no longer available')).toBeVisible();
   await page.getByRole('button', { name: 'Go back' }).click();
   await expect(page.getByText('Follow idols or creators to fill your feed')).toBeVisible();
+});
+
+test('the comment button of a card opens the post at its comments', async ({ page }) => {
+  const { fan, artist, post } = await createFollowedPost();
+  const comment = { clientRequestId: crypto.randomUUID(), body: 'Thanks for looking' };
+  await artist.api.post(`/posts/${post.id}/comments`, { data: comment });
+  await page.setViewportSize({ width: 390, height: 600 });
+  await openApp(page, fan);
+
+  await page.getByRole('button', { name: '1 comment' }).click();
+
+  await expect(page.getByText(comment.body)).toBeInViewport();
+});
+
+test('a deleted post leaves the profile of its author', async ({ page }) => {
+  const { artist, post } = await createFollowedPost();
+  await openApp(page, artist, '/profile');
+  await page.getByRole('button', { name: post.caption }).click();
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('Delete this post?')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+
+  await expect(page.getByText('Post deleted')).toBeVisible();
+  await expect(page.getByText('Nothing published yet')).toBeVisible();
+});
+
+test('blocking the author of a post removes it from the feed', async ({ page }) => {
+  const { fan, artist } = await createFollowedPost();
+  await openApp(page, fan);
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: `Block @${artist.handle}` }).click();
+
+  await page.getByRole('button', { name: 'Block', exact: true }).click();
+
+  await expect(page.getByText('Follow idols or creators to fill your feed')).toBeVisible();
+});
+
+test('a post is reported from its menu', async ({ page }) => {
+  const { fan, post } = await createFollowedPost();
+  await openApp(page, fan, `/posts/${post.id}`);
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Report' }).click();
+  await page.getByText('Spam or a scam').click();
+
+  await page.getByRole('button', { name: 'Send report' }).click();
+
+  await expect(page.getByText('Thanks for telling us')).toBeVisible();
+});
+
+test("another user saves the picture of a published OC's post", async ({ page }) => {
+  const [fan, creator] = await Promise.all([createAccount(), createAccount('Robin')]);
+  const mainMediaId = await uploadArtwork(creator, 'characters/mira-space.webp');
+  await createOc(creator, { mainMediaId, visibility: 'public' });
+  await openApp(page, fan, `/users/${creator.id}`);
+  await page.getByRole('button', { name: 'Mira, by Robin' }).click();
+  await page.getByRole('button', { name: 'Character Mira' }).click();
+  const downloadPromise = page.waitForEvent('download');
+
+  await page.getByRole('button', { name: 'Save to device' }).click();
+
+  expect((await downloadPromise).suggestedFilename()).toContain(mainMediaId);
 });
 
 test('a post of the cached feed opens while the server is unreachable', async ({ page }) => {
