@@ -8,7 +8,7 @@ export const profiles = {
   editProfile: 'プロフィールを編集',
   settings: '設定',
   library: { generations: '生成履歴', cards: 'カード', stories: '小説' },
-  staff: { idol_operator: 'アイドルとして投稿', moderator: '通報一覧' },
+  staff: { idol_operator: 'アイドルとして投稿', moderator: '報告一覧' },
   emptyTitle: '公開中の作品はありません',
   emptyDescription: '{{name}}さんが公開した作品がここに並びます。',
   ownEmptyDescription: '作ったものは、公開するまで自分だけに表示されます。',
