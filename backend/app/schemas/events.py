@@ -4,6 +4,7 @@ from pydantic import BaseModel
 
 from app.schemas.gen_jobs import GenJobResponse
 from app.schemas.notifications import NotifyEvent
+from app.schemas.ocs import ProactiveMessageEvent
 from app.schemas.party_messages import (
     PartyMessageHiddenEvent,
     PartyMessageRequest,
@@ -19,6 +20,7 @@ class ServerEvents(BaseModel):
     text_progress: TextProgressEvent
     job_update: GenJobResponse
     notify: NotifyEvent
+    proactive_message: ProactiveMessageEvent
     message: PartyMessageResponse
     typing: PartyTypingEvent
     read: PartyReadEvent

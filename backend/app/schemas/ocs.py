@@ -106,5 +106,11 @@ class OcUnreadCountResponse(ApiModel):
     unread_count: int
 
 
+class ProactiveMessageEvent(ApiModel):
+    """Unlike notify, it is published even if the owner has turned these notifications off."""
+
+    oc_id: UUID
+
+
 class OcGalleryPage(Page[MediaResponse]):
     total_count: int

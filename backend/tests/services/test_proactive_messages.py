@@ -78,6 +78,17 @@ async def test_acceptance_check_5_no_new_message_2_hours_later(idle_chat, run_sc
     assert await count_messages(idle_chat) == [1]
 
 
+async def test_proactive_message_event_is_published_with_notifications_off(
+    idle_chat, run_scheduler, client, integrations, user
+):
+    await client.patch("/me", json={"notifyProactiveMessages": False})
+
+    await run_scheduler()
+
+    [event] = integrations.event_publisher.get_payloads(user, "proactive_message")
+    assert event.oc_id == idle_chat.oc.id
+
+
 async def test_reading_the_chat_marks_the_stored_notification_read(idle_chat, run_scheduler, client):
     await run_scheduler()
 

@@ -8,10 +8,8 @@ export const synchronizeOcList: StoreEffect = ({ dispatch, integrations }) => {
   const invalidateOcList = () => dispatch(ocsApi.util.invalidateTags([OC_LIST_TAG]));
 
   return [
-    integrations.realtimeClient.onEvent('notify', ({ notification }) => {
-      if (notification.kind === 'proactive_message') invalidateOcList();
-    }),
-    // No event is published to a user who has turned these notifications off.
+    integrations.realtimeClient.onEvent('proactive_message', invalidateOcList),
+    // A suspended app receives no events.
     onAppForeground(invalidateOcList),
   ];
 };

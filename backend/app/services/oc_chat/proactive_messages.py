@@ -15,6 +15,7 @@ from app.models.notifications import Notification, NotificationKind
 from app.models.oc_messages import OcMessage, OcMessageSender, ProactiveDelivery
 from app.models.ocs import Oc
 from app.models.users import User
+from app.schemas.ocs import ProactiveMessageEvent
 from app.services.accounts.user_locks import lock_user
 from app.services.notifications import add_notification, publish_notification
 from app.services.oc_chat.oc_chat_context import (
@@ -85,6 +86,9 @@ async def _deliver_message(session: AsyncSession, integrations: Integrations, oc
     await session.flush()
     notification = await add_notification(session, integrations, build_proactive_notification(oc, message))
     await session.commit()
+    await integrations.event_publisher.publish_event(
+        [oc.owner_id], "proactive_message", ProactiveMessageEvent(oc_id=oc.id)
+    )
     await publish_notification(session, integrations, notification)
 
 

@@ -56,7 +56,7 @@ test('updates the unread count when a proactive message arrives', async () => {
   const { httpClient, realtimeClient } = await renderCharacters([JUNO]);
   httpClient.stubResponse('GET /oc', buildPage([{ ...JUNO, unreadCount: 1 }]));
 
-  await act(async () => realtimeClient.publishEvent('notify', { notification: { kind: 'proactive_message' } }));
+  await act(async () => realtimeClient.publishEvent('proactive_message', { ocId: JUNO.id }));
 
   expect(await screen.findByLabelText('1 unread')).toBeOnTheScreen();
 });

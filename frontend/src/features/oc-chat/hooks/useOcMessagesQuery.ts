@@ -17,8 +17,8 @@ export function useOcMessagesQuery(ocId: string) {
     const subscriptions = [
       onAppForeground(fetchNewest),
       realtimeClient.onConnect(fetchNewest),
-      realtimeClient.onEvent('notify', ({ notification }) => {
-        if (notification.targetId === ocId) fetchNewest();
+      realtimeClient.onEvent('proactive_message', (event) => {
+        if (event.ocId === ocId) fetchNewest();
       }),
     ];
     return () => subscriptions.forEach((unsubscribe) => unsubscribe());
