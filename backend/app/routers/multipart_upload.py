@@ -14,6 +14,7 @@ from starlette.requests import ClientDisconnect, Request
 from app.core.errors import ErrorCode, UnprocessableError
 from app.services.media.media_uploads import (
     FILE_SIGNATURE_LENGTH,
+    MAX_IMAGE_BYTES,
     MAX_VIDEO_BYTES,
     get_max_file_bytes,
     require_size_within_limit,
@@ -23,6 +24,7 @@ from app.services.media.media_uploads import (
 MAX_BODY_BYTES = MAX_VIDEO_BYTES + 16 * 1024
 
 UPLOAD_OPENAPI_EXTRA = {
+    "x-max-file-bytes": {"image": MAX_IMAGE_BYTES, "video": MAX_VIDEO_BYTES},
     "requestBody": {
         "required": True,
         "content": {
@@ -34,7 +36,7 @@ UPLOAD_OPENAPI_EXTRA = {
                 }
             }
         },
-    }
+    },
 }
 
 

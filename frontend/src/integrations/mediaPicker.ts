@@ -2,7 +2,7 @@ import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, VideoExportPreset, type ImagePickerAsset } from 'expo-image-picker';
 
-import { getMaxUploadBytes } from '@/utils/mediaTypes';
+import { MAX_UPLOAD_BYTES } from '@/services/generated/constraints';
 
 const MAX_IMAGE_DIMENSION = 2560;
 const COMPRESSION_QUALITY = 0.9;
@@ -27,7 +27,7 @@ function describeFile(uri: string, type: string): PickedFile {
 async function prepareImage({ uri, width, height, mimeType = '' }: ImagePickerAsset): Promise<PickedFile> {
   const original = describeFile(uri, mimeType);
   const needsResize = Math.max(width, height) > MAX_IMAGE_DIMENSION;
-  const isAccepted = SUPPORTED_MIME_TYPES.includes(mimeType) && original.size <= getMaxUploadBytes(mimeType);
+  const isAccepted = SUPPORTED_MIME_TYPES.includes(mimeType) && original.size <= MAX_UPLOAD_BYTES.image;
   if (isAccepted && !needsResize) return original;
 
   const context = ImageManipulator.manipulate(uri);

@@ -3,10 +3,11 @@ import { retry } from '@reduxjs/toolkit/query';
 import { isApiError, type ApiError, type ApiResult } from '@/integrations/apiResult';
 import type { HttpRequest } from '@/integrations/httpClient';
 import type { PickedFile } from '@/integrations/mediaPicker';
-import { getMaxUploadBytes } from '@/utils/mediaTypes';
+import { isVideoMime } from '@/utils/mediaTypes';
 
 import { api } from './api';
 import { baseQuery } from './baseQuery';
+import { MAX_UPLOAD_BYTES } from './generated/constraints';
 import type { MediaResponse } from './generated/schema';
 
 const MAX_RETRY_COUNT = 3;
@@ -46,8 +47,9 @@ export const mediaApi = api.injectEndpoints({
     getOwnMedia: build.query<MediaResponse, string>({ query: (mediaId) => ({ path: `/media/${mediaId}` }) }),
     uploadMedia: build.mutation<MediaResponse, UploadRequest>({
       async queryFn(request, queryApi) {
+        const maxBytes = MAX_UPLOAD_BYTES[isVideoMime(request.file.type) ? 'video' : 'image'];
         // The server stops reading an oversized body, which a client can observe as a network error.
-        if (request.file.size > getMaxUploadBytes(request.file.type)) return { error: TOO_LARGE_ERROR };
+        if (request.file.size > maxBytes) return { error: TOO_LARGE_ERROR };
         return (await retryingBaseQuery(buildHttpRequest(request), queryApi, {})) as ApiResult<MediaResponse>;
       },
     }),
