@@ -89,6 +89,10 @@ class PayloadTooLargeError(ApiError):
 class UnprocessableError(ApiError):
     status_code = 422
 
+    def __reduce__(self) -> tuple[type[ApiError], tuple[ErrorCode, str]]:
+        """Supports pickling, by which a child process passes the error to its parent."""
+        return UnprocessableError, (self.code, self.message)
+
 
 class RateLimitedError(ApiError):
     status_code = 429

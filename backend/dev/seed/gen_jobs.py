@@ -7,7 +7,8 @@ from uuid import uuid4
 from app.integrations.media_model_input import MediaModelInput
 from app.models.gen_jobs import GenJob, GenJobKind, GenJobSource, GenJobStatus, GenJobStyle
 from app.services.media.image_processing import process_image
-from app.services.media.media_store import ProcessedMedia, store_media
+from app.services.media.media_store import store_media
+from app.services.media.processed_media import ProcessedMedia
 from app.services.media.video_processing import process_video
 from dev.seed.context import SeedContext
 from dev.stand_ins.artwork_selection import select_artwork_paths

@@ -4,7 +4,7 @@ import pytest
 from PIL import ExifTags, Image, ImageCms
 
 from app.core.errors import UnprocessableError
-from app.services.media.image_processing import process_image
+from app.services.media.image_processing import encode_safety_image, process_image
 from tests.factories.media import build_image_bytes
 
 
@@ -119,3 +119,13 @@ def test_process_image_rejects_a_truncated_file(image_format):
 )
 def test_process_image_rejects_other_formats(content):
     assert get_error_code(content) == "media_unsupported"
+
+
+@pytest.mark.parametrize("brightness", [0, 255])
+def test_encode_safety_image_shows_a_drawing_in_the_alpha_channel(brightness):
+    image = Image.new("LA", (32, 32), (brightness, 0))
+    image.paste((brightness, 255), (0, 0, 16, 32))
+
+    frame = Image.open(BytesIO(encode_safety_image(image))).convert("L")
+
+    assert (frame.getpixel((0, 0)), frame.getpixel((31, 0))) == pytest.approx((brightness, 128), abs=2)

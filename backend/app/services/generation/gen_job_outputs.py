@@ -14,7 +14,7 @@ from app.integrations.media_model_input import MediaModelInput
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.gen_jobs import GenJob, GenJobFailureReason, GenJobKind
 from app.services.media.image_processing import encode_safety_frame, process_image
-from app.services.media.media_store import ProcessedMedia
+from app.services.media.processed_media import ProcessedMedia
 from app.services.media.video_processing import process_video, sample_video_frames
 
 logger = logging.getLogger(__name__)

@@ -17,7 +17,8 @@ from app.services.generation.gen_job_responses import publish_job_update
 from app.services.generation.gen_job_transitions import IS_JOB_ACTIVE, finish_jobs, get_lease_duration, transition_jobs
 from app.services.media.media_access import load_available_media
 from app.services.media.media_references import release_media
-from app.services.media.media_store import ProcessedMedia, store_media
+from app.services.media.media_store import store_media
+from app.services.media.processed_media import ProcessedMedia
 from app.services.notifications import add_notification, publish_notification
 
 MAX_ATTEMPT_COUNT = 3

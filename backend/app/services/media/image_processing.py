@@ -8,7 +8,7 @@ from typing import BinaryIO
 from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
 
 from app.core.errors import ErrorCode, UnprocessableError
-from app.services.media.media_store import ProcessedMedia
+from app.services.media.processed_media import ProcessedMedia
 
 MAX_IMAGE_PIXELS = 50_000_000
 MAX_STORED_DIMENSION = 2560
@@ -52,8 +52,11 @@ def encode_safety_frame(source: BinaryIO | Path) -> bytes:
 
 
 def encode_safety_image(image: Image.Image) -> bytes:
-    frame = image.convert("RGB")
-    frame.thumbnail(SAFETY_FRAME_SIZE)
+    foreground = image.convert("RGBA")
+    foreground.thumbnail(SAFETY_FRAME_SIZE)
+    # Line art can exist in the alpha channel alone. Both black and white lines are visible on gray.
+    frame = Image.new("RGB", foreground.size, "gray")
+    frame.paste(foreground, mask=foreground)
     return _encode_image(frame, "JPEG", quality=85)
 
 

@@ -1,24 +1,12 @@
 import os
-from dataclasses import dataclass
 from io import BytesIO
-from typing import BinaryIO
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.integrations.container import Integrations
 from app.models.media import Media
-
-
-@dataclass(frozen=True)
-class ProcessedMedia:
-    content: BinaryIO
-    mime: str
-    width: int
-    height: int
-    # WebP; for a video, the poster frame.
-    thumbnail: bytes
-    duration_sec: float | None = None
+from app.services.media.processed_media import ProcessedMedia
 
 
 async def store_media(

@@ -11,9 +11,10 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.models.users import User
 from app.schemas.media import MediaResponse
-from app.services.media.image_processing import process_image
+from app.services.media.image_subprocess import process_image_in_subprocess
 from app.services.media.media_access import build_media_response
-from app.services.media.media_store import ProcessedMedia, store_media
+from app.services.media.media_store import store_media
+from app.services.media.processed_media import ProcessedMedia
 from app.services.media.video_processing import process_video
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
@@ -58,7 +59,7 @@ def require_size_within_limit(byte_count: int, max_bytes: int) -> None:
 def _process_file(file: BinaryIO) -> ProcessedMedia:
     file_signature = file.read(FILE_SIGNATURE_LENGTH)
     file.seek(0)
-    return process_video(file) if _is_video(file_signature) else process_image(file)
+    return process_video(file) if _is_video(file_signature) else process_image_in_subprocess(file)
 
 
 def _is_video(file_signature: bytes) -> bool:

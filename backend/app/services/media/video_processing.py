@@ -10,7 +10,7 @@ from PIL import Image
 
 from app.core.errors import ErrorCode, UnprocessableError
 from app.services.media.image_processing import encode_safety_image, encode_thumbnail
-from app.services.media.media_store import ProcessedMedia
+from app.services.media.processed_media import ProcessedMedia
 
 MAX_VIDEO_PIXELS = 4096 * 2304
 SAFETY_FRAME_COUNT = 6
