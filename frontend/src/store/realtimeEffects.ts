@@ -5,14 +5,17 @@ import { selectIsAccountActive } from './currentUser';
 import { selectAccessToken } from './session';
 import type { StoreEffect } from './types';
 
+const HANDSHAKE_RETRY_DELAY_MS = 3000;
+
 export const maintainRealtimeConnection: StoreEffect = ({ dispatch, getState, startListening, integrations }) => {
   const { realtimeClient } = integrations;
-  let hasConnected = false;
+  let hasAttemptedHandshake = false;
+  let retryTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   // Events published while the socket was down are lost, so the mounted queries refetch.
   function refetchAfterReconnection(): void {
-    if (hasConnected) dispatch(refetchMountedQueries());
-    hasConnected = true;
+    if (hasAttemptedHandshake) dispatch(refetchMountedQueries());
+    hasAttemptedHandshake = true;
   }
 
   function updateConnection(): void {
@@ -20,10 +23,18 @@ export const maintainRealtimeConnection: StoreEffect = ({ dispatch, getState, st
     else realtimeClient.disconnect();
   }
 
+  // GET /me detects a revoked token, a suspension or a pending deletion. Any other refusal is a temporary outage.
+  function recoverFromRefusal(): void {
+    hasAttemptedHandshake = true;
+    void dispatch(meApi.endpoints.refreshMe.initiate(undefined, { track: false }));
+    clearTimeout(retryTimeoutId);
+    retryTimeoutId = setTimeout(updateConnection, HANDSHAKE_RETRY_DELAY_MS);
+  }
+
   const subscriptions = [
     realtimeClient.onConnect(refetchAfterReconnection),
-    // GET /me tells a revoked token from a suspension or a pending deletion.
-    realtimeClient.onHandshakeRefused(() => dispatch(meApi.endpoints.refreshMe.initiate(undefined, { track: false }))),
+    realtimeClient.onHandshakeRefused(recoverFromRefusal),
+    () => clearTimeout(retryTimeoutId),
     () => realtimeClient.disconnect(),
   ];
   startListening({

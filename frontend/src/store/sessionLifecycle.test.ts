@@ -1,4 +1,5 @@
 import { subMinutes } from 'date-fns';
+import { Image } from 'expo-image';
 
 import { api } from '@/services/api';
 import { authApi } from '@/services/auth';
@@ -135,6 +136,15 @@ test("a deliberate sign-out erases the account's data, including a late write", 
   await accountStorage.setItem('draft', 'Once upon a time');
 
   expect(await accountStorage.getAllKeys()).toEqual([]);
+});
+
+test('a deliberate sign-out clears the image cache', async () => {
+  await startSignedIn();
+  const clearDiskCache = jest.spyOn(Image, 'clearDiskCache');
+
+  await dispatchAndFlush(signedOut());
+
+  expect(clearDiskCache).toHaveBeenCalledTimes(1);
 });
 
 test('preferences survive a sign-out', async () => {

@@ -7,6 +7,7 @@ import { authApi } from '@/services/auth';
 import { decodeAccessToken } from '@/utils/accessTokens';
 
 import { deletePersistedApiCache } from './apiCachePersistence';
+import { eraseStorageAndImageCache } from './eraseDeviceData';
 import { openStore, type Credentials, type StoreHandle } from './openStore';
 import { signedOut } from './session';
 import type { AppStore } from './types';
@@ -56,6 +57,6 @@ async function persistSessionChange({ context }: StoreHandle, action: Action): P
     return action.payload;
   }
   await integrations.tokenStorage.deleteToken();
-  await (signedOut.match(action) ? accountStorage.eraseAll() : deletePersistedApiCache(accountStorage));
+  await (signedOut.match(action) ? eraseStorageAndImageCache(accountStorage) : deletePersistedApiCache(accountStorage));
   return null;
 }
