@@ -1,11 +1,11 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { GradientFill } from '@/components/GradientFill';
 import { Icon } from '@/components/Icon';
-import { BRAND_GLOW, BRAND_GRADIENT, FLOATING_SHADOW, TAB_BAR_HEIGHT } from '@/constants/theme';
+import { BRAND_GLOW, BRAND_GRADIENT, FLOATING_SHADOW, GUTTER, TAB_BAR_HEIGHT } from '@/constants/theme';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useGetOcUnreadCountQuery } from '@/services/ocs';
 import { usePartyUnreadCount } from '@/services/partyRooms';
@@ -13,9 +13,14 @@ import { usePartyUnreadCount } from '@/services/partyRooms';
 import { CreateMenu } from './CreateMenu';
 import { TabButton, type TabName } from './TabButton';
 
+// Below this window width, adjacent labels would touch.
+const COMPACT_BREAKPOINT = 360;
+
 export function TabBar({ state, navigation }: BottomTabBarProps) {
   const { t } = useTranslation();
   const bottomInset = useBottomInset();
+  const isCompact = useWindowDimensions().width < COMPACT_BREAKPOINT;
+  const horizontalInset = isCompact ? GUTTER / 2 : GUTTER;
   const ocUnreadCount = useGetOcUnreadCountQuery().data?.unreadCount;
   const partyUnreadCount = usePartyUnreadCount();
   const [isCreateMenuOpen, setIsCreateMenuOpen] = useState(false);
@@ -24,6 +29,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
     const route = state.routes.find((candidate) => candidate.name === name);
     return {
       name,
+      isCompact,
       isSelected: route === state.routes[state.index],
       onPress() {
         // useScrollToTop listens for tabPress.
@@ -36,8 +42,14 @@ export function TabBar({ state, navigation }: BottomTabBarProps) {
   return (
     <View
       role="tablist"
-      className="absolute inset-x-4 flex-row items-center rounded-full border border-border bg-card-background px-1"
-      style={{ bottom: bottomInset, height: TAB_BAR_HEIGHT, boxShadow: FLOATING_SHADOW }}
+      className="absolute flex-row items-center rounded-full border border-border bg-card-background px-1"
+      style={{
+        left: horizontalInset,
+        right: horizontalInset,
+        bottom: bottomInset,
+        height: TAB_BAR_HEIGHT,
+        boxShadow: FLOATING_SHADOW,
+      }}
     >
       <View className="h-full flex-1 flex-row">
         <TabButton {...buildTabProps('index')} />

@@ -6,12 +6,13 @@ import { CountBadge } from '@/components/CountBadge';
 import { Icon } from '@/components/Icon';
 
 const TAB_ICONS = { index: 'home', characters: 'chatbubble-ellipses', party: 'people', profile: 'person' } as const;
+const COMPACT_LABEL_STYLE = { fontSize: 10 };
 
 export type TabName = keyof typeof TAB_ICONS;
 
-type Props = { name: TabName; isSelected: boolean; unreadCount?: number; onPress: () => void };
+type Props = { name: TabName; isSelected: boolean; isCompact: boolean; unreadCount?: number; onPress: () => void };
 
-export function TabButton({ name, isSelected, unreadCount = 0, onPress }: Props) {
+export function TabButton({ name, isSelected, isCompact, unreadCount = 0, onPress }: Props) {
   const { t } = useTranslation();
   const color = isSelected ? 'brand' : 'muted';
 
@@ -26,7 +27,13 @@ export function TabButton({ name, isSelected, unreadCount = 0, onPress }: Props)
         <Icon name={isSelected ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`} size={23} color={color} />
         <CountBadge count={unreadCount} className="absolute -top-1.5 left-4" />
       </View>
-      <AppText variant="badge" color={color} numberOfLines={1} allowFontScaling={false}>
+      <AppText
+        variant="badge"
+        color={color}
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={isCompact && COMPACT_LABEL_STYLE}
+      >
         {t(`navigation.tabs.${name}`)}
       </AppText>
     </Pressable>
