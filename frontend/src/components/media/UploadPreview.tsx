@@ -53,7 +53,7 @@ export function UploadPreview({ upload }: { upload: MediaUpload }) {
       )}
       {upload.status === 'uploading' && <ProgressOverlay progress={upload.progress} />}
       {upload.status === 'failed' && (
-        <View className="absolute inset-0 items-center justify-center bg-scrim/70">
+        <View className="absolute inset-0 items-center justify-center bg-scrim/40">
           <Icon name="alert-circle" size={28} color="white" />
         </View>
       )}

@@ -36,6 +36,17 @@ test('reports an incorrect code', async () => {
   expect(await screen.findByText(/That code isn't right/)).toBeOnTheScreen();
 });
 
+test('typing after an incorrect code starts a new code', async () => {
+  const { httpClient, user } = await renderVerifyCode();
+  httpClient.stubError('POST /auth/verify', 422, 'invalid_sign_in_code');
+  await user.type(screen.getByLabelText('Six-digit code'), '000000');
+  await screen.findByText(/That code isn't right/);
+
+  await user.type(screen.getByLabelText('Six-digit code'), '42');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('42');
+});
+
 test('disables Resend during the countdown', async () => {
   await renderVerifyCode();
 

@@ -34,7 +34,7 @@ export function VerifyCodeScreen() {
     <Screen>
       <ScreenHeader />
       <ScreenScrollView
-        contentClassName="gap-5 px-6 pt-2"
+        contentClassName="gap-4 px-6"
         footer={
           <Button
             label={t('auth.signIn')}
@@ -44,11 +44,13 @@ export function VerifyCodeScreen() {
           />
         }
       >
-        <IconTile icon="mail-unread" color="brand" size={64} />
-        <View className="gap-2">
-          <AppText role="heading" variant="title">
-            {t('auth.verifyTitle')}
-          </AppText>
+        <View className="gap-3">
+          <View className="flex-row items-center gap-3">
+            <IconTile icon="mail-unread" color="brand" />
+            <AppText role="heading" variant="title" className="flex-1">
+              {t('auth.verifyTitle')}
+            </AppText>
+          </View>
           <AppText color="muted">{t('auth.verifyDescription', { email })}</AppText>
         </View>
         <CodeInput code={code} onChange={changeCode} hasError={Boolean(error)} />

@@ -10,7 +10,7 @@ async function saveField(user, label, text) {
   await user.press(screen.getByRole('button', { name: 'Save profile' }));
 }
 
-test('closes after saving', async () => {
+test('returns to Home after saving', async () => {
   const { httpClient, user, getPathname } = await renderScreen(EditProfileScreen);
   httpClient.stubResponse('PATCH /me', buildMe());
 

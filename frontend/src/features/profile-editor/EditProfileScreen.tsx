@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
-import { navigateBack } from '@/utils/navigation';
 
 import { ProfileForm } from './components/ProfileForm';
 
@@ -15,7 +15,7 @@ export function EditProfileScreen() {
 
   function closeEditor(): void {
     showToast(t('profileEditor.saved'));
-    navigateBack();
+    router.dismissTo('/');
   }
 
   return (

@@ -7,11 +7,12 @@ import { API_CONSTRAINTS } from '@/services/generated/constraints';
 
 export const CODE_LENGTH = API_CONSTRAINTS.SignInVerificationRequest.code.maxLength;
 
-/** Returns the digits of `text`. A whole code that is pasted after `previousCode` replaces it. */
+/** Returns the digits of `text`. Appended digits replace `previousCode` if either is a whole code. */
 function extractCode(text: string, previousCode: string): string {
   const digits = text.normalize('NFKC').replace(/\D/g, '');
   const appendedDigits = digits.startsWith(previousCode) ? digits.slice(previousCode.length) : '';
-  return (appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits).slice(0, CODE_LENGTH);
+  const isReplacement = appendedDigits !== '' && Math.max(appendedDigits.length, previousCode.length) >= CODE_LENGTH;
+  return (isReplacement ? appendedDigits : digits).slice(0, CODE_LENGTH);
 }
 
 type Props = { code: string; onChange: (code: string) => void; hasError: boolean };

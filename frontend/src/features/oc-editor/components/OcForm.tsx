@@ -7,6 +7,7 @@ import { FormTraitsField } from '@/components/forms/FormTraitsField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { AvatarField } from '@/components/media/AvatarField';
 import { MediaField } from '@/components/media/MediaField';
+import { UploadIncompleteNotice } from '@/components/media/UploadIncompleteNotice';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
@@ -63,9 +64,7 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
         <>
           {submitErrorMessage && isOnline ? <Notice message={submitErrorMessage} /> : null}
           <OfflineNotice message={t('ocs.editor.offline')} />
-          {isOnline && !areUploadsComplete && (
-            <Notice tone="muted" icon="cloud-upload-outline" message={t('media.uploadIncomplete')} />
-          )}
+          {isOnline && !areUploadsComplete && <UploadIncompleteNotice />}
           <Button
             label={t('ocs.editor.save')}
             isBusy={formState.isSubmitting}

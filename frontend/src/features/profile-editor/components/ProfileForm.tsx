@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { AvatarField } from '@/components/media/AvatarField';
+import { UploadIncompleteNotice } from '@/components/media/UploadIncompleteNotice';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
 import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
@@ -51,6 +52,7 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
       footer={
         <>
           {submitErrorMessage ? <Notice message={submitErrorMessage} /> : null}
+          {!avatarUploads.isComplete && <UploadIncompleteNotice />}
           <Button
             label={submitLabel}
             isBusy={formState.isSubmitting}
