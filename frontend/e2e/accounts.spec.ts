@@ -1,15 +1,38 @@
-import { expect, test } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { createAccount, generateHandle, openApp, signInWithCode } from './support/accounts';
+
+async function completeFirstSignIn(page: Page, email: string, handle: string) {
+  await signInWithCode(page, email);
+  await page.getByLabel('Display name').fill('Sam');
+  await page.getByLabel('Handle').fill(handle);
+  await page.getByRole('button', { name: "Let's go" }).click();
+}
 
 test('a first sign-in leads through Profile Setup to Home', async ({ page }) => {
   const handle = generateHandle();
   await page.goto('/');
 
-  await signInWithCode(page, ` ${handle}@Example.com `);
-  await page.getByLabel('Display name').fill('Sam');
-  await page.getByLabel('Handle').fill(handle);
-  await page.getByRole('button', { name: "Let's go" }).click();
+  await completeFirstSignIn(page, ` ${handle}@Example.com `, handle);
+
+  await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+});
+
+test('an invite link opened while signed out continues after Profile Setup', async ({ page }) => {
+  const handle = generateHandle();
+  await page.goto('/invite/ABCD2345');
+
+  await completeFirstSignIn(page, `${handle}@example.com`, handle);
+
+  await expect(page).toHaveURL('/invite/ABCD2345');
+});
+
+test('saving Edit Profile returns to Home', async ({ page }) => {
+  await openApp(page, await createAccount(), '/profile');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByLabel('Bio').fill('Front row');
+
+  await page.getByRole('button', { name: 'Save profile' }).click();
 
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });

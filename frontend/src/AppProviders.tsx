@@ -5,7 +5,6 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
-import { DialogProvider } from '@/components/overlays/DialogProvider';
 import { ToastProvider } from '@/components/overlays/ToastProvider';
 import { ThemeScope } from '@/components/ThemeScope';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -31,9 +30,7 @@ export function AppProviders({ integrations, store, children }: Props) {
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <PreferredThemeScope>
-                <ToastProvider>
-                  <DialogProvider>{children}</DialogProvider>
-                </ToastProvider>
+                <ToastProvider>{children}</ToastProvider>
               </PreferredThemeScope>
             </KeyboardProvider>
           </SafeAreaProvider>

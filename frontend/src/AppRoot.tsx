@@ -12,7 +12,8 @@ import type { AppStore } from '@/store/types';
 
 import { AppProviders } from './AppProviders';
 
-const routeContext = require.context('./app');
+// A constant element, because each render of ExpoRoot remounts the navigators, which discards a pending link.
+const ROUTER_ELEMENT = <ExpoRoot context={require.context('./app')} />;
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -34,7 +35,7 @@ export function AppRoot({ integrations }: { integrations: Integrations }) {
   if (!isReady) return null;
   return (
     <AppProviders integrations={integrations} store={store}>
-      <ExpoRoot context={routeContext} />
+      {ROUTER_ELEMENT}
     </AppProviders>
   );
 }

@@ -4,6 +4,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { useEffect, type ComponentType } from 'react';
 
 import { AppProviders } from '@/AppProviders';
+import { DialogProvider } from '@/components/overlays/DialogProvider';
 import type { MeResponse } from '@/services/generated/schema';
 
 import { createFakeIntegrations, type FakeIntegrations } from './createFakeIntegrations';
@@ -36,7 +37,11 @@ export async function renderScreen(
     useEffect(() => {
       location = { pathname, searchParams };
     });
-    return <Stack screenOptions={{ headerShown: false }} />;
+    return (
+      <DialogProvider>
+        <Stack screenOptions={{ headerShown: false }} />
+      </DialogProvider>
+    );
   }
 
   // renderRouter is not used because it installs a new fake clock, which drops the timers of the store.

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-/** Returns to the previous screen, or to Home if a link opened the current one. */
+/** Returns to the previous screen, or to the start screen if there is none. */
 export function navigateBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/start');
 }
