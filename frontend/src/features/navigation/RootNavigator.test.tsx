@@ -15,6 +15,15 @@ import { openTestStore } from '@test/openTestStore';
 import { RootNavigator } from './RootNavigator';
 import { StartRedirect } from './StartRedirect';
 
+// Linking.parse reads the execution environment, which Jest does not set.
+jest.mock('expo-constants', () => {
+  const actualModule = jest.requireActual('expo-constants');
+  return {
+    ...actualModule,
+    __esModule: true,
+    default: { executionEnvironment: 'bare', expoConfig: { scheme: 'penlight' } },
+  };
+});
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   addEventListener: (eventName, listener) =>
