@@ -2,9 +2,9 @@
 import { mountEditorPage } from '@test/editorPage';
 import { buildDocument } from '@test/factories/storyDocuments';
 
-import { MAX_STORY_LENGTH } from './protocol';
+import { STORY_LIMITS } from './protocol';
 
-const LONG_TEXT = 'a'.repeat(MAX_STORY_LENGTH - 1);
+const LONG_TEXT = 'a'.repeat(STORY_LIMITS.maxLength - 1);
 
 test('counts an emoji as one character', () => {
   const page = mountEditorPage(buildDocument(LONG_TEXT));

@@ -1,18 +1,17 @@
-/** Keeps the document within the limits of backend/app/schemas/story_documents.py, so that every draft can be saved. */
+/** Keeps the document within the server's limits, so that every draft can be saved. */
 import { Plugin } from '@10play/tentap-editor/web';
 
-import { MAX_STORY_LENGTH } from './protocol';
+import { STORY_LIMITS } from './protocol';
 import { sendPageEvent } from './sendPageEvent';
 import { measureNode, type DocumentNode } from './storyText';
 
-const MAX_NODE_COUNT = 20_000;
-const MAX_DEPTH = 20;
-const MAX_PASTED_DEPTH = MAX_DEPTH / 2;
+const { maxLength, maxNodeCount, maxDepth } = STORY_LIMITS;
+const MAX_PASTED_DEPTH = maxDepth / 2;
 
 function isWithinLimits(doc: DocumentNode): boolean {
   const { length, nodeCount, depth } = measureNode(doc);
   // The server counts no newline after the last text block.
-  return length - 1 <= MAX_STORY_LENGTH && nodeCount <= MAX_NODE_COUNT && depth <= MAX_DEPTH;
+  return length - 1 <= maxLength && nodeCount <= maxNodeCount && depth <= maxDepth;
 }
 
 export function createLimitsPlugin(): Plugin {

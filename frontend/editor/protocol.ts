@@ -1,9 +1,10 @@
 /** The data that the app and the editor page exchange. */
+import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import type { PendingContinuation } from '@/services/generated/schema';
 import type { StoryDocument } from '@/utils/storyDocuments';
 
 export const STORY_BRIDGE_NAME = 'story';
-export const MAX_STORY_LENGTH = 100_000;
+export const STORY_LIMITS = API_CONSTRAINTS.FanficSaveRequest.bodyJson['x-limits'];
 
 export type StoryContent = { bodyJson: StoryDocument; pendingContinuation: PendingContinuation | null };
 
@@ -42,6 +43,7 @@ export type PageCommand =
 
 export type PageEvent =
   | { type: 'page-ready' }
+  | { type: 'page-focused' }
   /** The reply to start-continuation. */
   | { type: 'continuation-started'; payload: { precedingText: string } }
   /** The story has an edit that the next story-changed event reports. */

@@ -1,7 +1,16 @@
 // Extracts the validation keywords of openapi.json, which openapi-typescript omits, so that forms share the server's limits.
 import { readFileSync, writeFileSync } from 'node:fs';
 
-const CONSTRAINT_KEYWORDS = ['minLength', 'maxLength', 'pattern', 'minItems', 'maxItems', 'minimum', 'maximum'];
+const CONSTRAINT_KEYWORDS = [
+  'minLength',
+  'maxLength',
+  'pattern',
+  'minItems',
+  'maxItems',
+  'minimum',
+  'maximum',
+  'x-limits',
+];
 
 function mapValuesOmittingEmpty(object, mapValue) {
   const entries = Object.entries(object).map(([key, value]) => [key, mapValue(value)]);

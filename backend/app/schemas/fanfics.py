@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import BeforeValidator, Field, model_validator
 
 from app.schemas.base import ApiModel, Page, TrimmedText
 from app.schemas.fanfic_snapshots import FanficTag
@@ -12,6 +12,8 @@ from app.schemas.story_documents import (
     StoryDocument,
     build_empty_document,
 )
+
+MAX_CONTEXT_LENGTH = 4_000
 
 # The upper bound leaves room to increment the value in a 32-bit column.
 BoundedInt = Annotated[int, Field(ge=0, le=1_000_000_000)]
@@ -87,9 +89,17 @@ class FanficSaveResponse(ApiModel):
     conflict_copy_id: UUID | None
 
 
+def _truncate_context(value: object) -> object:
+    return value[-MAX_CONTEXT_LENGTH:] if isinstance(value, str) else value
+
+
 class ContinuationRequest(ApiModel):
+    """If precedingText exceeds its maxLength, the server uses the last maxLength characters."""
+
     client_request_id: UUID
-    preceding_text: Annotated[str, Field(max_length=4_000), ReplaceUnstorableCharacters]
+    preceding_text: Annotated[
+        str, Field(max_length=MAX_CONTEXT_LENGTH), ReplaceUnstorableCharacters, BeforeValidator(_truncate_context)
+    ]
     instruction: Annotated[TrimmedText, Field(max_length=200)] = ""
 
     @model_validator(mode="after")

@@ -1,4 +1,4 @@
-"""The ProseMirror document of a story. The types and limits match the schema in frontend/editor."""
+"""The ProseMirror document of a story. The node and mark types match the schema in frontend/editor."""
 
 import re
 from collections.abc import Iterator, Mapping
@@ -109,4 +109,11 @@ def _validate_document_limits(document: StoryDocument) -> StoryDocument:
     return document
 
 
-BoundedStoryDocument = Annotated[StoryDocument, AfterValidator(_validate_document_limits)]
+# JSON Schema has no keywords for these limits, so the editor reads them from an OpenAPI extension.
+_LIMITS_EXTENSION = Field(
+    json_schema_extra={
+        "x-limits": {"maxLength": MAX_STORY_LENGTH, "maxNodeCount": MAX_STORY_NODE_COUNT, "maxDepth": MAX_STORY_DEPTH}
+    }
+)
+
+BoundedStoryDocument = Annotated[StoryDocument, _LIMITS_EXTENSION, AfterValidator(_validate_document_limits)]

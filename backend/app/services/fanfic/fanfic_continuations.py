@@ -9,9 +9,9 @@ from app.integrations.text_model import StoryCharacter, StoryContext
 from app.models.idols import Idol
 from app.models.users import User
 from app.schemas.fanfics import ContinuationRequest, ContinuationResponse
+from app.services.fanfic.continuation_streams import stream_continuation
 from app.services.fanfic.fanfic_access import get_owned_fanfic
 from app.services.fanfic.fanfic_tags import TaggedCharacter, load_tagged_characters
-from app.services.fanfic.story_continuations import stream_continuation
 
 MAX_PROFILE_FIELD_LENGTH = 160
 

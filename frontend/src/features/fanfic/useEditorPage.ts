@@ -21,7 +21,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
 import { draftEdited, type FanficDraft } from '@/store/fanficDrafts';
 import { buildEditorHtml } from '@editor/buildEditorHtml';
-import { MAX_STORY_LENGTH, type PageTheme } from '@editor/protocol';
+import { STORY_LIMITS, type PageTheme } from '@editor/protocol';
 
 import { createPageChannel, type PageChannel } from './pageChannel';
 
@@ -43,6 +43,7 @@ export type EditorPage = {
   isReady: boolean;
   /** True while the page has an edit that the draft does not have yet. */
   hasUnreportedChange: boolean;
+  handleLoadStart(): void;
 };
 
 function usePageTheme(): PageTheme {
@@ -97,7 +98,7 @@ export function useEditorPage(draft: FanficDraft, onReloadRequired: () => void):
             dispatch(draftEdited(draft.id, event.payload));
             return setHasUnreportedChange(false);
           case 'story-limit-reached':
-            return showToast(t('fanfic.editor.limitReached', { maxLength: MAX_STORY_LENGTH }), 'danger');
+            return showToast(t('fanfic.editor.limitReached', { maxLength: STORY_LIMITS.maxLength }), 'danger');
         }
       }),
     [channel, dispatch, draft.id, showToast, t],
@@ -120,5 +121,5 @@ export function useEditorPage(draft: FanficDraft, onReloadRequired: () => void):
     navigation.dispatch(data.action);
   });
 
-  return { editor, channel, isReady, hasUnreportedChange };
+  return { editor, channel, isReady, hasUnreportedChange, handleLoadStart: () => setIsReady(false) };
 }

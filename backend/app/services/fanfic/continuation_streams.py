@@ -1,6 +1,5 @@
-"""Streams the AI continuation of a story within its context and length limits."""
+"""Streams the AI continuation of a story within its length limit."""
 
-from dataclasses import replace
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,7 +11,6 @@ from app.services.text_generation.conversation_locks import lock_conversation
 from app.services.text_generation.text_cleanup import CleanupRules
 from app.services.text_generation.text_streams import TextStreamRequest, stream_text
 
-MAX_CONTEXT_LENGTH = 4_000
 MAX_CONTINUATION_LENGTH = 800
 
 
@@ -25,7 +23,6 @@ async def stream_continuation(
     context: StoryContext,
 ) -> str:
     """Return the trimmed continuation, which is empty only after an early Stop."""
-    context = replace(context, preceding_text=context.preceding_text[-MAX_CONTEXT_LENGTH:])
     profiles = [f"{character.name}: {character.description}" for character in context.characters]
     request = TextStreamRequest(
         user=user,
