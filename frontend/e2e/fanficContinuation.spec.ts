@@ -31,6 +31,23 @@ test('Undo keeps text typed at the start and at both edges of the continuation',
   await expect(story.body).toHaveText('Oh. She left. Edge. End.');
 });
 
+for (const buttonName of ['Accept', 'Undo']) {
+  test(`${buttonName} during an IME composition keeps the composed text once`, async ({ page, context }) => {
+    const story = await openStory(page);
+    await story.requestAttempt();
+    await story.body.press('Control+Home');
+    const cdpSession = await context.newCDPSession(page);
+    await cdpSession.send('Input.imeSetComposition', { text: 'あめ', selectionStart: 2, selectionEnd: 2 });
+
+    // Like a press of a native button, a dispatched click leaves the focus in the editor page.
+    await story.getButton(buttonName).dispatchEvent('click');
+    await expect(story.highlights).toHaveCount(0);
+    await cdpSession.send('Input.insertText', { text: 'あめ' });
+
+    await expect(story.body).toHaveText(/^あめShe left\./);
+  });
+}
+
 test('Regenerate replaces the attempt, and the earlier attempt can be restored', async ({ page }) => {
   const story = await openStory(page);
   await story.requestAttempt();

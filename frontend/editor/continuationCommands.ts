@@ -17,7 +17,7 @@ export function getPrecedingText(state: EditorState): string {
 
 export function startContinuation(view: EditorView): void {
   // Closes the keyboard, which would cover the streamed text.
-  view.dom.blur();
+  blurEditor(view);
   const { state } = view;
   view.dispatch(setContinuation(state.tr, { stateBeforeRequest: state, ...getTargetRange(state) }));
 }
@@ -63,7 +63,13 @@ export function acceptContinuation(view: EditorView): void {
 
 /** A document change beside an active IME composition duplicates the composed text. Losing the focus commits it. */
 function commitComposition(view: EditorView): void {
-  if (view.composing) view.dom.blur();
+  if (view.composing) blurEditor(view);
+}
+
+function blurEditor(view: EditorView): void {
+  view.dom.blur();
+  // blur() keeps the DOM selection, where a late commit from the IME would insert the composed text a second time.
+  window.getSelection()?.removeAllRanges();
 }
 
 function getTargetRange(state: EditorState): TextRange {

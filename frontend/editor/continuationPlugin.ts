@@ -59,7 +59,7 @@ function mapContinuation(continuation: Continuation, { before, doc, mapping }: T
   if (from >= to) return null;
 
   const size = continuation.to - continuation.from;
-  // ProseMirror derives an edit from a DOM diff, which can place it on the wrong side of an identical edge character.
+  // ProseMirror derives an edit from a DOM diff, which can position it on the wrong side of an identical edge character.
   const candidates = [
     { from, to },
     { from: Math.max(to - size, 0), to },
