@@ -47,6 +47,7 @@ function StoryEditor({ container, config }: Props) {
       content: config.bodyJson,
       editable: true,
       shouldRerenderOnTransaction: false,
+      onFocus: () => sendPageEvent({ type: 'page-focused' }),
       editorProps: {
         attributes: { role: 'textbox', 'aria-multiline': 'true', 'aria-label': config.accessibilityLabel },
       },

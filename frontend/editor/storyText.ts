@@ -19,6 +19,10 @@ export function getRangeText(node: DocumentNode, { from, to }: TextRange): strin
   return node.textBetween(from, to, '\n', '\n');
 }
 
+function countWords(textBlock: DocumentNode): number {
+  return getRangeText(textBlock, { from: 0, to: textBlock.content.size }).match(WORD_PATTERN)?.length ?? 0;
+}
+
 /** length counts code points, plus one for each hard break and each text block. */
 export function measureNode(node: DocumentNode): StoryMetrics {
   const cachedMetrics = metricsByNode.get(node);
@@ -27,7 +31,8 @@ export function measureNode(node: DocumentNode): StoryMetrics {
   const text = node.text ?? (node.isTextblock || node.isLeaf ? '\n' : '');
   const metrics = {
     length: Array.from(text).length,
-    wordCount: text.match(WORD_PATTERN)?.length ?? 0,
+    // A partly formatted word spans several text nodes.
+    wordCount: node.isTextblock ? countWords(node) : 0,
     nodeCount: 1,
     depth: 0,
   };

@@ -29,6 +29,7 @@ body {
   font-family: Lora, serif;
   font-size: calc(17px * var(--fontScale));
   line-height: 1.706;
+  line-break: strict;
   -webkit-tap-highlight-color: transparent;
   -webkit-text-size-adjust: none;
 }

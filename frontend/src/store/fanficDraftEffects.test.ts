@@ -91,6 +91,13 @@ test('sends unsaved edits after a restart', async () => {
   expect(getSavedTitles()).toEqual(['Edited']);
 });
 
+test('an unreadable storage entry does not prevent restoring the other drafts', async () => {
+  const { integrations, restartApp } = await openEditedDraft();
+  await integrations.keyValueStorage.setItem('account:user-sam:fanficDraft:fanfic-2', '{"id":');
+
+  expect(Object.keys(await restartApp())).toEqual(['fanfic-1']);
+});
+
 test('another account does not see the draft', async () => {
   const { restartApp } = await openEditedDraft();
 

@@ -19,10 +19,16 @@ const MAX_SYNCED_DRAFT_COUNT = 10;
 const AUTOSAVE_DELAY_MS = 1500;
 const RETRY_INTERVAL_MS = 20_000;
 
+async function readDraft(storage: AccountStorage, key: string): Promise<FanficDraft | null> {
+  const json = await storage.getItem(key);
+  return json ? JSON.parse(json) : null;
+}
+
+/** Omits an unreadable entry, which would otherwise prevent every story from opening. */
 async function readDrafts(storage: AccountStorage): Promise<FanficDraft[]> {
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(STORAGE_KEY_PREFIX));
-  const values = await Promise.all(keys.map((key) => storage.getItem(key)));
-  return values.flatMap((value): FanficDraft[] => (value ? [JSON.parse(value)] : []));
+  const results = await Promise.allSettled(keys.map((key) => readDraft(storage, key)));
+  return results.flatMap((result) => (result.status === 'fulfilled' && result.value ? [result.value] : []));
 }
 
 /** Returns the drafts that remain. */

@@ -30,6 +30,7 @@ export function createFakeEditorPage() {
     getConfig(): PageConfig {
       return JSON.parse(/<script id="config"[^>]*>(.*?)<\/script>/s.exec(mountedProps.editor.customSource!)![1]!);
     },
+    startReload: () => mountedProps.onLoadStart(),
     terminateProcess: () => mountedProps.onProcessTerminated(),
   };
   return { EditorView, editorPage };

@@ -4,7 +4,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { draftEdited } from '@/store/fanficDrafts';
 import { changeAppState } from '@test/appState';
-import { createFakeIntegrations } from '@test/createFakeIntegrations';
+import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildFanfic, buildSaveResponse } from '@test/factories/fanfics';
 import { buildIdol } from '@test/factories/idols';
 import { buildDocument } from '@test/factories/storyDocuments';
@@ -33,6 +33,26 @@ test('saves nothing if the story fails to load', async () => {
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
   expect(httpClient.getRequests(SAVE_ROUTE)).toEqual([]);
+});
+
+test('retries a failed load on reconnect', async () => {
+  const integrations = createFakeIntegrations();
+  integrations.httpClient.stubError('GET /fanfic/:id', 503, 'service_unavailable');
+  await renderScreen(FanficEditorScreen, { integrations, params });
+  await act(async () => setOnline(integrations, false));
+  integrations.httpClient.stubResponse('GET /fanfic/:id', buildFanfic());
+
+  await act(async () => setOnline(integrations, true));
+
+  expect(await screen.findByDisplayValue('Encore')).toBeOnTheScreen();
+});
+
+test('disables Continue with AI while the WebView reloads the page', async () => {
+  const { editorPage } = await renderFanficEditor();
+
+  await act(async () => editorPage.startReload());
+
+  expect(screen.getByRole('button', { name: 'Continue with AI' })).toBeDisabled();
 });
 
 test('keeps the body if an autosave fires before the page is ready', async () => {
@@ -130,14 +150,35 @@ test('saves a tag chosen in the picker', async () => {
   expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([{ body: { tags: ['idol-aria'] } }]);
 });
 
-describe('with the keyboard open in the body', () => {
+describe('with the keyboard open', () => {
   beforeEach(() => jest.mocked(useKeyboardState).mockReturnValue(true));
   afterEach(() => jest.mocked(useKeyboardState).mockReturnValue(false));
 
-  test('hides the title', async () => {
-    await renderFanficEditor();
+  test('focusing the body hides the title', async () => {
+    const { publishPageEvent } = await renderFanficEditor();
+
+    await publishPageEvent({ type: 'page-focused' });
 
     expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  test('typing an instruction hides the format toolbar', async () => {
+    const { publishPageEvent, pressButton, user } = await renderFanficEditor();
+    await publishPageEvent({ type: 'page-focused' });
+    await pressButton('Give the AI a direction');
+
+    await user.type(screen.getByLabelText('What should happen next?'), 'A storm');
+
+    expect(screen.queryByRole('button', { name: 'Bold' })).toBeNull();
+  });
+
+  test('the tag picker opens after the title has lost the focus', async () => {
+    const { pressButton, user } = await renderFanficEditor();
+    await user.type(screen.getByLabelText('Title'), '!');
+
+    await pressButton('Tag characters');
+
+    expect(screen.getByText('Your characters')).toBeOnTheScreen();
   });
 
   test('Done removes the focus from the page', async () => {

@@ -3,7 +3,7 @@ import { isDraftSynced, type FanficDraft } from '@/store/fanficDrafts';
 
 type FanficPages = { pages: FanficPage[] } | undefined;
 
-/** Lists first, in place of their server entries, the drafts with edits that `data` lacked at `fetchedAtMs`. */
+/** Lists first, instead of their server entries, the drafts with edits that `data` lacked at `fetchedAtMs`. */
 export function mergeDraftsIntoPages(drafts: FanficDraft[], data: FanficPages, fetchedAtMs: number): FanficPages {
   const newerDrafts = drafts
     .filter((draft) => !isDraftSynced(draft) || draft.syncedAtMs > fetchedAtMs)

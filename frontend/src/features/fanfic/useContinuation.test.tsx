@@ -28,6 +28,25 @@ test('streams approved text into the page word by word', async () => {
   ]);
 });
 
+test('offers Accept before the page has reported the finished attempt', async () => {
+  const editor = await renderFanficEditor();
+  editor.httpClient.stubResponse(CONTINUE_ROUTE, { text: 'It rained.' });
+
+  await startRequest(editor);
+
+  expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
+});
+
+test('does not offer Accept for an attempt that exceeds the length limit', async () => {
+  const editor = await renderFanficEditor();
+  editor.httpClient.stubResponse(CONTINUE_ROUTE, { text: 'It rained.' });
+  await startRequest(editor);
+
+  await editor.publishPageEvent({ type: 'story-limit-reached' });
+
+  expect(screen.queryByRole('button', { name: 'Accept' })).toBeNull();
+});
+
 test('saves an edited title before requesting a continuation', async () => {
   const editor = await renderFanficEditor();
   await editor.user.type(screen.getByLabelText('Title'), '!');

@@ -31,8 +31,10 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
   const [error, setError] = useState<ContinuationError | null>(null);
   const [attempts, setAttempts] = useState(draft.pendingContinuation ? [draft.pendingContinuation.text] : []);
   const [attemptIndex, setAttemptIndex] = useState(0);
+  // Covers the round trip to the page, during which the draft has no pendingContinuation yet.
+  const [hasUnreportedAttempt, setHasUnreportedAttempt] = useState(false);
   const streamedText = useStreamedText(activeRequestId);
-  const isPending = draft.pendingContinuation !== null;
+  const isPending = draft.pendingContinuation !== null || hasUnreportedAttempt;
 
   /** Resolves with an empty string if there is nothing to insert. */
   async function fetchText(clientRequestId: string): Promise<string> {
@@ -53,6 +55,7 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
     const nextAttempts = [...(isPending ? attempts : []), text].slice(-MAX_ATTEMPT_COUNT);
     setAttempts(nextAttempts);
     setAttemptIndex(nextAttempts.length - 1);
+    setHasUnreportedAttempt(true);
     channel.sendCommand({ type: 'finish-continuation', payload: text });
     AccessibilityInfo.announceForAccessibility(text);
   }
@@ -103,6 +106,7 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
     () =>
       channel.onEvent((event) => {
         if (event.type === 'story-change-scheduled') setError(null);
+        if (event.type === 'story-changed' || event.type === 'story-limit-reached') setHasUnreportedAttempt(false);
       }),
     [channel],
   );

@@ -1,6 +1,6 @@
 export const fanfic = {
-  wordCount_one: '{{count, number}} word',
-  wordCount_other: '{{count, number}} words',
+  wordCount_one: '{{count, number}}\u00a0word',
+  wordCount_other: '{{count, number}}\u00a0words',
   keepReading: 'Keep reading',
   untitled: 'Untitled story',
   editor: {
@@ -59,7 +59,7 @@ export const fanfic = {
     missingContext: 'Write a first line, or tell the AI how to begin.',
     refused: "The AI can't write that. Your story is unchanged, so try another direction.",
     offlineShort: 'AI needs a connection',
-    offline: 'Keep writing. Continue with AI and publishing need a connection.',
+    offline: 'Keep writing. AI and publishing need a connection.',
   },
   publishing: {
     titleRequired: 'Give your story a title to publish it',

@@ -10,6 +10,7 @@ import { Spinner } from '@/components/Spinner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { Continuation } from '../useContinuation';
+import type { EditorInput } from '../useKeyboardTarget';
 import { AttemptPager } from './AttemptPager';
 import { ContinuationActions } from './ContinuationActions';
 import { ContinuationNotice } from './ContinuationNotice';
@@ -20,22 +21,29 @@ const CARD_CLASS_NAME = 'mx-3 my-2 gap-2.5 rounded-card border border-ai-accent/
 type Props = {
   continuation: Continuation;
   isDisabled: boolean;
-  /** Leaves more space for the story while the keyboard is open. */
-  isCompact: boolean;
+  /** While the keyboard is open, the panel shrinks to leave space for the story. */
+  keyboardTarget: EditorInput | null;
+  onInstructionFocus: () => void;
 };
 
-export function ContinuationPanel({ continuation, isDisabled, isCompact }: Props) {
-  if (continuation.isRequestActive) return <WritingPanel onStop={continuation.stopRequest} />;
-  const Panel = continuation.isPending ? PendingPanel : IdlePanel;
-  return <Panel continuation={continuation} isDisabled={isDisabled} isCompact={isCompact} />;
+export function ContinuationPanel(props: Props) {
+  const { isRequestActive, isPending, stopRequest } = props.continuation;
+  if (isRequestActive) return <WritingPanel onStop={stopRequest} />;
+  return isPending ? <PendingPanel {...props} /> : <IdlePanel {...props} />;
 }
 
-function IdlePanel({ continuation, isDisabled, isCompact }: Props) {
+function IdlePanel({ continuation, isDisabled, keyboardTarget, onInstructionFocus }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isCompact = keyboardTarget !== null;
   const needsContext = continuation.error?.code === 'missing_context';
   const [isInstructionOpen, setIsInstructionOpen] = useState(false);
   const isInstructionVisible = isInstructionOpen || needsContext || continuation.instruction !== '';
+
+  function handleInstructionFocus(): void {
+    setIsInstructionOpen(true);
+    onInstructionFocus();
+  }
 
   function closeInstruction(): void {
     setIsInstructionOpen(false);
@@ -52,7 +60,7 @@ function IdlePanel({ continuation, isDisabled, isCompact }: Props) {
           autoFocus={isInstructionOpen}
           value={continuation.instruction}
           onChangeText={continuation.setInstruction}
-          onFocus={() => setIsInstructionOpen(true)}
+          onFocus={handleInstructionFocus}
           onSubmitEditing={isOnline ? continuation.requestAttempt : undefined}
         />
       )}
@@ -94,14 +102,13 @@ function WritingPanel({ onStop }: { onStop: () => void }) {
   );
 }
 
-function PendingPanel({ continuation, isDisabled, isCompact }: Props) {
+function PendingPanel({ continuation, isDisabled, keyboardTarget, onInstructionFocus }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [isInstructionFocused, setIsInstructionFocused] = useState(false);
 
   return (
     <View className={CARD_CLASS_NAME}>
-      {(!isCompact || isInstructionFocused) && (
+      {(!keyboardTarget || keyboardTarget === 'instruction') && (
         <>
           <View className="min-h-6 flex-row items-center gap-1.5 pl-1">
             <Icon name="sparkles" size={14} color="ai-accent" />
@@ -115,15 +122,16 @@ function PendingPanel({ continuation, isDisabled, isCompact }: Props) {
             />
           </View>
           <ContinuationNotice error={continuation.error} />
-          <InstructionField
-            label={t('fanfic.continuation.anotherInstruction')}
-            editable={!isDisabled}
-            value={continuation.instruction}
-            onChangeText={continuation.setInstruction}
-            onFocus={() => setIsInstructionFocused(true)}
-            onBlur={() => setIsInstructionFocused(false)}
-            onSubmitEditing={isOnline ? continuation.requestAttempt : undefined}
-          />
+          {isOnline && (
+            <InstructionField
+              label={t('fanfic.continuation.anotherInstruction')}
+              editable={!isDisabled}
+              value={continuation.instruction}
+              onChangeText={continuation.setInstruction}
+              onFocus={onInstructionFocus}
+              onSubmitEditing={continuation.requestAttempt}
+            />
+          )}
         </>
       )}
       <ContinuationActions continuation={continuation} isDisabled={isDisabled} />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { StoryTextSkeleton } from '@/components/fanfic/StoryTextSkeleton';
@@ -17,6 +17,7 @@ import { draftEdited, type FanficDraft } from '@/store/fanficDrafts';
 
 import { useContinuation } from '../useContinuation';
 import { useEditorPage } from '../useEditorPage';
+import { useKeyboardTarget } from '../useKeyboardTarget';
 import { ConflictNotice } from './ConflictNotice';
 import { ContinuationPanel } from './ContinuationPanel';
 import { FormatToolbar } from './FormatToolbar';
@@ -33,10 +34,9 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
   const { EditorView } = useIntegrations();
   const dispatch = useAppDispatch();
   const bottomInset = useBottomInset();
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const page = useEditorPage(draft, onReloadRequired);
   const continuation = useContinuation(draft, page.channel);
-  const [isTitleFocused, setIsTitleFocused] = useState(false);
+  const { keyboardTarget, setFocusedInput } = useKeyboardTarget(page.channel);
   const [isTitleRequired, setIsTitleRequired] = useState(false);
 
   function dismissKeyboard(): void {
@@ -51,7 +51,7 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
       <View className="min-h-14 flex-row items-center gap-1 pl-2 pr-4">
         <BackButton />
         <SaveStatus draft={draft} hasUnreportedChange={page.hasUnreportedChange} />
-        {isKeyboardVisible ? (
+        {keyboardTarget ? (
           <Button label={t('common.done')} variant="secondary" size="small" onPress={dismissKeyboard} />
         ) : (
           <PublishButton
@@ -64,7 +64,7 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
       </View>
 
       {/* Above the keyboard, the body needs the space of these rows. */}
-      {(!isKeyboardVisible || isTitleFocused) && (
+      {(!keyboardTarget || keyboardTarget === 'title') && (
         <View className="pb-2">
           <OfflineBanner />
           <ConflictNotice draft={draft} />
@@ -72,14 +72,19 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
             title={draft.title}
             isRequired={isTitleRequired}
             onChange={(title) => dispatch(draftEdited(draft.id, { title }))}
-            onFocusChange={setIsTitleFocused}
+            onFocus={() => setFocusedInput('title')}
           />
           <TagField tags={draft.tags} onChange={(tags) => dispatch(draftEdited(draft.id, { tags }))} />
         </View>
       )}
 
       <View className="flex-1">
-        <EditorView editor={page.editor} backgroundColor={colors.background} onProcessTerminated={onReloadRequired} />
+        <EditorView
+          editor={page.editor}
+          backgroundColor={colors.background}
+          onLoadStart={page.handleLoadStart}
+          onProcessTerminated={onReloadRequired}
+        />
         {!page.isReady && (
           <View className="absolute inset-0 overflow-hidden bg-background px-5 pt-2">
             <StoryTextSkeleton />
@@ -88,8 +93,15 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
       </View>
 
       <View style={{ paddingBottom: bottomInset }}>
-        <ContinuationPanel continuation={continuation} isDisabled={!page.isReady} isCompact={isKeyboardVisible} />
-        <FormatToolbar editor={page.editor} isDisabled={!page.isReady || continuation.isRequestActive} />
+        <ContinuationPanel
+          continuation={continuation}
+          isDisabled={!page.isReady}
+          keyboardTarget={keyboardTarget}
+          onInstructionFocus={() => setFocusedInput('instruction')}
+        />
+        {(!keyboardTarget || keyboardTarget === 'body') && (
+          <FormatToolbar editor={page.editor} isDisabled={!page.isReady || continuation.isRequestActive} />
+        )}
       </View>
 
       <Sheet isOpen={continuation.error?.code === 'self_harm_support'} onClose={continuation.dismissError}>

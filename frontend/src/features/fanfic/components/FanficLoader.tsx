@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { SkeletonBlock } from '@/components/states/Skeleton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { selectAreDraftsRestored, selectDraft } from '@/store/fanficDrafts';
 import { refreshDraft, syncAllDrafts } from '@/store/fanficDraftThunks';
 import { onAppForeground } from '@/utils/subscriptions';
@@ -18,22 +19,27 @@ import { FanficEditor } from './FanficEditor';
 export function FanficLoader({ fanficId }: { fanficId: string }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const draft = useAppSelector((state) => selectDraft(state, fanficId));
   const areDraftsRestored = useAppSelector(selectAreDraftsRestored);
   const [request, setRequest] = useState<{ isFetching: boolean; error?: unknown }>({ isFetching: true });
   const [pageReloadCount, setPageReloadCount] = useState(0);
 
   const loadDraft = useCallback(() => {
-    setRequest((current) => ({ ...current, isFetching: true }));
     dispatch(refreshDraft(fanficId)).then(
       () => setRequest({ isFetching: false }),
       (error: unknown) => setRequest({ isFetching: false, error }),
     );
   }, [dispatch, fanficId]);
 
+  function handleRetry(): void {
+    setRequest({ ...request, isFetching: true });
+    loadDraft();
+  }
+
   useFocusEffect(
     useCallback(() => {
-      // A response that preceded the stored drafts would take the place of one with unsent edits.
+      // A response that preceded the stored drafts would replace one with unsent edits.
       if (!areDraftsRestored) return;
       loadDraft();
       const unsubscribe = onAppForeground(loadDraft);
@@ -43,6 +49,13 @@ export function FanficLoader({ fanficId }: { fanficId: string }) {
       };
     }, [areDraftsRestored, dispatch, loadDraft]),
   );
+
+  const retryFailedLoad = useEffectEvent(() => {
+    if (request.error) loadDraft();
+  });
+  useEffect(() => {
+    if (isOnline) retryFailedLoad();
+  }, [isOnline]);
 
   if (draft) {
     return (
@@ -58,7 +71,7 @@ export function FanficLoader({ fanficId }: { fanficId: string }) {
     <>
       <ScreenHeader />
       <QueryBoundary
-        query={{ ...request, refetch: loadDraft }}
+        query={{ ...request, refetch: handleRetry }}
         skeleton={<EditorSkeleton />}
         notFoundTitle={t('fanfic.editor.notFound')}
       >

@@ -1,7 +1,7 @@
 import { useBridgeState, type EditorBridge } from '@10play/tentap-editor';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View, type TextStyle } from 'react-native';
+import { Pressable, ScrollView, View, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -42,10 +42,19 @@ export function FormatToolbar({ editor, isDisabled }: { editor: EditorBridge; is
   ];
 
   return (
-    <View role="toolbar" className="flex-row justify-evenly border-t border-border py-1">
-      {buttons.map((button) => (
-        <ToolbarButton key={button.name} {...button} isDisabled={isDisabled || button.isDisabled} />
-      ))}
+    <View role="toolbar" className="border-t border-border">
+      {/* Scrolls only on a display that is too narrow for all the touch targets. */}
+      <ScrollView
+        horizontal
+        persistentScrollbar
+        alwaysBounceHorizontal={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerClassName="grow justify-evenly py-1"
+      >
+        {buttons.map((button) => (
+          <ToolbarButton key={button.name} {...button} isDisabled={isDisabled || button.isDisabled} />
+        ))}
+      </ScrollView>
     </View>
   );
 }
@@ -63,7 +72,7 @@ function ToolbarButton({ name, onPress, isActive, isDisabled }: ToolbarButtonPro
       disabled={isDisabled}
       onPress={() => onPress()}
       className={clsx(
-        'h-11 w-11 shrink items-center justify-center rounded-full active:opacity-60',
+        'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
         isActive ? 'bg-brand/15' : 'bg-brand/0',
         isDisabled && 'opacity-40',
       )}

@@ -11,7 +11,7 @@ type Props = {
   /** Shows an error while `title` is blank. */
   isRequired: boolean;
   onChange: (title: string) => void;
-  onFocusChange: (isFocused: boolean) => void;
+  onFocus: () => void;
 };
 
 /** An autosave has no form that could report an invalid title, so the field accepts only a valid one. */
@@ -19,7 +19,7 @@ function normalizeTitle(text: string): string {
   return Array.from(text.replaceAll('\n', ' ')).slice(0, API_CONSTRAINTS.FanficSaveRequest.title.maxLength).join('');
 }
 
-export function TitleField({ title, isRequired, onChange, onFocusChange }: Props) {
+export function TitleField({ title, isRequired, onChange, onFocus }: Props) {
   const { t } = useTranslation();
   const { colors, colorScheme } = useTheme();
 
@@ -31,8 +31,7 @@ export function TitleField({ title, isRequired, onChange, onFocusChange }: Props
         placeholder={t('fanfic.editor.title')}
         value={title}
         onChangeText={(text) => onChange(normalizeTitle(text))}
-        onFocus={() => onFocusChange(true)}
-        onBlur={() => onFocusChange(false)}
+        onFocus={onFocus}
         autoCapitalize="words"
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
