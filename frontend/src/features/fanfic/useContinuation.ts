@@ -31,10 +31,10 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
   const [error, setError] = useState<ContinuationError | null>(null);
   const [attempts, setAttempts] = useState(draft.pendingContinuation ? [draft.pendingContinuation.text] : []);
   const [attemptIndex, setAttemptIndex] = useState(0);
-  // Covers the round trip to the page, during which the draft has no pendingContinuation yet.
+  // True until the page reports the first attempt, which gives the draft its pendingContinuation.
   const [hasUnreportedAttempt, setHasUnreportedAttempt] = useState(false);
   const streamedText = useStreamedText(activeRequestId);
-  const isPending = draft.pendingContinuation !== null || hasUnreportedAttempt;
+  const isPending = draft.pendingContinuation !== null;
 
   /** Resolves with an empty string if there is nothing to insert. */
   async function fetchText(clientRequestId: string): Promise<string> {
@@ -55,7 +55,7 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
     const nextAttempts = [...(isPending ? attempts : []), text].slice(-MAX_ATTEMPT_COUNT);
     setAttempts(nextAttempts);
     setAttemptIndex(nextAttempts.length - 1);
-    setHasUnreportedAttempt(true);
+    setHasUnreportedAttempt(!isPending);
     channel.sendCommand({ type: 'finish-continuation', payload: text });
     AccessibilityInfo.announceForAccessibility(text);
   }
@@ -116,7 +116,7 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
 
   return {
     isPending,
-    isRequestActive: activeRequestId !== null,
+    isRequestActive: activeRequestId !== null || hasUnreportedAttempt,
     instruction,
     error,
     attemptIndex,
