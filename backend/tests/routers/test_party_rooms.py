@@ -134,6 +134,13 @@ async def test_public_rooms_exclude_those_of_a_blocking_host(client, session, us
     assert await list_room_names(client, "/rooms/public") == []
 
 
+async def test_public_rooms_exclude_those_that_banned_the_user(client, other_client, session, user, other_user):
+    room = await create_room(session, other_user, [user])
+    await other_client.delete(f"/rooms/{room.id}/members/{user.id}")
+
+    assert await list_room_names(client, "/rooms/public") == []
+
+
 async def test_joined_rooms_are_ordered_by_their_last_message(client, session, user):
     older_room = await create_room(session, user, name="Older")
     await create_room(session, user, name="Newer")

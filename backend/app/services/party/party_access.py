@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Bundle, aliased
 
 from app.core.errors import ErrorCode, ForbiddenError, NotFoundError
-from app.models.party import PartyMember, PartyMessage, PartyRoom
+from app.models.party import PartyBan, PartyMember, PartyMessage, PartyRoom
 from app.models.users import User
 from app.schemas.party_rooms import PartyRoomResponse
 from app.services.visibility import UserIdExpression, is_user_visible
@@ -35,6 +35,12 @@ def is_room_joined(user_id: UUID | UserIdExpression) -> ColumnElement[bool]:
     return and_(
         PartyRoom.hidden_at.is_(None), exists().where(_member.room_id == PartyRoom.id, _member.user_id == user_id)
     )
+
+
+def is_room_joinable(user_id: UUID | UserIdExpression) -> ColumnElement[bool]:
+    """True for a PartyRoom that has not banned user_id, and whose host is visible to user_id."""
+    is_banned = exists().where(PartyBan.room_id == PartyRoom.id, PartyBan.user_id == user_id)
+    return and_(is_user_visible(PartyRoom.host_id, user_id), ~is_banned)
 
 
 def is_message_visible(viewer_id: UUID | UserIdExpression) -> ColumnElement[bool]:

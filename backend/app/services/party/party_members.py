@@ -2,17 +2,23 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import ConflictError, ErrorCode, ForbiddenError, NotFoundError
 from app.integrations.container import Integrations
-from app.models.party import PartyBan, PartyMember, PartyRoom
+from app.models.party import PartyMember, PartyRoom
 from app.models.users import User
 from app.schemas.party_rooms import PartyMembersResponse, PartyRoomEvent, PartyRoomResponse
 from app.services.accounts.user_summaries import build_user_summary
 from app.services.media.media_access import load_media_responses
-from app.services.party.party_access import get_joined_room, list_member_ids, load_room_response, select_locked_rooms
+from app.services.party.party_access import (
+    get_joined_room,
+    is_room_joinable,
+    list_member_ids,
+    load_room_response,
+    select_locked_rooms,
+)
 from app.services.visibility import is_user_visible
 
 
@@ -48,9 +54,7 @@ async def join_locked_room(
 
 async def require_room_access(session: AsyncSession, user: User, room_id: UUID) -> None:
     """Refuse a banned user and one who cannot see the host, with the same error, so that a block is not revealed."""
-    is_banned = exists().where(PartyBan.room_id == room_id, PartyBan.user_id == user.id)
-    statement = select(is_user_visible(PartyRoom.host_id, user.id) & ~is_banned).where(PartyRoom.id == room_id)
-    if not await session.scalar(statement):
+    if not await session.scalar(select(is_room_joinable(user.id)).where(PartyRoom.id == room_id)):
         raise ForbiddenError(ErrorCode.ROOM_ACCESS_DENIED, f"The user cannot join PartyRoom {room_id}")
 
 

@@ -17,10 +17,11 @@ from app.schemas.party_rooms import (
 from app.services.party.party_access import (
     ROOM_RESPONSE_COLUMNS,
     is_message_visible,
+    is_room_joinable,
     is_room_joined,
 )
 from app.services.party.party_unread import UNREAD_COUNT
-from app.services.visibility import VIEWER_ID, is_user_visible
+from app.services.visibility import VIEWER_ID
 
 PREVIEW_BODY_LENGTH = 200
 
@@ -50,7 +51,7 @@ _UNJOINED_PUBLIC_ROOMS = PageQuery(
     select(ROOM_RESPONSE_COLUMNS).where(
         PartyRoom.is_public,
         PartyRoom.hidden_at.is_(None),
-        is_user_visible(PartyRoom.host_id, VIEWER_ID),
+        is_room_joinable(VIEWER_ID),
         ~is_room_joined(VIEWER_ID),
     ),
     _ROOM_SORT_KEY,
