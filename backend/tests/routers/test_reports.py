@@ -117,6 +117,23 @@ async def test_block_by_the_author_does_not_prevent_a_report(client, session, us
     assert response.status_code == 201
 
 
+async def test_removal_from_a_room_does_not_prevent_a_report(client, other_client, user, report_targets):
+    message = report_targets["room_message"]
+    await other_client.delete(f"/rooms/{message.room_id}/members/{user.id}")
+
+    response = await client.post("/reports", json=build_report_request("room_message", message))
+
+    assert response.status_code == 201
+
+
+async def test_block_by_the_host_does_not_prevent_a_report(client, other_client, user, report_targets):
+    await other_client.post(f"/users/{user.id}/block")
+
+    response = await client.post("/reports", json=build_report_request("room_message", report_targets["room_message"]))
+
+    assert response.status_code == 201
+
+
 @pytest.mark.parametrize("target_type", ["room_message", "oc_message", "gen_result"])
 async def test_target_addressed_to_another_user_is_not_found(create_client, session, report_targets, target_type):
     unrelated_client = create_client(await create_user(session))

@@ -8,17 +8,18 @@ from collections.abc import Awaitable, Callable, Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.core.errors import NotFoundError
+from app.models.blocks import Block
 from app.models.cards import Card
 from app.models.fanfics import FanficSnapshot
 from app.models.gen_jobs import GenJob
 from app.models.idols import Idol
 from app.models.oc_messages import OcMessage, OcMessageSender
 from app.models.ocs import Oc, OcVisibility
-from app.models.party import PartyMessage, PartyRoom
+from app.models.party import PartyBan, PartyMessage, PartyRoom
 from app.models.posts import Comment, Post
 from app.models.reports import ReportTargetType
 from app.models.users import User
@@ -106,10 +107,16 @@ async def _capture_room(session: AsyncSession, reporter: User, room_id: UUID) ->
 
 
 async def _capture_room_message(session: AsyncSession, reporter: User, message_id: UUID) -> CapturedTarget | None:
+    # A host who removes or blocks the reporter ends the membership, which must not prevent the report.
+    is_accessible = or_(
+        is_room_joined(reporter.id),
+        exists().where(PartyBan.room_id == PartyRoom.id, PartyBan.user_id == reporter.id),
+        exists().where(Block.user_id == PartyRoom.host_id, Block.blocked_id == reporter.id),
+    )
     message = await session.scalar(
         select(PartyMessage)
         .join(PartyRoom)
-        .where(PartyMessage.id == message_id, PartyMessage.hidden_at.is_(None), is_room_joined(reporter.id))
+        .where(PartyMessage.id == message_id, PartyMessage.hidden_at.is_(None), is_accessible)
     )
     if message is None:
         return None
