@@ -80,9 +80,9 @@ test('100 missed messages are added once and in order, although the last one is 
     return { data: buildPage(items, laterMessages.length > 30 ? items.at(-1).id : null) };
   });
 
-  const catchUp = store.dispatch(fetchMissedMessages('room-1'));
+  const missedMessagesRequest = store.dispatch(fetchMissedMessages('room-1'));
   publishMessages(101);
-  await catchUp;
+  await missedMessagesRequest;
 
   expect(getSequenceNumbers()).toEqual(messages.map((message) => message.sequenceNumber).reverse());
 });
@@ -96,6 +96,20 @@ test('the history reloads when the missed messages cannot be fetched', async () 
   await flushRequests();
 
   expect(getSequenceNumbers()).toEqual([3, 2]);
+});
+
+test('a connection during a refetch adds no older messages to the newest page', async () => {
+  const historyQuery = loadHistory(1);
+  await historyQuery;
+  const missedMessages = [buildPartyMessage(2), buildPartyMessage(3)];
+  httpClient.stubResponse('GET /rooms/room-1/messages/after/:id', buildPage(missedMessages));
+  stubHistory(3);
+  void historyQuery.refetch();
+
+  await store.dispatch(fetchMissedMessages('room-1'));
+  await flushRequests();
+
+  expect(getSequenceNumbers()).toEqual([3]);
 });
 
 test('a message moves its room to the top of the list', async () => {

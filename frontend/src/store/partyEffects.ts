@@ -9,6 +9,8 @@ import type { StoreEffect } from './types';
 const { invalidateTags } = partyRoomsApi.util;
 
 export const applyPartyEvents: StoreEffect = ({ dispatch, integrations: { realtimeClient } }) => [
+  // A message may be published between the first query and the first connection.
+  realtimeClient.onConnect(() => dispatch(invalidateTags([JOINED_ROOMS_TAG]))),
   realtimeClient.onEvent('message', (message) => {
     dispatch(addRoomMessages(message.roomId, [message]));
     dispatch(recordRoomActivity(message));

@@ -43,10 +43,10 @@ export function invalidateRoomMessages(roomId: string) {
 /** Fetches every message after the newest cached one. Dispatch it on connection, before any event can arrive. */
 export function fetchMissedMessages(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const { data, isError } = listRoomMessages.select(roomId)(getState());
+    const { data, isSuccess } = listRoomMessages.select(roomId)(getState());
     let messageId = data?.pages[0]?.items[0]?.id ?? null;
-    // A cache that failed to revalidate may have older gaps.
-    if (isError || !messageId) return void dispatch(invalidateRoomMessages(roomId));
+    // A cache that failed to revalidate may have older gaps, and a pending request may replace the page cursors.
+    if (!isSuccess || !messageId) return void dispatch(invalidateRoomMessages(roomId));
 
     while (messageId) {
       const request = listRoomMessagesAfter.initiate({ roomId, messageId }, { track: false });
