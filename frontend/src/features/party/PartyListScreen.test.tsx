@@ -76,7 +76,16 @@ test('opens a public room after joining it', async () => {
   await waitFor(() => expect(getPathname()).toBe('/rooms/room-1'));
 });
 
-test('reports a full room', async () => {
+test('opens the report sheet for a public room without joining it', async () => {
+  const { user, getSearchParams } = await renderPartyList({ publicRooms: [buildRoom()] });
+
+  await user.press(screen.getByRole('button', { name: 'Options for Starship Lullaby' }));
+  await user.press(screen.getByRole('button', { name: 'Report' }));
+
+  await waitFor(() => expect(getSearchParams()).toMatchObject({ targetType: 'room', targetId: 'room-1' }));
+});
+
+test('shows the error for a full room', async () => {
   const { httpClient, user } = await renderPartyList({ publicRooms: [buildRoom({ memberCap: 2 })] });
   httpClient.stubError('POST /rooms/room-1/join', 409, 'room_full');
 

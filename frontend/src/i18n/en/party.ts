@@ -4,6 +4,7 @@ export const party = {
   memberCount_other: '{{count}} members',
   unavailable: "You're not in this room",
   needsConnection: "You're offline. Reconnect to continue.",
+  optionsFor: 'Options for {{name}}',
   list: {
     joinedRooms: 'Your rooms',
     publicRooms: 'Public rooms',
@@ -76,7 +77,6 @@ export const party = {
     heading: 'Members',
     host: 'Host',
     you: 'You',
-    optionsFor: 'Options for {{name}}',
     viewProfile: 'View profile',
     remove: 'Remove from room',
     removeTitle: 'Remove {{name}}?',

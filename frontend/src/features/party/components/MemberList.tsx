@@ -45,7 +45,7 @@ export function MemberList({ room }: { room: PartyRoomResponse }) {
                   <IconButton
                     icon="ellipsis-horizontal"
                     color="muted"
-                    accessibilityLabel={t('party.members.optionsFor', { name: member.displayName })}
+                    accessibilityLabel={t('party.optionsFor', { name: member.displayName })}
                     onPress={() => showMemberMenu(member)}
                   />
                 )

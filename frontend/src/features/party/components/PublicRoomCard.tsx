@@ -6,6 +6,9 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { GradientFill } from '@/components/GradientFill';
+import { IconButton } from '@/components/IconButton';
+import { buildReportAction } from '@/components/moderation/menuActions';
+import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { RoomCover } from '@/components/party/RoomCover';
 import { OverlayBadge } from '@/components/posts/OverlayBadge';
@@ -16,6 +19,7 @@ import { useJoinRoomMutation } from '@/services/partyRooms';
 export const PublicRoomCard = memo(function PublicRoomCard({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
   const { scrim } = useTheme().colors;
+  const { showActionMenu } = useDialogs();
   const { showErrorToast } = useToast();
   const [joinRoom, { isLoading, originalArgs }] = useJoinRoomMutation();
   const isFull = room.memberCount >= room.memberCap;
@@ -28,9 +32,17 @@ export const PublicRoomCard = memo(function PublicRoomCard({ room }: { room: Par
   }
 
   return (
-    <RoomCover cover={room.cover} className="mx-4 mb-3 min-h-40 justify-end rounded-card p-3.5 pt-12">
+    <RoomCover cover={room.cover} className="mx-4 mb-3 min-h-40 justify-end rounded-card p-3.5 pt-14">
       <GradientFill colors={[`${scrim}00`, `${scrim}A6`, `${scrim}E6`]} locations={[0.25, 0.62, 1]} />
       <OverlayBadge corner="left" icon="people" label={isFull ? `${occupancy} · ${t('party.list.full')}` : occupancy} />
+      <View className="absolute right-2 top-2">
+        <IconButton
+          icon="ellipsis-horizontal"
+          variant="overlay"
+          accessibilityLabel={t('party.optionsFor', { name: room.name })}
+          onPress={() => showActionMenu({ title: room.name, actions: [buildReportAction('room', room.id)] })}
+        />
+      </View>
       <View className="flex-row items-end gap-3">
         <View className="flex-1">
           <AppText variant="subheading" color="white" numberOfLines={2}>
