@@ -4,6 +4,7 @@ import type { Integrations } from '@/integrations/Integrations';
 import { browserMediaPicker } from './standIns/browserMediaPicker';
 import { browserNetworkMonitor } from './standIns/browserNetworkMonitor';
 import { browserPhotoLibrary } from './standIns/browserPhotoLibrary';
+import { browserShareSheet } from './standIns/browserShareSheet';
 import { browserTokenStorage } from './standIns/browserTokenStorage';
 import { browserViewCapturer } from './standIns/browserViewCapturer';
 import { createConsolePushService } from './standIns/consolePushService';
@@ -22,6 +23,7 @@ export function createBrowserIntegrations(apiUrl: string): Integrations {
     networkMonitor: browserNetworkMonitor,
     photoLibrary: browserPhotoLibrary,
     pushService: createConsolePushService(portableIntegrations.realtimeClient),
+    shareSheet: browserShareSheet,
     tokenStorage: browserTokenStorage,
     viewCapturer: browserViewCapturer,
   };

@@ -6,6 +6,7 @@ import { FakeNetworkMonitor } from './fakes/FakeNetworkMonitor';
 import { FakePhotoLibrary } from './fakes/FakePhotoLibrary';
 import { FakePushService } from './fakes/FakePushService';
 import { FakeRealtimeServer } from './fakes/FakeRealtimeServer';
+import { FakeShareSheet } from './fakes/FakeShareSheet';
 import { fakeViewCapturer } from './fakes/fakeViewCapturer';
 import { createInMemoryKeyValueStorage, createInMemoryTokenStorage } from './fakes/inMemoryStorage';
 
@@ -21,6 +22,7 @@ export function createFakeIntegrations() {
     photoLibrary: new FakePhotoLibrary(),
     pushService: new FakePushService(),
     realtimeClient: new FakeRealtimeServer(),
+    shareSheet: new FakeShareSheet(),
     tokenStorage: createInMemoryTokenStorage(),
     viewCapturer: fakeViewCapturer,
   };

@@ -9,6 +9,7 @@ import type { NetworkMonitor } from './networkMonitor';
 import type { PhotoLibrary } from './photoLibrary';
 import type { PushService } from './pushService';
 import type { RealtimeClient } from './realtimeClient';
+import type { ShareSheet } from './shareSheet';
 import type { TokenStorage } from './tokenStorage';
 import type { ViewCapturer } from './viewCapturer';
 
@@ -25,6 +26,7 @@ export type Integrations = {
   photoLibrary: PhotoLibrary;
   pushService: PushService;
   realtimeClient: RealtimeClient;
+  shareSheet: ShareSheet;
   tokenStorage: TokenStorage;
   viewCapturer: ViewCapturer;
 };

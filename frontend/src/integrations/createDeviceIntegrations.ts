@@ -5,6 +5,7 @@ import { systemMediaPicker } from './mediaPicker';
 import { createNetworkMonitor } from './networkMonitor';
 import { devicePhotoLibrary } from './photoLibrary';
 import { createPushService } from './pushService';
+import { systemShareSheet } from './shareSheet';
 import { secureTokenStorage } from './tokenStorage';
 import { nativeViewCapturer } from './viewCapturer';
 
@@ -19,6 +20,7 @@ export function createDeviceIntegrations(apiUrl: string): Integrations {
     networkMonitor: createNetworkMonitor(apiUrl),
     photoLibrary: devicePhotoLibrary,
     pushService: createPushService(portableIntegrations.realtimeClient),
+    shareSheet: systemShareSheet,
     tokenStorage: secureTokenStorage,
     viewCapturer: nativeViewCapturer,
   };

@@ -1,5 +1,4 @@
 import { screen } from '@testing-library/react-native';
-import { Share } from 'react-native';
 
 import { createFakeIntegrations } from '@test/createFakeIntegrations';
 import { renderRoomScreen } from '@test/renderRoomScreen';
@@ -19,12 +18,11 @@ function renderInvite() {
 }
 
 test('shares a message with the invite link', async () => {
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  const { user } = await renderInvite();
+  const { shareSheet, user } = await renderInvite();
 
   await user.press(await screen.findByRole('button', { name: 'Share invite link' }));
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringContaining('://invite/ABCD2345') });
+  expect(shareSheet.sharedTexts).toEqual([expect.stringContaining('://invite/ABCD2345')]);
 });
 
 test('shows the new code after a reset', async () => {

@@ -1,6 +1,6 @@
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
-import { Share, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -10,6 +10,7 @@ import { Panel } from '@/components/Panel';
 import { RoomCover } from '@/components/party/RoomCover';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
+import { useIntegrations } from '@/hooks/useIntegrations';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 import { useGetRoomInviteQuery, useResetRoomInviteMutation } from '@/services/partyRooms';
 
@@ -25,6 +26,7 @@ export function ShareInviteScreen() {
 
 function RoomInvite({ room }: { room: PartyRoomResponse }) {
   const { t } = useTranslation();
+  const { shareSheet } = useIntegrations();
   const { requestConfirmation } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const inviteQuery = useGetRoomInviteQuery(room.id);
@@ -32,7 +34,7 @@ function RoomInvite({ room }: { room: PartyRoomResponse }) {
 
   function shareInvite(code: string): void {
     const message = t('party.invite.shareMessage', { name: room.name, url: buildInviteUrl(code), code });
-    Share.share({ message }).catch(showErrorToast);
+    shareSheet.shareText(message).catch(showErrorToast);
   }
 
   async function copyCode(code: string): Promise<void> {
