@@ -3,12 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { InfoRow } from '@/components/InfoRow';
 import { SheetSurface } from '@/components/overlays/SheetSurface';
 import { useToast } from '@/components/overlays/useToast';
-import { ErrorNotice } from '@/components/states/ErrorNotice';
-import { OfflineNotice } from '@/components/states/OfflineNotice';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSetUserBlockMutation } from '@/services/blocks';
 import { navigateBack } from '@/utils/navigation';
 
@@ -22,7 +20,6 @@ export function BlockScreen() {
   const { t } = useTranslation();
   const { userId, handle } = useLocalSearchParams<{ userId: string; handle: string }>();
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
   const { showToast } = useToast();
   const [setUserBlock, { isLoading, error }] = useSetUserBlockMutation();
 
@@ -41,13 +38,12 @@ export function BlockScreen() {
           <InfoRow key={name} icon={icon} {...t(`blocking.effects.${name}`, { returnObjects: true })} />
         ))}
       </View>
-      <OfflineNotice message={t('blocking.offline')} />
-      {error && isOnline && <ErrorNotice error={error} />}
-      <Button
+      <SubmitFooter
         label={t('blocking.block')}
         variant="danger"
         isBusy={isLoading}
-        isDisabled={!isOnline}
+        offlineMessage={t('blocking.offline')}
+        error={error}
         onPress={blockUser}
       />
       <Button label={t('common.cancel')} variant="secondary" onPress={navigateBack} />

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { Panel } from '@/components/Panel';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -13,7 +14,6 @@ import { useAcceptInviteMutation, usePreviewInviteQuery } from '@/services/party
 
 import { MemberRow } from './components/MemberRow';
 import { RoomOverview, RoomOverviewSkeleton } from './components/RoomOverview';
-import { SubmitFooter } from './components/SubmitFooter';
 
 export function AcceptInviteScreen() {
   const { t } = useTranslation();
@@ -46,6 +46,7 @@ export function AcceptInviteScreen() {
               footer={
                 <SubmitFooter
                   label={t(isMember ? 'party.invite.open' : 'party.invite.join')}
+                  offlineMessage={t('party.needsConnection')}
                   error={joinError}
                   isBusy={isJoining}
                   onPress={joinAndOpenRoom}

@@ -4,13 +4,13 @@ import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Panel } from '@/components/Panel';
+import { RadioIndicator } from '@/components/RadioIndicator';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { preferencesChanged, selectPreferences, type Preferences } from '@/store/preferences';
 
-import { RadioIndicator } from './components/RadioIndicator';
 import { ThemePreview } from './components/ThemePreview';
 
 const APPEARANCES: Preferences['appearance'][] = ['system', 'light', 'dark'];

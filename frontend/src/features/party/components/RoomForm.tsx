@@ -4,6 +4,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { Panel } from '@/components/Panel';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
@@ -13,7 +14,6 @@ import type { PartyRoomResponse } from '@/services/generated/schema';
 import { ROOM_CONSTRAINTS, roomSchema, type RoomValues } from '../roomSchema';
 import { CoverPicker } from './CoverPicker';
 import { MemberCapField } from './MemberCapField';
-import { SubmitFooter } from './SubmitFooter';
 
 type Props = {
   defaultValues: RoomValues;
@@ -40,7 +40,13 @@ export function RoomForm({ defaultValues, memberCount, submitLabel, saveRoom, on
   return (
     <ScreenScrollView
       footer={
-        <SubmitFooter label={submitLabel} error={saveError} isBusy={formState.isSubmitting} onPress={submitRoom} />
+        <SubmitFooter
+          label={submitLabel}
+          offlineMessage={t('party.needsConnection')}
+          error={saveError}
+          isBusy={formState.isSubmitting}
+          onPress={submitRoom}
+        />
       }
     >
       <Controller

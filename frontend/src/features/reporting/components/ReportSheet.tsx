@@ -5,14 +5,11 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { MenuRow } from '@/components/MenuRow';
 import { SheetSurface } from '@/components/overlays/SheetSurface';
-import { ErrorNotice } from '@/components/states/ErrorNotice';
-import { OfflineNotice } from '@/components/states/OfflineNotice';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { ReportCategory, ReportTargetType } from '@/services/generated/schema';
 import { useCreateReportMutation } from '@/services/reports';
 import { navigateBack } from '@/utils/navigation';
@@ -28,7 +25,6 @@ type ReportParams = { targetType: ReportTargetType; targetId: string; userId?: s
 export function ReportSheet() {
   const { t } = useTranslation();
   const { targetType, targetId, userId, handle } = useLocalSearchParams<ReportParams>();
-  const isOnline = useIsOnline();
   const [createReport, { isLoading, isSuccess, error }] = useCreateReportMutation();
   const [isChoosingCategory, setIsChoosingCategory] = useState(true);
   const { control, handleSubmit, setValue, clearErrors } = useForm<ReportValues>({
@@ -75,13 +71,12 @@ export function ReportSheet() {
             multiline
             minLineCount={3}
           />
-          <OfflineNotice message={t('moderation.offline')} />
-          {error && isOnline && <ErrorNotice error={error} />}
-          <Button
+          <SubmitFooter
             label={t('moderation.send')}
             icon="flag"
             isBusy={isLoading}
-            isDisabled={!isOnline}
+            offlineMessage={t('moderation.offline')}
+            error={error}
             onPress={handleSubmit((values) => createReport({ targetType, targetId, ...values }))}
           />
         </>
