@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { RoomCover } from '@/components/party/RoomCover';
 import { ROOM_COVERS } from '@/constants/roomCovers';
@@ -12,17 +12,9 @@ export function CoverPicker({ value, onChange }: Props) {
   const { t } = useTranslation();
 
   return (
-    <View className="gap-2.5">
-      <RoomCover cover={value} className="h-32 rounded-card" />
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('party.form.cover')}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        className="-mx-4"
-        contentContainerClassName="gap-1 px-4"
-      >
+    <View className="gap-1">
+      <RoomCover cover={value} className="h-28 rounded-card" />
+      <View role="radiogroup" aria-label={t('party.form.cover')} className="-mx-1 flex-row flex-wrap">
         {ROOM_COVERS.map((cover) => (
           <Pressable
             key={cover}
@@ -31,14 +23,14 @@ export function CoverPicker({ value, onChange }: Props) {
             aria-checked={cover === value}
             onPress={() => onChange(cover)}
             className={clsx(
-              'rounded-tile border-2 p-0.5 active:opacity-70',
+              'w-1/4 rounded-thumbnail border-2 p-0.5 active:opacity-70',
               cover === value ? 'border-brand' : 'border-transparent',
             )}
           >
-            <RoomCover cover={cover} className="h-14 w-14 rounded-thumbnail" />
+            <RoomCover cover={cover} className="h-10 rounded-xl" />
           </Pressable>
         ))}
-      </ScrollView>
+      </View>
     </View>
   );
 }
