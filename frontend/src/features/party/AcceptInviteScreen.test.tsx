@@ -35,7 +35,7 @@ test('reports a full room', async () => {
 });
 
 test.each([
-  [422, 'invalid_invite_code', /Ask the host for a new one/],
+  [422, 'invalid_invite_code', /ask the host for a new one/],
   [403, 'room_access_denied', "You can't join this room"],
 ])('explains the error %d %s', async (status, code, expectedText) => {
   const integrations = createFakeIntegrations();

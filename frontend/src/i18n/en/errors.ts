@@ -36,7 +36,7 @@ export const errors = {
   continuation_pending: 'Accept or undo the AI continuation first',
   room_full: 'Room is full',
   room_access_denied: "You can't join this room",
-  invalid_invite_code: "That invite doesn't work. Ask the host for a new one.",
+  invalid_invite_code: "That invite doesn't work. Check the code, or ask the host for a new one.",
   personas_not_allowed: "This room doesn't allow speaking as a character",
   hidden_by_moderator: "A moderator hid this, so it can't be published",
 } satisfies Record<Exclude<ErrorCode, 'validation_failed'> | 'network_error' | 'unknown', string>;

@@ -34,7 +34,7 @@ export const errors = {
   continuation_pending: '先にAIの続きを採用するか取り消してください',
   room_full: 'ルームは満員です',
   room_access_denied: 'このルームには参加できません',
-  invalid_invite_code: 'この招待は使えません。ホストに新しい招待をもらってください。',
+  invalid_invite_code: 'この招待は使えません。コードを確認するか、ホストに新しい招待をもらってください。',
   personas_not_allowed: 'このルームではキャラクターとして話せません',
   hidden_by_moderator: 'モデレーターが非表示にしたため、公開できません',
 };
