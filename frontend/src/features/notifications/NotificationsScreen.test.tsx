@@ -31,13 +31,19 @@ test.each([
   ['Rue followed you', '/users/id', { kind: 'follow', actor }],
   ['Your images are ready', '/generations/id', { kind: 'gen_job_succeeded', subject: 'image' }],
   ["Your video didn't finish", '/generations/id', { kind: 'gen_job_failed', subject: 'video' }],
-  ['You were removed from Lullaby', '/party', { kind: 'room_removal', subject: 'Lullaby' }],
+  ['You were removed from Lullaby', '/rooms/id', { kind: 'room_removal', subject: 'Lullaby' }],
 ])('"%s" opens %s', async (title, expectedPath, overrides) => {
   const { user, getPathname } = await renderNotifications([buildNotification({ targetId: 'id', ...overrides })]);
 
   await user.press(await screen.findByText(title));
 
   expect(getPathname()).toBe(expectedPath);
+});
+
+test('previews a proactive message without its markup', async () => {
+  await renderNotifications([buildNotification({ previewText: '*waves* Hello' })]);
+
+  expect(await screen.findByText('waves Hello')).toBeOnTheScreen();
 });
 
 test('marks the target of a pressed notification as read', async () => {

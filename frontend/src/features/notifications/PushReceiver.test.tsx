@@ -12,10 +12,10 @@ import { PushReceiver } from './PushReceiver';
 
 beforeEach(() => changeAppState('active'));
 
-async function deliverPushAt(path) {
+async function deliverPushAt(path, notification = buildNotification({ targetId: 'oc-1' })) {
   const context = await renderScreen(PushReceiver);
   await act(async () => router.push(path));
-  await act(async () => context.pushService.deliverPush(buildNotification({ targetId: 'oc-1' })));
+  await act(async () => context.pushService.deliverPush(notification));
   return context;
 }
 
@@ -57,6 +57,15 @@ test('displays no push for a job whose card is on the open screen', async () => 
   await act(async () => pushService.deliverPush(buildNotification({ kind: 'gen_job_succeeded', targetId: job.id })));
 
   expect(pushService.displayedMessages).toEqual([]);
+});
+
+test.each([
+  ['/party', 1],
+  ['/rooms/room-1', 0],
+])('a removal from a room while %s is open displays %i pushes', async (path, expectedCount) => {
+  const { pushService } = await deliverPushAt(path, buildNotification({ kind: 'room_removal', targetId: 'room-1' }));
+
+  expect(pushService.displayedMessages).toHaveLength(expectedCount);
 });
 
 test('marks the notification of the open screen as read', async () => {

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { PushTarget } from '@/integrations/pushService';
 import type { GenJobKind, NotificationResponse, PostKind } from '@/services/generated/schema';
+import { stripMarkup } from '@/utils/messageMarkup';
 
 export function getTargetPath({ kind, targetId }: PushTarget): string {
   switch (kind) {
@@ -15,7 +16,7 @@ export function getTargetPath({ kind, targetId }: PushTarget): string {
     case 'gen_job_failed':
       return `/generations/${targetId}`;
     case 'room_removal':
-      return '/party';
+      return `/rooms/${targetId}`;
   }
 }
 
@@ -32,7 +33,11 @@ function getTitle(t: TFunction, { kind, actor, subject }: NotificationResponse):
   }
 }
 
+function getBody(t: TFunction, { kind, previewText }: NotificationResponse): string {
+  if (kind === 'gen_job_failed') return t('notifications.jobRefunded');
+  return kind === 'proactive_message' ? stripMarkup(previewText) : previewText;
+}
+
 export function getNotificationText(t: TFunction, notification: NotificationResponse): { title: string; body: string } {
-  const body = notification.kind === 'gen_job_failed' ? t('notifications.jobRefunded') : notification.previewText;
-  return { title: getTitle(t, notification), body };
+  return { title: getTitle(t, notification), body: getBody(t, notification) };
 }

@@ -13,9 +13,7 @@ export function useOpenNotification(): (target: PushTarget) => void {
   return useCallback(
     (target) => {
       void markNotificationsRead({ targetId: target.targetId });
-      // The Party tab is already at the bottom of the stack.
-      if (target.kind === 'room_removal' && router.canDismiss()) router.dismissTo(getTargetPath(target));
-      else router.navigate(getTargetPath(target));
+      router.navigate(getTargetPath(target));
     },
     [markNotificationsRead],
   );
