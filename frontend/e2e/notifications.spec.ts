@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createAccount, openApp } from './support/accounts';
+import { waitForSocketConnection } from './support/sockets';
 
 test("a new follower updates the bell, and the notification opens the follower's profile", async ({ page }) => {
   const [account, follower] = await Promise.all([createAccount(), createAccount('Alex')]);
@@ -26,4 +27,27 @@ test('the notification of a deleted job says that it is gone', async ({ page }) 
   await notification.click();
 
   await expect(page.getByText('It may have been deleted or made private.')).toBeVisible();
+});
+
+test('a new comment appears on the open post of its recipient', async ({ page }) => {
+  const [account, commenter] = await Promise.all([createAccount(), createAccount('Alex')]);
+  await account.api.post('/oc', { data: { name: 'Vesper', visibility: 'public' } });
+  const [post] = (await (await account.api.get(`/users/${account.id}/posts`)).json()).items;
+  await Promise.all([waitForSocketConnection(page), openApp(page, account, `/posts/${post.id}`)]);
+  await expect(page.getByText('No comments yet')).toBeVisible();
+
+  const data = { clientRequestId: crypto.randomUUID(), body: 'Love her design' };
+  await commenter.api.post(`/posts/${post.id}/comments`, { data });
+
+  await expect(page.getByText('Love her design')).toBeVisible();
+});
+
+test('a new follower is counted on the open Profile tab', async ({ page }) => {
+  const [account, follower] = await Promise.all([createAccount(), createAccount('Alex')]);
+  await Promise.all([waitForSocketConnection(page), openApp(page, account, '/profile')]);
+  await expect(page.getByText(/^0\s*Followers$/)).toBeVisible();
+
+  await follower.api.post(`/users/${account.id}/follow`);
+
+  await expect(page.getByText(/^1\s*Follower$/)).toBeVisible();
 });

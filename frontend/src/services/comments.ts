@@ -3,7 +3,7 @@ import type { CommentPage, CommentRequest, CommentResponse } from './generated/s
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 import { updateCachedPost } from './posts';
 
-function adjustCommentCount(postId: string, delta: number) {
+export function adjustCommentCount(postId: string, delta: number) {
   return updateCachedPost(postId, (post) => {
     post.commentCount += delta;
   });
