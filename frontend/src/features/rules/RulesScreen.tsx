@@ -51,7 +51,12 @@ export function RulesScreen() {
           </PanelSection>
         ))}
         <PanelSection title={t('rules.supportSection')}>
-          <ExternalLinkRow icon="call-outline" label={t('rules.lifeline')} detail="988" url="tel:988" />
+          <ExternalLinkRow
+            icon="call-outline"
+            label={t('rules.lifeline')}
+            detail={t('rules.lifelineNumber')}
+            url={`tel:${t('rules.lifelineNumber')}`}
+          />
           <ExternalLinkRow
             icon="globe-outline"
             label={t('rules.helplineDirectory')}

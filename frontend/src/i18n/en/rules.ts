@@ -29,6 +29,7 @@ export const rules = {
   },
   supportSection: 'Need someone to talk to?',
   lifeline: 'Call or text the US crisis line',
+  lifelineNumber: '988',
   helplineDirectory: 'Find a helpline near you',
   contactSection: 'Questions and appeals',
   contact: 'Email the Penlight team',

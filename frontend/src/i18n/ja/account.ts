@@ -10,7 +10,7 @@ export const account = {
   deletionHeading: '削除する前に',
   deletionIntroduction: '@{{handle}} を削除すると、次のようになります。',
   immediateSection: 'リクエストの直後',
-  graceSection_other: '{{count}}日間',
+  graceSection_other: '{{count}}日以内',
   purgeSection: '{{date}}',
   deletionEffects: {
     sessions: {
@@ -18,8 +18,9 @@ export const account = {
       description: 'この端末の下書きと未送信のメッセージは消去され、進行中の生成は止まります。',
     },
     content: {
-      title: '作品が誰にも見えなくなります',
-      description: 'プロフィール、投稿、メッセージは非表示になり、ホスト中のルームは他のメンバーに引き継がれます。',
+      title: '作品が非表示になります',
+      description:
+        'プロフィール、投稿、メッセージは誰にも見えなくなり、ホストをしているルームはほかのメンバーに引き継がれます。',
     },
     cancellation: {
       title: 'あとから取り消せます',

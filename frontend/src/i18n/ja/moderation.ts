@@ -32,9 +32,9 @@ export const moderation = {
   sentTitle: '報告を受け付けました',
   sentDescription: 'ありがとうございます。モデレーターがコミュニティルールに沿って確認します。',
   selfHarmHelp:
-    '今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。相談窓口は findahelpline.com で探せます（米国は988）。',
+    '今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。相談窓口は findahelpline.com で探せます。',
 
-  queueTitle: '報告キュー',
+  queueTitle: '報告一覧',
   emptyTitle: 'すべて対応済みです',
   emptyDescription: '確認待ちの報告はありません。',
   refresh: '更新する',
