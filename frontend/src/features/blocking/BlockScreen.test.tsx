@@ -19,6 +19,7 @@ test('shows the error of a failed request', async () => {
   const { httpClient } = await renderBlockScreen();
   httpClient.stubError('POST /users/:id/block', 503, 'service_unavailable');
 
+  // With userEvent the store update occurs outside act, where the fake timers never run React's scheduler.
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Block' })));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
