@@ -4,7 +4,7 @@ export const common = {
   cancel: 'キャンセル',
   close: '閉じる',
   delete: '削除',
-  dismiss: 'シートを閉じる',
+  dismiss: '閉じる',
   done: '完了',
   edit: '編集',
   goBack: '前の画面へ',

@@ -11,7 +11,7 @@ export const errors = {
   invalid_sign_in_code: 'コードが違うか、有効期限が切れています。確認するか、再送信してください。',
   handle_taken: 'このユーザー名はすでに使われています',
   account_suspended: 'このアカウントは利用停止中です',
-  deletion_pending: 'このアカウントは削除待ちです',
+  deletion_pending: 'このアカウントは削除の手続き中です',
   media_too_large: 'ファイルが大きすぎます。画像は10MB、動画は50MBまでです。',
   media_resolution_too_high: '画像が大きすぎます。5,000万画素以下のものを選んでください。',
   media_unsupported: 'JPEG・PNG・WebPの画像を選んでください。動画が使える場所ではMP4・MOVも選べます。',

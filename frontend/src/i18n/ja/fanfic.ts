@@ -90,7 +90,7 @@ export const fanfic = {
     title: '小説',
     newStory: '新しい小説',
     noText: '本文はまだありません',
-    options: '{{title}}のオプション',
+    options: '{{title}}のメニュー',
     emptyTitle: '小説はまだありません',
     emptyDescription: '推しやキャラクターの物語を書いてみましょう。行き詰まったらAIが続きを書いてくれます。',
     write: '小説を書く',

@@ -2,7 +2,7 @@ export const navigation = {
   tabs: { index: 'ホーム', characters: 'キャラ', party: 'パーティー', profile: 'マイページ' },
   create: 'つくる',
   createMenu: {
-    oc: { title: '新しいOC', description: '姿、声、物語' },
+    oc: { title: '新しいキャラ', description: '見た目や性格' },
     image: { title: '画像を生成', description: '衣装やシーン' },
     video: { title: '動画を生成', description: '最長8秒' },
     card: { title: 'キャラカード', description: '集めたくなる1枚' },

@@ -15,7 +15,7 @@ export const ocs = {
     backstory: '生い立ち',
     speakingStyle: '話し方',
     greeting: '最初のあいさつ',
-    proactiveEnabled: 'キャラからの連絡',
+    proactiveEnabled: 'キャラからのメッセージ',
     visibility: '公開設定',
   },
   list: {
@@ -70,7 +70,7 @@ export const ocs = {
       speakingStyle: 'おっとり？ それとも早口でいたずら好き？',
       greeting: '*手を振る* あ、やっと来た！',
     },
-    greetingHint: '任意。チャットの最初のひとことです。しぐさは *アスタリスク* で囲みます。',
+    greetingHint: '任意。チャットの最初のひとことです。動作は *アスタリスク* で囲みます。',
     proactiveHint: '留守のあいだにメッセージが届きます。夜間は届きません。',
     visibilityHints: {
       private: 'このキャラはあなたにだけ表示されます。',
