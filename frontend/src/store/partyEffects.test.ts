@@ -87,6 +87,17 @@ test('100 missed messages are added once and in order, although the last one is 
   expect(getSequenceNumbers()).toEqual(messages.map((message) => message.sequenceNumber).reverse());
 });
 
+test('a missed message is fetched although a later one was published', async () => {
+  await loadHistory(2, 1);
+  publishMessages(4);
+  const laterMessages = [buildPartyMessage(3), buildPartyMessage(4)];
+  httpClient.stubResponse('GET /rooms/room-1/messages/after/message-2', buildPage(laterMessages));
+
+  await store.dispatch(fetchMissedMessages('room-1'));
+
+  expect(getSequenceNumbers()).toEqual([4, 3, 2, 1]);
+});
+
 test('the history reloads when the missed messages cannot be fetched', async () => {
   await loadHistory(1);
   httpClient.stubError('GET /rooms/room-1/messages/after/:id', 404, 'not_found');

@@ -40,11 +40,16 @@ export function invalidateRoomMessages(roomId: string) {
   return invalidateTags([{ type: 'RoomMessage', id: roomId }]);
 }
 
-/** Fetches every message after the newest cached one. Dispatch it on connection, before any event can arrive. */
+/** Returns the message before the oldest sequence gap, or else the newest one. `messages` is newest first. */
+function findLastContiguousMessage(messages: PartyMessageResponse[]): PartyMessageResponse | undefined {
+  return messages.findLast(({ sequenceNumber }, index) => messages[index - 1]?.sequenceNumber !== sequenceNumber + 1);
+}
+
+/** Fetches every message that the newest cached page lacks. Dispatch it when the socket connects. */
 export function fetchMissedMessages(roomId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const { data, isSuccess } = listRoomMessages.select(roomId)(getState());
-    let messageId = data?.pages[0]?.items[0]?.id ?? null;
+    let messageId = findLastContiguousMessage(data?.pages[0]?.items ?? [])?.id ?? null;
     // A cache that failed to revalidate may have older gaps, and a pending request may replace the page cursors.
     if (!isSuccess || !messageId) return void dispatch(invalidateRoomMessages(roomId));
 
