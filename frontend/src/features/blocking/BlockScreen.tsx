@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -7,6 +7,7 @@ import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { InfoRow } from '@/components/InfoRow';
 import { SheetSurface } from '@/components/overlays/SheetSurface';
 import { useToast } from '@/components/overlays/useToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useSetUserBlockMutation } from '@/services/blocks';
 import { navigateBack } from '@/utils/navigation';
 
@@ -19,7 +20,7 @@ const EFFECTS = [
 export function BlockScreen() {
   const { t } = useTranslation();
   const { userId, handle } = useLocalSearchParams<{ userId: string; handle: string }>();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const [setUserBlock, { isLoading, error }] = useSetUserBlockMutation();
 
@@ -27,8 +28,7 @@ export function BlockScreen() {
     const result = await setUserBlock({ userId, isBlocked: true });
     if (result.error) return;
     showToast(t('blocking.blocked', { handle }));
-    // The user may have closed the sheet during the request.
-    if (navigation.isFocused()) navigateBack();
+    closeScreen();
   }
 
   return (

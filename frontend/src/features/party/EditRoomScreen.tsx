@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { useUpdateRoomMutation } from '@/services/partyRooms';
-import { navigateBack } from '@/utils/navigation';
 
 import { RoomForm } from './components/RoomForm';
 import { RoomSubscreen } from './components/RoomSubscreen';
@@ -10,11 +10,12 @@ import { RoomSubscreen } from './components/RoomSubscreen';
 export function EditRoomScreen() {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const closeScreen = useCloseScreen();
   const [updateRoom] = useUpdateRoomMutation();
 
   function closeEditor(): void {
     showToast(t('party.form.saved'));
-    navigateBack();
+    closeScreen();
   }
 
   return (
