@@ -3,7 +3,7 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/** Shared by the production project and the development project in dev/. */
+/** Shared by both Expo projects. Run Expo from this directory: Tailwind reads its config from the working directory. */
 module.exports = function createMetroConfig(projectRoot) {
   return withNativeWind(getDefaultConfig(projectRoot), {
     input: path.join(__dirname, 'src/global.css'),

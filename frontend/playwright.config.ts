@@ -12,9 +12,8 @@ const servers = [
   },
   {
     name: 'App',
-    cwd: 'dev',
     // --clear is needed because Metro caches the inlined value of EXPO_PUBLIC_API_URL.
-    command: `expo export --clear --platform web && serve --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT} dist`,
+    command: `expo export --clear --platform web --output-dir dist dev && serve --single --no-clipboard --listen tcp://127.0.0.1:${APP_PORT} dev/dist`,
     env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', NO_UPDATE_CHECK: '1' },
     port: APP_PORT,
     timeout: 900_000,
