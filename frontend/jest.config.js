@@ -16,7 +16,8 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   preset: 'jest-expo',
   resolver: 'react-native-worklets/jest/resolver',
-  fakeTimers: { enableGlobally: true },
+  // React schedules updates made outside act with setImmediate.
+  fakeTimers: { enableGlobally: true, doNotFake: ['setImmediate'] },
   testMatch: ['**/*.test.ts?(x)'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.tsx'],
   // The package's `require` export names a file that it does not ship.

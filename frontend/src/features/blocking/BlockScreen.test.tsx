@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { renderScreen } from '@test/renderScreen';
 
@@ -16,11 +16,10 @@ test('closes after blocking the user', async () => {
 });
 
 test('shows the error of a failed request', async () => {
-  const { httpClient } = await renderBlockScreen();
+  const { user, httpClient } = await renderBlockScreen();
   httpClient.stubError('POST /users/:id/block', 503, 'service_unavailable');
 
-  // With userEvent the store update occurs outside act, where the fake timers never run React's scheduler.
-  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Block' })));
+  await user.press(screen.getByRole('button', { name: 'Block' }));
 
   expect(await screen.findByText(/having trouble/)).toBeOnTheScreen();
 });
