@@ -37,7 +37,10 @@ module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'editor/build', 'src/services/generated', 'test-results']),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: { project: path.join(__dirname, 'tsconfig.json') } } },
+    settings: {
+      'import/internal-regex': '^@(assets|editor|test)?/',
+      'import/resolver': { typescript: { project: path.join(__dirname, 'tsconfig.json') } },
+    },
     rules: {
       'import/order': [
         'error',

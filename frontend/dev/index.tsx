@@ -1,11 +1,12 @@
 import '@expo/metro-runtime';
 
-import { AppRoot } from '@/AppRoot';
-import type { Integrations } from '@/integrations/Integrations';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Suspense, use } from 'react';
 import { Platform } from 'react-native';
+
+import { AppRoot } from '@/AppRoot';
+import type { Integrations } from '@/integrations/Integrations';
 
 import { PushBanner } from './standIns/PushBanner';
 

@@ -7,7 +7,7 @@ import { useEffect, useState } from 'react';
 
 import { FONT_ASSETS } from '@/constants/fontAssets';
 import type { Integrations } from '@/integrations/Integrations';
-import { runSessionLifecycle } from '@/store/sessionLifecycle';
+import { runSessionLifecycle } from '@/store/account/sessionLifecycle';
 import type { AppStore } from '@/store/types';
 
 import { AppProviders } from './AppProviders';

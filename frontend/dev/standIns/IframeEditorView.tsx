@@ -1,6 +1,6 @@
-import type { EditorViewProps } from '@/integrations/EditorView';
 import { useEffect, useImperativeHandle, useRef, type Ref } from 'react';
 
+import type { EditorViewProps } from '@/integrations/EditorView';
 
 const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView = { postMessage: (data) => parent.postMessage(data) }</script>';

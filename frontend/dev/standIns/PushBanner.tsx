@@ -1,9 +1,10 @@
-import { AppText } from '@/components/AppText';
-import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/theme';
-import type { PushMessage } from '@/integrations/pushService';
 import { useEffect, useState } from 'react';
 import { DeviceEventEmitter, Image, Pressable, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/AppText';
+import { FLOATING_SHADOW, THEME_COLORS } from '@/constants/theme';
+import type { PushMessage } from '@/integrations/pushService';
 
 import { PUSH_DISPLAY_EVENT, PUSH_OPEN_EVENT } from './consolePushService';
 

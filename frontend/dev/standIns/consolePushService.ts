@@ -1,6 +1,7 @@
+import { DeviceEventEmitter } from 'react-native';
+
 import type { PushService } from '@/integrations/pushService';
 import type { RealtimeClient } from '@/integrations/realtimeClient';
-import { DeviceEventEmitter } from 'react-native';
 
 /** The payload is the displayed PushMessage, or null to remove it. */
 export const PUSH_DISPLAY_EVENT = 'pushDisplay';

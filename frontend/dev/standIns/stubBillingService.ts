@@ -1,7 +1,7 @@
+import { randomUUID } from 'expo-crypto';
 
 import type { BillingService, StoreProduct } from '@/integrations/billingService';
 import type { Receipt } from '@/services/generated/schema';
-import { randomUUID } from 'expo-crypto';
 
 const PRODUCTS: StoreProduct[] = [
   { id: 'credits_20', displayPrice: '$1.99' },

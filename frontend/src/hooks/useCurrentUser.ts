@@ -1,5 +1,5 @@
 import type { MeResponse } from '@/services/generated/schema';
-import { selectCurrentUser } from '@/store/currentUser';
+import { selectCurrentUser } from '@/store/account/currentUser';
 
 import { useAppSelector } from './useAppStore';
 

@@ -1,4 +1,4 @@
-import { selectIsOnline } from '@/store/connectivity';
+import { selectIsOnline } from '@/store/network/connectivity';
 
 import { useAppSelector } from './useAppStore';
 

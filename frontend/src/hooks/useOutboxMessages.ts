@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 
-import { selectOutbox, type OutboxMessage } from '@/store/outbox';
+import { selectOutbox, type OutboxMessage } from '@/store/outbox/outbox';
 
 import { useAppSelector } from './useAppStore';
 

@@ -1,14 +1,14 @@
-import { maintainAccount } from './accountEffects';
-import { persistApiCache } from './apiCachePersistence';
-import { monitorConnectivity } from './connectivityEffects';
-import { autosaveFanficDrafts, persistFanficDrafts } from './fanficDraftEffects';
+import { maintainAccount } from './account/accountEffects';
+import { autosaveFanficDrafts, persistFanficDrafts } from './fanfic/fanficDraftEffects';
 import { synchronizeGenJobs } from './genJobEffects';
 import { applyLanguagePreference } from './languageEffects';
+import { persistApiCache } from './network/apiCachePersistence';
+import { monitorConnectivity } from './network/connectivityEffects';
+import { maintainRealtimeConnection } from './network/realtimeEffects';
 import { synchronizeNotifications } from './notificationEffects';
-import { synchronizeOcList } from './ocEffects';
-import { deliverOutbox } from './outboxEffects';
-import { applyPartyEvents } from './partyEffects';
-import { maintainRealtimeConnection } from './realtimeEffects';
+import { synchronizeOcList } from './oc-chat/ocEffects';
+import { deliverOutbox } from './outbox/outboxEffects';
+import { applyPartyEvents } from './party/partyEffects';
 import type { StoreEffect } from './types';
 
 /** Run whether or not a user is signed in. */

@@ -8,7 +8,7 @@ import { flattenPages } from '@/services/pagination';
 import { isGenJobActive } from '@/utils/genJobs';
 import { startInterval } from '@/utils/subscriptions';
 
-import { selectIsOnline } from './connectivity';
+import { selectIsOnline } from './network/connectivity';
 import type { RootState } from './rootReducer';
 import type { AppThunk, StoreEffect } from './types';
 

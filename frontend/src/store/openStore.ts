@@ -6,10 +6,10 @@ import { api } from '@/services/api';
 import type { MeResponse } from '@/services/generated/schema';
 import { decodeAccessToken } from '@/utils/accessTokens';
 
-import { createAccountStorage } from './accountStorage';
-import { restoreApiCache } from './apiCachePersistence';
-import { currentUserReceived } from './currentUser';
+import { createAccountStorage } from './account/accountStorage';
+import { currentUserReceived } from './account/currentUser';
 import { ACCOUNT_EFFECTS, DEVICE_EFFECTS } from './effects';
+import { restoreApiCache } from './network/apiCachePersistence';
 import { preferencesSlice } from './preferences';
 import { PERSISTED_SLICE_NAMES, rootReducer, type RootState } from './rootReducer';
 import type { AppStore, EffectContext, ThunkExtra } from './types';

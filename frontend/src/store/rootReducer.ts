@@ -2,16 +2,16 @@ import { combineSlices } from '@reduxjs/toolkit';
 
 import { api } from '@/services/api';
 
-import { breakReminderSlice } from './breakReminder';
-import { composerDraftsSlice } from './composerDrafts';
-import { connectivitySlice } from './connectivity';
-import { currentUserSlice } from './currentUser';
-import { fanficDraftsSlice } from './fanficDrafts';
-import { ocRegenerationsSlice } from './ocRegenerations';
-import { outboxSlice } from './outbox';
-import { partyPersonasSlice } from './partyPersonas';
+import { currentUserSlice } from './account/currentUser';
+import { sessionSlice } from './account/session';
+import { fanficDraftsSlice } from './fanfic/fanficDrafts';
+import { connectivitySlice } from './network/connectivity';
+import { breakReminderSlice } from './oc-chat/breakReminder';
+import { ocRegenerationsSlice } from './oc-chat/ocRegenerations';
+import { composerDraftsSlice } from './outbox/composerDrafts';
+import { outboxSlice } from './outbox/outbox';
+import { partyPersonasSlice } from './party/partyPersonas';
 import { preferencesSlice } from './preferences';
-import { sessionSlice } from './session';
 
 export const rootReducer = combineSlices(
   api,

@@ -3,7 +3,7 @@ import type { Store, ThunkAction, ThunkDispatch, TypedStartListening, UnknownAct
 import type { Integrations } from '@/integrations/Integrations';
 import type { Unsubscribe } from '@/utils/subscriptions';
 
-import type { AccountStorage } from './accountStorage';
+import type { AccountStorage } from './account/accountStorage';
 import type { RootState } from './rootReducer';
 
 export type ThunkExtra = { integrations: Integrations; accountStorage: AccountStorage };

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { signedOut } from '@/store/session';
-import { syncBeforeSignOut } from '@/store/unsyncedData';
+import { signedOut } from '@/store/account/session';
+import { syncBeforeSignOut } from '@/store/account/unsyncedData';
 
 import { useDialogs } from '../overlays/useDialogs';
 

@@ -5,9 +5,9 @@ import { View, type TextInput } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { getErrorMessage } from '@/services/errorMessages';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
-import { submitDraft } from '@/store/composerCommands';
-import { draftChanged, editCancelled, selectComposerDraft } from '@/store/composerDrafts';
-import type { MessageDestination } from '@/store/outbox';
+import { submitDraft } from '@/store/outbox/composerCommands';
+import { draftChanged, editCancelled, selectComposerDraft } from '@/store/outbox/composerDrafts';
+import type { MessageDestination } from '@/store/outbox/outbox';
 import { playLightHaptic } from '@/utils/haptics';
 import { countCharacters } from '@/utils/textValidation';
 

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { getErrorMessage } from '@/services/errorMessages';
-import { returnToComposer } from '@/store/composerCommands';
-import { conversationRetried, messageDequeued, type OutboxMessage } from '@/store/outbox';
+import { returnToComposer } from '@/store/outbox/composerCommands';
+import { conversationRetried, messageDequeued, type OutboxMessage } from '@/store/outbox/outbox';
 
 import { AppText } from '../AppText';
 import { Chip } from '../Chip';

@@ -5,7 +5,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { ROOM_COVER_IMAGES } from '@/constants/roomCovers';
 import type { PartyRoomCover } from '@/services/generated/schema';
 
-
 type Props = Pick<ViewProps, 'className' | 'children'> & { cover: PartyRoomCover };
 
 /** `className` sets the size. `children` are drawn on top of the image. */

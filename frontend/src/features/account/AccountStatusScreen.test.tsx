@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { selectIsAccountActive } from '@/store/currentUser';
+import { selectIsAccountActive } from '@/store/account/currentUser';
 import { createIntegrationsWithPolicy, POLICY } from '@test/factories/policy';
 import { buildMe } from '@test/factories/users';
 import { renderScreen } from '@test/renderScreen';

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { sessionExpired } from '@/services/actions';
-import { selectIsSignedIn } from '@/store/session';
+import { selectIsSignedIn } from '@/store/account/session';
 import { createIntegrationsWithPolicy } from '@test/factories/policy';
 import { buildMe, CURRENT_USER_ID } from '@test/factories/users';
 import { renderScreen } from '@test/renderScreen';

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
-import { draftEdited } from '@/store/fanficDrafts';
+import { draftEdited } from '@/store/fanfic/fanficDrafts';
 import { changeAppState } from '@test/appState';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildFanfic, buildSaveResponse } from '@test/factories/fanfics';

@@ -4,7 +4,7 @@ import { useLayoutEffect, useState } from 'react';
 import { Screen } from '@/components/screen/Screen';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { FanficResponse } from '@/services/generated/schema';
-import { fanficOpened } from '@/store/fanficDrafts';
+import { fanficOpened } from '@/store/fanfic/fanficDrafts';
 
 import { FanficLoader } from './components/FanficLoader';
 

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { draftEdited, fanficOpened } from '@/store/fanficDrafts';
+import { draftEdited, fanficOpened } from '@/store/fanfic/fanficDrafts';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildFanfic } from '@test/factories/fanfics';
 import { buildPage } from '@test/factories/pages';

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/states/EmptyState';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useListFanficsInfiniteQuery } from '@/services/fanfics';
-import { selectDraftsById } from '@/store/fanficDrafts';
+import { selectDraftsById } from '@/store/fanfic/fanficDrafts';
 
 import { ConflictNotice } from './components/ConflictNotice';
 import { StoryRow } from './components/StoryRow';

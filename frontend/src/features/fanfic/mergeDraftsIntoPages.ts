@@ -1,5 +1,5 @@
 import type { FanficPage } from '@/services/generated/schema';
-import { isDraftSynced, type FanficDraft } from '@/store/fanficDrafts';
+import { isDraftSynced, type FanficDraft } from '@/store/fanfic/fanficDrafts';
 
 type FanficPages = { pages: FanficPage[] } | undefined;
 

@@ -7,8 +7,8 @@ import { useStreamedText } from '@/hooks/useStreamedText';
 import { isApiError, type ApiError } from '@/integrations/apiResult';
 import { useContinueFanficMutation } from '@/services/fanfics';
 import { useStopTextStreamMutation } from '@/services/textStreams';
-import type { FanficDraft } from '@/store/fanficDrafts';
-import { syncDraft } from '@/store/fanficDraftThunks';
+import type { FanficDraft } from '@/store/fanfic/fanficDrafts';
+import { syncDraft } from '@/store/fanfic/fanficDraftThunks';
 import { playLightHaptic } from '@/utils/haptics';
 
 import type { PageChannel } from './pageChannel';

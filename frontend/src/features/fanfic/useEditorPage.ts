@@ -19,7 +19,7 @@ import { useWindowDimensions } from 'react-native';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
-import { draftEdited, type FanficDraft } from '@/store/fanficDrafts';
+import { draftEdited, type FanficDraft } from '@/store/fanfic/fanficDrafts';
 import { buildEditorHtml } from '@editor/buildEditorHtml';
 import { STORY_LIMITS, type PageTheme } from '@editor/protocol';
 

@@ -5,7 +5,7 @@ import { DialogProvider } from '@/components/overlays/DialogProvider';
 import { THEME_COLORS } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useTheme } from '@/hooks/useTheme';
-import { selectCurrentUser } from '@/store/currentUser';
+import { selectCurrentUser } from '@/store/account/currentUser';
 
 import { AccountLoadingScreen } from './AccountLoadingScreen';
 import { selectAccessLevel } from './selectAccessLevel';

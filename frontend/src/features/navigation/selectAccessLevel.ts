@@ -1,6 +1,6 @@
-import { selectCurrentUser, selectIsAccountActive } from '@/store/currentUser';
+import { selectCurrentUser, selectIsAccountActive } from '@/store/account/currentUser';
+import { selectIsSignedIn } from '@/store/account/session';
 import type { RootState } from '@/store/rootReducer';
-import { selectIsSignedIn } from '@/store/session';
 
 type AccessLevel = 'signedOut' | 'unknown' | 'restricted' | 'profileIncomplete' | 'full';
 

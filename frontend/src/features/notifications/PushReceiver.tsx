@@ -8,7 +8,7 @@ import { isPushTargetDisplayed } from '@/hooks/useDisplayedPushTarget';
 import { useIntegrations } from '@/hooks/useIntegrations';
 import type { NotificationResponse } from '@/services/generated/schema';
 import { useMarkNotificationsReadMutation } from '@/services/notifications';
-import { selectAccessToken } from '@/store/session';
+import { selectAccessToken } from '@/store/account/session';
 
 import { getNotificationText, getTargetPath } from './notificationContent';
 import { useOpenNotification } from './useOpenNotification';

@@ -1,8 +1,8 @@
 import type { MessageListRow } from '@/components/chat/messageListItems';
 import type { GenJobResponse, OcMessageResponse } from '@/services/generated/schema';
-import { listExchangeIds } from '@/store/ocMessageCache';
-import type { OcRegeneration } from '@/store/ocRegenerations';
-import type { OutboxMessage } from '@/store/outbox';
+import { listExchangeIds } from '@/store/oc-chat/ocMessageCache';
+import type { OcRegeneration } from '@/store/oc-chat/ocRegenerations';
+import type { OutboxMessage } from '@/store/outbox/outbox';
 
 export type ChatRow = MessageListRow &
   (

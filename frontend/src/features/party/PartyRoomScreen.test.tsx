@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { personaSelected } from '@/store/partyPersonas';
+import { personaSelected } from '@/store/party/partyPersonas';
 import { changeAppState } from '@test/appState';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildOcListItem, buildOcSummary } from '@test/factories/ocs';

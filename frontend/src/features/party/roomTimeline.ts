@@ -2,7 +2,7 @@ import { differenceInMinutes, isAfter } from 'date-fns';
 
 import type { MessageListRow } from '@/components/chat/messageListItems';
 import type { PartyMessageResponse, PartyReadEvent } from '@/services/generated/schema';
-import type { OutboxMessage } from '@/store/outbox';
+import type { OutboxMessage } from '@/store/outbox/outbox';
 
 const MAX_GROUP_GAP_MINUTES = 5;
 

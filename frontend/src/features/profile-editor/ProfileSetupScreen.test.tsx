@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { selectIsSignedIn } from '@/store/session';
+import { selectIsSignedIn } from '@/store/account/session';
 import { renderScreen } from '@test/renderScreen';
 
 import { ProfileSetupScreen } from './ProfileSetupScreen';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Screen } from '@/components/screen/Screen';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { signedOut } from '@/store/session';
+import { signedOut } from '@/store/account/session';
 
 import { ProfileForm } from './components/ProfileForm';
 

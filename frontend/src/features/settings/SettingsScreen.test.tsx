@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
-import { selectIsSignedIn } from '@/store/session';
+import { selectIsSignedIn } from '@/store/account/session';
 import { changeAppState } from '@test/appState';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { renderScreen } from '@test/renderScreen';

@@ -19,7 +19,6 @@ import { formatNumber } from '@/utils/formatNumbers';
 import { NotificationSettings } from './components/NotificationSettings';
 import { LANGUAGE_NAMES } from './languageNames';
 
-
 export function SettingsScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();

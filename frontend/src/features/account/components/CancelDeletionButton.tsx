@@ -5,7 +5,7 @@ import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useCancelAccountDeletionMutation } from '@/services/accountDeletion';
-import { currentUserReceived } from '@/store/currentUser';
+import { currentUserReceived } from '@/store/account/currentUser';
 
 export function CancelDeletionButton() {
   const { t } = useTranslation();

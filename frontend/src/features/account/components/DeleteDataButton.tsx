@@ -8,7 +8,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRequestAccountDeletionMutation } from '@/services/accountDeletion';
 import type { PolicyResponse } from '@/services/generated/schema';
-import { eraseDeviceData } from '@/store/eraseDeviceData';
+import { eraseDeviceData } from '@/store/account/eraseDeviceData';
 
 import { formatPurgeDate } from '../formatPurgeDate';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { conflictDismissed, type FanficDraft } from '@/store/fanficDrafts';
+import { conflictDismissed, type FanficDraft } from '@/store/fanfic/fanficDrafts';
 
 /** Renders nothing unless a save of `draft` conflicted with another device. */
 export function ConflictNotice({ draft }: { draft: FanficDraft }) {

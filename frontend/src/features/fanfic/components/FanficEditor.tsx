@@ -13,7 +13,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIntegrations } from '@/hooks/useIntegrations';
 import { useTheme } from '@/hooks/useTheme';
-import { draftEdited, type FanficDraft } from '@/store/fanficDrafts';
+import { draftEdited, type FanficDraft } from '@/store/fanfic/fanficDrafts';
 
 import { useContinuation } from '../useContinuation';
 import { useEditorPage } from '../useEditorPage';

@@ -9,8 +9,8 @@ import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { SkeletonBlock } from '@/components/states/Skeleton';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { selectAreDraftsRestored, selectDraft } from '@/store/fanficDrafts';
-import { refreshDraft, syncAllDrafts } from '@/store/fanficDraftThunks';
+import { selectAreDraftsRestored, selectDraft } from '@/store/fanfic/fanficDrafts';
+import { refreshDraft, syncAllDrafts } from '@/store/fanfic/fanficDraftThunks';
 import { onAppForeground } from '@/utils/subscriptions';
 
 import { FanficEditor } from './FanficEditor';

@@ -7,8 +7,8 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import type { FanficDraft } from '@/store/fanficDrafts';
-import { publishDraft } from '@/store/fanficDraftThunks';
+import type { FanficDraft } from '@/store/fanfic/fanficDrafts';
+import { publishDraft } from '@/store/fanfic/fanficDraftThunks';
 
 import type { Continuation } from '../useContinuation';
 import type { EditorPage } from '../useEditorPage';

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import type { ColorToken } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { isDraftSynced, selectHasDraftStorageFailed, type FanficDraft } from '@/store/fanficDrafts';
+import { isDraftSynced, selectHasDraftStorageFailed, type FanficDraft } from '@/store/fanfic/fanficDrafts';
 
 const STATUS_STYLES = {
   new: { icon: 'create-outline', color: 'muted' },

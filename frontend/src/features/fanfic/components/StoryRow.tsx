@@ -14,7 +14,7 @@ import { Panel } from '@/components/Panel';
 import { BRAND_GRADIENT, type ColorToken } from '@/constants/theme';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { FanficListItem } from '@/services/generated/schema';
-import { deleteFanficAndDraft } from '@/store/fanficDraftThunks';
+import { deleteFanficAndDraft } from '@/store/fanfic/fanficDraftThunks';
 import { formatRelativeTime } from '@/utils/formatDates';
 
 import { usePublishedStoryActions } from '../usePublishedStoryActions';

@@ -7,7 +7,7 @@ import { IconTile } from '@/components/IconTile';
 import { Panel } from '@/components/Panel';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { breakReminderDismissed, selectIsBreakReminderDue } from '@/store/breakReminder';
+import { breakReminderDismissed, selectIsBreakReminderDue } from '@/store/oc-chat/breakReminder';
 
 const CLOCK_INTERVAL_MS = 60_000;
 

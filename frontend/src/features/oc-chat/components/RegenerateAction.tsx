@@ -4,7 +4,7 @@ import { MessageAction } from '@/components/chat/MessageAction';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { regenerateOcReply } from '@/store/ocChatRequests';
+import { regenerateOcReply } from '@/store/oc-chat/ocChatRequests';
 
 /** `message` is the latest of its chat: a reply to regenerate, or a message of the user that has no reply. */
 export function RegenerateAction({ message }: { message: OcMessageResponse }) {

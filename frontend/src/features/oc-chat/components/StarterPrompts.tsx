@@ -4,8 +4,8 @@ import { Pressable, View } from 'react-native';
 import { MessageText } from '@/components/chat/MessageText';
 import { Icon } from '@/components/Icon';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { submitDraft } from '@/store/composerCommands';
-import { draftChanged, selectComposerDraft } from '@/store/composerDrafts';
+import { submitDraft } from '@/store/outbox/composerCommands';
+import { draftChanged, selectComposerDraft } from '@/store/outbox/composerDrafts';
 import { playLightHaptic } from '@/utils/haptics';
 
 const STARTER_KEYS = ['introduction', 'day', 'adventure'] as const;

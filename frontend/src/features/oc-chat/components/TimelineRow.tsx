@@ -5,7 +5,7 @@ import { GenJobCard } from '@/components/genJobs/GenJobCard';
 import { SupportCard } from '@/components/SupportCard';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { draftChanged } from '@/store/composerDrafts';
+import { draftChanged } from '@/store/outbox/composerDrafts';
 
 import type { ChatRow } from '../chatTimeline';
 import { ReplyBubble } from './ReplyBubble';

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { switchOcReplyVersion } from '@/store/ocChatRequests';
+import { switchOcReplyVersion } from '@/store/oc-chat/ocChatRequests';
 
 export function VersionSwitcher({ message }: { message: OcMessageResponse }) {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { OcSummary } from '@/services/generated/schema';
-import { clearOcChat } from '@/store/ocChatRequests';
-import { conversationDiscarded } from '@/store/outbox';
+import { clearOcChat } from '@/store/oc-chat/ocChatRequests';
+import { conversationDiscarded } from '@/store/outbox/outbox';
 
 /** Returns the function that opens the header's menu. */
 export function useChatMenu({ id, name }: OcSummary): () => void {

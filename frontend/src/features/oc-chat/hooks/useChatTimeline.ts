@@ -4,8 +4,8 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useChatGenJobs } from '@/hooks/useChatGenJobs';
 import { useOutboxMessages } from '@/hooks/useOutboxMessages';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { selectComposerDraft } from '@/store/composerDrafts';
-import { selectRegeneration } from '@/store/ocRegenerations';
+import { selectRegeneration } from '@/store/oc-chat/ocRegenerations';
+import { selectComposerDraft } from '@/store/outbox/composerDrafts';
 
 import { buildChatTimeline, type ChatRow } from '../chatTimeline';
 

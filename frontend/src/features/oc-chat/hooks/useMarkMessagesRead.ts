@@ -4,7 +4,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useIsScreenActive } from '@/hooks/useIsScreenActive';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { markOcMessagesRead } from '@/store/ocChatRequests';
+import { markOcMessagesRead } from '@/store/oc-chat/ocChatRequests';
 
 /** Marks `messages`, which are oldest first, as read while the user can see them. */
 export function useMarkMessagesRead(ocId: string, messages: OcMessageResponse[]): void {

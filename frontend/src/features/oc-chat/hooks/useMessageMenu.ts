@@ -7,8 +7,8 @@ import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import type { OcMessageResponse } from '@/services/generated/schema';
-import { editStarted } from '@/store/composerDrafts';
-import { deleteOcMessage } from '@/store/ocChatRequests';
+import { deleteOcMessage } from '@/store/oc-chat/ocChatRequests';
+import { editStarted } from '@/store/outbox/composerDrafts';
 
 import { openGenerateScreen } from '../openGenerateScreen';
 

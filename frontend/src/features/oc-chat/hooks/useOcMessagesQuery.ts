@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useIntegrations } from '@/hooks/useIntegrations';
 import { ocMessagesApi, useListOcMessagesInfiniteQuery } from '@/services/ocMessages';
-import { fetchNewestOcMessages } from '@/store/ocChatRequests';
+import { fetchNewestOcMessages } from '@/store/oc-chat/ocChatRequests';
 import { onAppForeground } from '@/utils/subscriptions';
 
 /** Merges new messages into the cache, because a refetch would discard the older pages that the user is reading. */

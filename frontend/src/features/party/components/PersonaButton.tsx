@@ -8,7 +8,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useTheme } from '@/hooks/useTheme';
 import type { OcSummary } from '@/services/generated/schema';
-import { personaSelected } from '@/store/partyPersonas';
+import { personaSelected } from '@/store/party/partyPersonas';
 
 import { PersonaSheet } from './PersonaSheet';
 

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { hasErrorCode } from '@/integrations/apiResult';
 import type { OcSummary, PartyRoomResponse } from '@/services/generated/schema';
 import { useGetOcQuery } from '@/services/ocs';
-import { selectPersona } from '@/store/partyPersonas';
+import { selectPersona } from '@/store/party/partyPersonas';
 
 /** Returns the OC that the user last chose in `room`, unless the server would refuse it. */
 export function usePersona(room: PartyRoomResponse): OcSummary | null {

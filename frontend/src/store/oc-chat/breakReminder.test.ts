@@ -2,8 +2,8 @@ import { createFakeIntegrations } from '@test/createFakeIntegrations';
 import { openTestStore } from '@test/openTestStore';
 
 import { breakReminderDismissed, selectIsBreakReminderDue } from './breakReminder';
-import { submitDraft } from './composerCommands';
-import { draftChanged } from './composerDrafts';
+import { submitDraft } from '../outbox/composerCommands';
+import { draftChanged } from '../outbox/composerDrafts';
 
 function sendMessagesAfter(store, delaysInMinutes) {
   for (const delayInMinutes of delaysInMinutes) {

@@ -9,9 +9,9 @@ import { meApi } from '@/services/me';
 import { decodeAccessToken } from '@/utils/accessTokens';
 import { onAppForeground, startInterval } from '@/utils/subscriptions';
 
-import { hasComeOnline } from './connectivity';
 import { selectAccessToken } from './session';
-import type { AppThunk, StoreEffect } from './types';
+import { hasComeOnline } from '../network/connectivity';
+import type { AppThunk, StoreEffect } from '../types';
 
 const TOKEN_CHECK_INTERVAL_MS = 60_000;
 const RENEWAL_THRESHOLD_DAYS = 23;

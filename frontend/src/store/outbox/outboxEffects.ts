@@ -6,8 +6,6 @@ import { ocsApi } from '@/services/ocs';
 
 import { returnToComposer } from './composerCommands';
 import { draftChanged, selectComposerDraft, selectComposerDraftCount } from './composerDrafts';
-import { hasComeOnline, selectIsOnline } from './connectivity';
-import { sendOcMessage } from './ocChatRequests';
 import {
   attemptFailed,
   attemptStarted,
@@ -21,10 +19,12 @@ import {
   selectSendableMessage,
   type OutboxMessage,
 } from './outbox';
-import { addRoomMessages } from './partyMessageCache';
-import type { RootState } from './rootReducer';
-import { selectIsSignedIn } from './session';
-import type { AppDispatch, AppThunk, StoreEffect } from './types';
+import { selectIsSignedIn } from '../account/session';
+import { hasComeOnline, selectIsOnline } from '../network/connectivity';
+import { sendOcMessage } from '../oc-chat/ocChatRequests';
+import { addRoomMessages } from '../party/partyMessageCache';
+import type { RootState } from '../rootReducer';
+import type { AppDispatch, AppThunk, StoreEffect } from '../types';
 
 const INITIAL_BACKOFF_MS = 1000;
 const MAX_BACKOFF_MS = 8000;

@@ -2,8 +2,8 @@ import { QueryStatus } from '@reduxjs/toolkit/query';
 
 import { apiCacheRestored, type ApiCache } from '@/services/api';
 
-import type { AccountStorage } from './accountStorage';
-import type { AppThunk, StoreEffect } from './types';
+import type { AccountStorage } from '../account/accountStorage';
+import type { AppThunk, StoreEffect } from '../types';
 
 const STORAGE_KEY = 'apiCache';
 const PERSIST_DELAY_MS = 500;

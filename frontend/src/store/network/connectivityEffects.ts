@@ -4,7 +4,7 @@ import { healthApi } from '@/services/health';
 import { startInterval } from '@/utils/subscriptions';
 
 import { hasComeOnline, selectIsOnline } from './connectivity';
-import type { StoreEffect } from './types';
+import type { StoreEffect } from '../types';
 
 const HEALTH_POLL_INTERVAL_MS = 4000;
 

@@ -15,7 +15,7 @@ import {
   upsertMessage,
 } from './ocMessageCache';
 import { regenerationEnded, regenerationStarted } from './ocRegenerations';
-import type { AppThunk } from './types';
+import type { AppThunk } from '../types';
 
 /** Rejects with the ApiError of a failed request. */
 type RequestThunk = AppThunk<Promise<void>>;

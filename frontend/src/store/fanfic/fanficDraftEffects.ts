@@ -1,7 +1,5 @@
 import { onAppBackground, startInterval } from '@/utils/subscriptions';
 
-import type { AccountStorage } from './accountStorage';
-import { hasComeOnline } from './connectivity';
 import {
   draftEdited,
   draftsRestored,
@@ -11,7 +9,9 @@ import {
   type FanficDraft,
 } from './fanficDrafts';
 import { syncAllDrafts } from './fanficDraftThunks';
-import type { StoreEffect } from './types';
+import type { AccountStorage } from '../account/accountStorage';
+import { hasComeOnline } from '../network/connectivity';
+import type { StoreEffect } from '../types';
 
 const STORAGE_KEY_PREFIX = 'fanficDraft:';
 // Synced drafts remain for offline editing. The limit keeps them within Android's 6 MB of storage.

@@ -1,7 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
 import { draftChanged, editStarted, selectComposerDraft } from './composerDrafts';
-import { selectIsOnline } from './connectivity';
 import {
   conversationRetried,
   messageDequeued,
@@ -10,7 +9,8 @@ import {
   selectQueueHead,
   type MessageDestination,
 } from './outbox';
-import type { AppThunk } from './types';
+import { selectIsOnline } from '../network/connectivity';
+import type { AppThunk } from '../types';
 
 /** Moves the composer draft of `destination` to the outbox. */
 export function submitDraft(destination: MessageDestination): AppThunk {

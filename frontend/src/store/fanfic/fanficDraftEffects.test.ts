@@ -5,7 +5,7 @@ import { buildMe } from '@test/factories/users';
 import { openTestStore } from '@test/openTestStore';
 
 import { draftEdited, fanficOpened, selectDraft, selectDraftsById } from './fanficDrafts';
-import { syncBeforeSignOut } from './unsyncedData';
+import { syncBeforeSignOut } from '../account/unsyncedData';
 
 const SAVE_ROUTE = 'PUT /fanfic/:id';
 

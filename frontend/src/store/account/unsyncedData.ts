@@ -1,6 +1,6 @@
-import { syncAllDrafts } from './fanficDraftThunks';
-import { flushOutbox } from './outboxEffects';
-import type { AppThunk } from './types';
+import { syncAllDrafts } from '../fanfic/fanficDraftThunks';
+import { flushOutbox } from '../outbox/outboxEffects';
+import type { AppThunk } from '../types';
 
 /** Each entry tries once to send its local data, and resolves with the number of items that remain unsent. */
 const SYNC_THUNK_CREATORS: (() => AppThunk<Promise<number>>)[] = [syncAllDrafts, flushOutbox];

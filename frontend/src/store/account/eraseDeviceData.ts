@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 
 import type { AccountStorage } from './accountStorage';
 import { signedOut } from './session';
-import type { AppThunk } from './types';
+import type { AppThunk } from '../types';
 
 export async function eraseStorageAndImageCache(accountStorage: AccountStorage): Promise<void> {
   await Promise.all([accountStorage.eraseAll(), Image.clearDiskCache(), Image.clearMemoryCache()]);

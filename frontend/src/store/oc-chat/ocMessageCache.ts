@@ -4,7 +4,7 @@ import type { OcMessagePage, OcMessageResponse } from '@/services/generated/sche
 import { ocMessagesApi } from '@/services/ocMessages';
 import { flattenPages, type Cursor } from '@/services/pagination';
 
-import type { AppThunk } from './types';
+import type { AppThunk } from '../types';
 
 /** Pages, and the messages in each, are ordered newest first. */
 type OcMessages = InfiniteData<OcMessagePage, Cursor>;

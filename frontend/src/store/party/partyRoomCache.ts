@@ -4,8 +4,8 @@ import type { JoinedPartyRoom, JoinedPartyRoomPage, PartyMessageResponse } from 
 import { flattenPages, type Cursor } from '@/services/pagination';
 import { JOINED_ROOMS_TAG, partyRoomsApi } from '@/services/partyRooms';
 
-import { selectCurrentUser } from './currentUser';
-import type { AppThunk } from './types';
+import { selectCurrentUser } from '../account/currentUser';
+import type { AppThunk } from '../types';
 
 type JoinedRooms = InfiniteData<JoinedPartyRoomPage, Cursor>;
 

@@ -2,9 +2,9 @@ import { hasErrorCode } from '@/integrations/apiResult';
 import { fanficsApi } from '@/services/fanfics';
 import type { FanficPublication } from '@/services/generated/schema';
 
-import { selectIsOnline } from './connectivity';
 import { draftRemoved, fanficOpened, isDraftSynced, selectDraft, selectDraftsById } from './fanficDrafts';
-import type { AppThunk } from './types';
+import { selectIsOnline } from '../network/connectivity';
+import type { AppThunk } from '../types';
 
 const { fetchFanfic, saveFanfic, publishFanfic, deleteFanfic } = fanficsApi.endpoints;
 

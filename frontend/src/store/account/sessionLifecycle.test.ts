@@ -10,7 +10,7 @@ import { buildPage } from '@test/factories/pages';
 import { buildAccessToken, buildMe } from '@test/factories/users';
 
 import { selectCurrentUser } from './currentUser';
-import { preferencesChanged, selectPreferences } from './preferences';
+import { preferencesChanged, selectPreferences } from '../preferences';
 import { selectIsSignedIn, signedOut } from './session';
 import { runSessionLifecycle } from './sessionLifecycle';
 

@@ -1,9 +1,9 @@
 import { refetchMountedQueries } from '@/services/api';
 import { meApi } from '@/services/me';
 
-import { selectIsAccountActive } from './currentUser';
-import { selectAccessToken } from './session';
-import type { StoreEffect } from './types';
+import { selectIsAccountActive } from '../account/currentUser';
+import { selectAccessToken } from '../account/session';
+import type { StoreEffect } from '../types';
 
 const HANDSHAKE_RETRY_DELAY_MS = 3000;
 

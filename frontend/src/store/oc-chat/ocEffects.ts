@@ -1,7 +1,7 @@
 import { OC_LIST_TAG, ocsApi } from '@/services/ocs';
 import { onAppForeground } from '@/utils/subscriptions';
 
-import type { StoreEffect } from './types';
+import type { StoreEffect } from '../types';
 
 /** Refetches the last messages and unread counts when a proactive message may have arrived. */
 export const synchronizeOcList: StoreEffect = ({ dispatch, integrations }) => {

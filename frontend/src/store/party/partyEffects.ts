@@ -1,10 +1,10 @@
 import { buildMembershipTags, buildRoomTags, JOINED_ROOMS_TAG, partyRoomsApi } from '@/services/partyRooms';
 
-import { conversationDiscarded } from './outbox';
 import { addRoomMessages, invalidateRoomMessages, removeRoomMessage } from './partyMessageCache';
 import { personaSelected } from './partyPersonas';
 import { recordRoomActivity, updateUnreadCount } from './partyRoomCache';
-import type { StoreEffect } from './types';
+import { conversationDiscarded } from '../outbox/outbox';
+import type { StoreEffect } from '../types';
 
 const { invalidateTags } = partyRoomsApi.util;
 

@@ -10,7 +10,7 @@ import { openTestStore } from '@test/openTestStore';
 import { returnToComposer, submitDraft } from './composerCommands';
 import { draftChanged, selectComposerDraft } from './composerDrafts';
 import { selectOutbox, type MessageDestination } from './outbox';
-import { syncBeforeSignOut } from './unsyncedData';
+import { syncBeforeSignOut } from '../account/unsyncedData';
 
 const SEND_ROUTE = 'POST /oc/:id/messages';
 const REFUSAL = { status: 422, code: 'ai_refused', message: 'Refused' } as const;

@@ -1,7 +1,7 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
 
-import { messageQueued } from './outbox';
+import { messageQueued } from '../outbox/outbox';
 
 const REMINDER_INTERVAL_MS = hoursToMilliseconds(1);
 const MIN_BREAK_MS = minutesToMilliseconds(20);

@@ -4,7 +4,7 @@ import type { PartyMessagePage, PartyMessageResponse } from '@/services/generate
 import type { Cursor } from '@/services/pagination';
 import { partyMessagesApi } from '@/services/partyMessages';
 
-import type { AppThunk } from './types';
+import type { AppThunk } from '../types';
 
 type RoomMessages = InfiniteData<PartyMessagePage, Cursor>;
 

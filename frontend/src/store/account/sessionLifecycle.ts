@@ -6,11 +6,11 @@ import { sessionExpired } from '@/services/actions';
 import { authApi } from '@/services/auth';
 import { decodeAccessToken } from '@/utils/accessTokens';
 
-import { deletePersistedApiCache } from './apiCachePersistence';
 import { eraseStorageAndImageCache } from './eraseDeviceData';
-import { openStore, type Credentials, type StoreHandle } from './openStore';
+import { deletePersistedApiCache } from '../network/apiCachePersistence';
+import { openStore, type Credentials, type StoreHandle } from '../openStore';
 import { signedOut } from './session';
-import type { AppStore } from './types';
+import type { AppStore } from '../types';
 
 const isSignIn = authApi.endpoints.verifySignInCode.matchFulfilled;
 
