@@ -3,4 +3,4 @@ const productionConfig = require('../app.json');
 // Asset paths are relative to the project root, which is one level deeper here.
 const { expo } = JSON.parse(JSON.stringify(productionConfig).replaceAll('./assets/', '../assets/'));
 
-module.exports = { ...expo, platforms: [...expo.platforms, 'web'], web: { favicon: expo.icon } };
+module.exports = { ...expo, platforms: [...expo.platforms, 'web'], web: { favicon: require.resolve(expo.icon) } };

@@ -39,7 +39,7 @@ export function StoriesScreen() {
           <IconButton
             icon="add"
             accessibilityLabel={t('fanfic.library.newStory')}
-            variant="primary"
+            variant="filled"
             onPress={openNewStory}
           />
         }

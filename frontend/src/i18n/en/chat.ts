@@ -37,7 +37,7 @@ export const chat = {
   clear: {
     action: 'Clear chat',
     title: 'Clear your chat with {{name}}?',
-    message: 'Every message will be gone for good. Memories and generated pictures stay.',
+    message: 'Every message, sent or not, will be gone for good. Memories and generated pictures stay.',
     done: 'Chat cleared',
   },
   starters: {

@@ -10,7 +10,7 @@ export const credits = {
     image: '画像',
     video: '動画',
     remaining: '残り {{remainingCount}} / {{dailyLimit}}',
-    price_other: '以降は各{{count}}クレジット',
+    price_other: '以降{{count}}クレジット',
   },
   getMore: 'クレジットを購入',
   buyLabel: '{{creditCount, number}}クレジットを{{displayPrice}}で購入',

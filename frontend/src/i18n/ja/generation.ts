@@ -4,7 +4,7 @@ export const generation = {
   resultCount: { image_other: '画像{{count}}枚', video_other: '動画{{count}}本' },
   queued: '順番待ち',
   running: '生成中',
-  ready: { image: 'シーンができました', video: '動画ができました' },
+  ready: { image: 'シーンが完成', video: '動画が完成' },
   cancelJob: '生成をキャンセル',
   tryAgain: 'もう一度試す',
   offline: 'オフラインです。生成するには接続してください。',

@@ -1,7 +1,7 @@
 export const idols = {
   title: 'アイドル',
   search: 'アイドルを検索',
-  followers_other: 'フォロワー {{formattedCount}}人',
+  followers_other: '{{formattedCount}}フォロワー',
   noMatch: 'アイドルが見つかりません',
   noMatchDescription: '名前を確認するか、一覧から探してみてください。',
   clearSearch: '検索をクリア',

@@ -9,7 +9,7 @@ export const profiles = {
   settings: '設定',
   library: { generations: '生成履歴', cards: 'カード', stories: '小説' },
   staff: { idol_operator: 'アイドルとして投稿', moderator: '報告一覧' },
-  emptyTitle: '公開中の作品はありません',
+  emptyTitle: '作品はまだありません',
   emptyDescription: '{{name}}さんが公開した作品がここに並びます。',
   ownEmptyDescription: '作ったものは、公開するまで自分だけに表示されます。',
   notFound: 'このプロフィールは表示できません',

@@ -45,7 +45,8 @@ export function PublishedWorkGrid({ author, isOwnProfile, children, ...listProps
       }
       emptyState={
         <EmptyState
-          icon="albums-outline"
+          // On the own profile, the library links leave no room for an icon above the tab bar.
+          icon={isOwnProfile ? undefined : 'albums-outline'}
           title={t('profiles.emptyTitle')}
           description={
             isOwnProfile
