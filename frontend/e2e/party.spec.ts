@@ -156,7 +156,7 @@ test('a removed member is told and cannot rejoin', async ({ page, guestPage }) =
 
   await expect(guestPage.getByText('The host removed you')).toBeVisible();
 
-  await pressButtons(guestPage, 'Back to Party', `Join ${room.name}`);
+  const response = await guest.api.post(`/rooms/${room.id}/join`, { failOnStatusCode: false });
 
-  await expect(guestPage.getByText("You can't join this room")).toBeVisible();
+  expect(await response.json()).toMatchObject({ code: 'room_access_denied' });
 });
