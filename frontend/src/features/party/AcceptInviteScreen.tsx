@@ -8,35 +8,35 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { EmptyState } from '@/components/states/EmptyState';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
-import { hasErrorCode } from '@/integrations/apiResult';
-import { getErrorMessage } from '@/services/errorMessages';
+import { useReplaceScreen } from '@/hooks/useReplaceScreen';
 import { useAcceptInviteMutation, usePreviewInviteQuery } from '@/services/partyRooms';
 
 import { MemberRow } from './components/MemberRow';
 import { RoomOverview, RoomOverviewSkeleton } from './components/RoomOverview';
+import { getInviteRefusalMessage } from './inviteCodes';
 
 export function AcceptInviteScreen() {
   const { t } = useTranslation();
   const { code } = useLocalSearchParams<{ code: string }>();
+  const replaceScreen = useReplaceScreen();
   const previewQuery = usePreviewInviteQuery(code);
   const [acceptInvite, { isLoading: isJoining, error: joinError }] = useAcceptInviteMutation();
-  const isRefused =
-    hasErrorCode(previewQuery.error, 'invalid_invite_code') || hasErrorCode(previewQuery.error, 'room_access_denied');
+  const refusalMessage = getInviteRefusalMessage(previewQuery.error);
 
   async function joinAndOpenRoom(): Promise<void> {
     const { data: room } = await acceptInvite(code);
-    if (room) router.replace(`/rooms/${room.id}`);
+    if (room) replaceScreen(`/rooms/${room.id}`);
   }
 
   return (
     <Screen>
-      <ScreenHeader title={isRefused ? undefined : t('party.invite.acceptTitle')} backKind="close" />
-      {isRefused ? (
+      <ScreenHeader title={refusalMessage ? undefined : t('party.invite.acceptTitle')} backKind="close" />
+      {refusalMessage ? (
         <EmptyState
           icon="key-outline"
           iconColor="warning"
           title={t('party.invite.unusable')}
-          description={getErrorMessage(previewQuery.error)}
+          description={refusalMessage}
           action={{ label: t('party.invite.browseRooms'), onPress: () => router.dismissTo('/party') }}
         />
       ) : (

@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
+import { useReplaceScreen } from '@/hooks/useReplaceScreen';
 import { useCreateRoomMutation } from '@/services/partyRooms';
 
 import { RoomForm } from './components/RoomForm';
@@ -19,6 +19,7 @@ const DEFAULT_VALUES: RoomValues = {
 
 export function CreateRoomScreen() {
   const { t } = useTranslation();
+  const replaceScreen = useReplaceScreen();
   const [createRoom] = useCreateRoomMutation();
 
   return (
@@ -29,7 +30,7 @@ export function CreateRoomScreen() {
         memberCount={1}
         submitLabel={t('party.createRoom')}
         saveRoom={createRoom}
-        onSaved={(room) => router.replace(`/rooms/${room.id}`)}
+        onSaved={(room) => replaceScreen(`/rooms/${room.id}`)}
       />
     </Screen>
   );

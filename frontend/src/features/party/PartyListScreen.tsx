@@ -86,7 +86,7 @@ export function PartyListScreen() {
             icon="add"
             variant="secondary"
             size="small"
-            onPress={() => router.push('/rooms/new')}
+            onPress={() => router.navigate('/rooms/new')}
           />
         }
       />

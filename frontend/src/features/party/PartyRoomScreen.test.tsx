@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { personaSelected } from '@/store/party/partyPersonas';
 import { changeAppState } from '@test/appState';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
-import { buildOcListItem, buildOcSummary } from '@test/factories/ocs';
+import { buildOc, buildOcListItem, buildOcSummary } from '@test/factories/ocs';
 import { buildPage } from '@test/factories/pages';
 import { buildPartyMessage, buildRoom } from '@test/factories/party';
 import { buildUserSummary, CURRENT_USER_ID } from '@test/factories/users';
@@ -90,6 +90,15 @@ describe('messages', () => {
 
     expect(await screen.findByText(/community rules/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Flagged')).toBeOnTheScreen();
+  });
+
+  test('shows the support card for a message that suggests self-harm', async () => {
+    const { realtimeClient, user } = await renderRoom();
+    realtimeClient.stubAcknowledgement('message', () => ({ error: { status: 422, code: 'self_harm_support' } }));
+
+    await sendMessage(user, 'Flagged');
+
+    expect(await screen.findByRole('button', { name: 'findahelpline.com' })).toBeOnTheScreen();
   });
 
   test('reports a message from its menu', async () => {
@@ -198,7 +207,24 @@ describe('typing', () => {
 });
 
 describe('personas', () => {
-  const selectMira = (roomId) => personaSelected({ roomId, oc: buildOcSummary({ id: 'oc-1' }) });
+  const HIDDEN_OC = buildOc({ isHidden: true });
+  const NOT_FOUND_ERROR = { status: 404, code: 'not_found' };
+
+  function selectMira(store, roomId = 'room-1') {
+    return act(async () => store.dispatch(personaSelected({ roomId, oc: buildOcSummary() })));
+  }
+
+  /** A moderator hides the selected OC, and then the user sends "Hello" as that OC. */
+  async function renderRoomWithRefusedPersona() {
+    const result = await renderRoom();
+    const { httpClient, realtimeClient, store, user } = result;
+    httpClient.stubResponse('GET /oc/oc-1', buildOc());
+    await selectMira(store);
+    httpClient.stubResponse('GET /oc/oc-1', HIDDEN_OC);
+    realtimeClient.stubAcknowledgement('message', () => ({ error: { status: 403, code: 'hidden_by_moderator' } }));
+    await sendMessage(user, 'Hello');
+    return result;
+  }
 
   test('sends as the chosen OC', async () => {
     const { realtimeClient, user } = await renderRoom();
@@ -210,25 +236,55 @@ describe('personas', () => {
     expect(realtimeClient.getClientPayloads('message')).toMatchObject([{ asOcId: 'oc-1' }]);
   });
 
-  test.each([
-    ['was chosen in another room', 'room-2', true],
-    ['is not allowed in the room', 'room-1', false],
-  ])('ignores a persona that %s', async (_description, roomId, allowsPersonas) => {
-    const { realtimeClient, store, user } = await renderRoom({ room: buildRoom({ allowsPersonas }) });
-    await act(async () => store.dispatch(selectMira(roomId)));
+  test('ignores a persona that was chosen in another room', async () => {
+    const { realtimeClient, store, user } = await renderRoom();
+    await selectMira(store, 'room-2');
 
     await sendMessage(user, 'Hello');
 
     expect(realtimeClient.getClientPayloads('message')).toMatchObject([{ asOcId: undefined }]);
   });
 
-  test('ignores a persona whose OC was deleted', async () => {
-    const { httpClient, store } = await renderRoom();
-    httpClient.stubError('GET /oc/oc-1', 404, 'not_found');
+  test.each([
+    { allowsPersonas: false, ocResult: { data: buildOc() }, expectedText: 'The host turned off OC personas.' },
+    { allowsPersonas: true, ocResult: { data: HIDDEN_OC }, expectedText: 'A moderator hid this character.' },
+    { allowsPersonas: true, ocResult: { error: NOT_FOUND_ERROR }, expectedText: 'This character was deleted.' },
+  ])('replaces the input with "$expectedText"', async ({ allowsPersonas, ocResult, expectedText }) => {
+    const { httpClient, store } = await renderRoom({ room: buildRoom({ allowsPersonas }) });
+    httpClient.stubHandler('GET /oc/oc-1', () => ocResult);
 
-    await act(async () => store.dispatch(selectMira('room-1')));
+    await selectMira(store);
 
-    expect(await screen.findByPlaceholderText('Message the room')).toBeOnTheScreen();
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send' })).toBeNull();
+  });
+
+  test('explains a refusal for an OC that was hidden while the room was open', async () => {
+    await renderRoomWithRefusedPersona();
+
+    expect(await screen.findByText("You can't speak as Mira")).toBeOnTheScreen();
+  });
+
+  test('restores the draft after the user switches from an unavailable persona', async () => {
+    const { user } = await renderRoomWithRefusedPersona();
+
+    await user.press(await screen.findByRole('button', { name: 'Speak as yourself' }));
+
+    expect(screen.getByPlaceholderText('Message the room')).toHaveDisplayValue('Hello');
+    expect(screen.queryByText(/A moderator hid/)).toBeNull();
+  });
+
+  test('restores the persona of a queued message that is edited', async () => {
+    const { store, user, ...integrations } = await renderRoom();
+    await selectMira(store);
+    await act(async () => setOnline(integrations, false));
+    await sendMessage(user, 'Queued');
+    await act(async () => store.dispatch(personaSelected({ roomId: 'room-1', oc: null })));
+
+    fireEvent(screen.getByText('Queued'), 'longPress');
+    await user.press(screen.getByRole('button', { name: 'Edit' }));
+
+    expect(await screen.findByPlaceholderText('Speak as Mira')).toHaveDisplayValue('Queued');
   });
 });
 

@@ -32,13 +32,13 @@ function RoomDetails({ room }: { room: PartyRoomResponse }) {
             label={t('party.invite.title')}
             icon="person-add-outline"
             trailingIcon="chevron-forward"
-            onPress={() => router.push(`/rooms/${room.id}/invite`)}
+            onPress={() => router.navigate(`/rooms/${room.id}/invite`)}
           />
           <MenuRow
             label={t('party.form.editTitle')}
             icon="create-outline"
             trailingIcon="chevron-forward"
-            onPress={() => router.push(`/rooms/${room.id}/edit`)}
+            onPress={() => router.navigate(`/rooms/${room.id}/edit`)}
           />
         </Panel>
       )}

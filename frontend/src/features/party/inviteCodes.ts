@@ -1,5 +1,8 @@
 import { createURL } from 'expo-linking';
 
+import { i18n } from '@/i18n';
+import { hasErrorCode } from '@/integrations/apiResult';
+
 export function buildInviteUrl(code: string): string {
   return createURL(`invite/${code}`);
 }
@@ -14,4 +17,11 @@ export function parseInviteCode(text: string): string {
 export function formatInviteCode(code: string): string {
   const groupLength = code.length / 2;
   return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
+}
+
+/** Returns the reason why an invite is unusable, or undefined if a retry may resolve `error`. */
+export function getInviteRefusalMessage(error: unknown): string | undefined {
+  if (hasErrorCode(error, 'room_access_denied')) return i18n.t('errors.room_access_denied');
+  const isInvalidCode = hasErrorCode(error, 'invalid_invite_code') || hasErrorCode(error, 'validation_failed');
+  return isInvalidCode ? i18n.t('errors.invalid_invite_code') : undefined;
 }

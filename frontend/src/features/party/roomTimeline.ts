@@ -10,7 +10,7 @@ export const DIVIDER_ROW_ID = 'new-messages';
 
 export type RoomRow = MessageListRow &
   (
-    | { kind: 'divider' }
+    | { kind: 'divider' | 'support' }
     | { kind: 'confirmed'; message: PartyMessageResponse; showsSpeaker: boolean }
     | { kind: 'outbox'; message: OutboxMessage }
   );
@@ -21,6 +21,7 @@ type Timeline = {
   outboxMessages: OutboxMessage[];
   firstUnreadMessageId: string | undefined;
   currentUserId: string;
+  hasSupportCard: boolean;
 };
 
 /** Returns the messages of other members that were unread until `readEvent`. */
@@ -50,7 +51,8 @@ function buildRowId(userId: string, clientRequestId: string): string {
   return `${userId}:${clientRequestId}`;
 }
 
-export function buildRoomRows({ messages, outboxMessages, firstUnreadMessageId, currentUserId }: Timeline): RoomRow[] {
+export function buildRoomRows(timeline: Timeline): RoomRow[] {
+  const { messages, outboxMessages, firstUnreadMessageId, currentUserId, hasSupportCard } = timeline;
   const rows: RoomRow[] = [];
   messages.forEach((message, index) => {
     const isFirstUnread = message.id === firstUnreadMessageId;
@@ -67,5 +69,6 @@ export function buildRoomRows({ messages, outboxMessages, firstUnreadMessageId, 
     const id = buildRowId(currentUserId, message.clientRequestId);
     rows.push({ kind: 'outbox', id, createdAt: message.createdAt, message });
   }
+  if (hasSupportCard) rows.push({ kind: 'support', id: 'support' });
   return rows;
 }

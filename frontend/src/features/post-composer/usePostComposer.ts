@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +8,7 @@ import { z } from 'zod';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
 import { useToast } from '@/components/overlays/useToast';
+import { useReplaceScreen } from '@/hooks/useReplaceScreen';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import type { IdolPostRequest, MediaResponse, PostResponse } from '@/services/generated/schema';
 import { playLightHaptic } from '@/utils/haptics';
@@ -30,7 +30,7 @@ export type PostComposer = ReturnType<typeof usePostComposer>;
 export function usePostComposer({ initialMedia, createPost }: Options) {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const navigation = useNavigation();
+  const replaceScreen = useReplaceScreen();
   const [clientRequestId] = useState(randomUUID);
   const [error, setError] = useState<unknown>();
   const uploads = useMediaUploads({ maxCount: POST_CONSTRAINTS.mediaIds.maxItems, allowsVideo: true, initialMedia });
@@ -49,8 +49,7 @@ export function usePostComposer({ initialMedia, createPost }: Options) {
     playLightHaptic();
     showToast(t('composers.published'));
     allowNavigation();
-    // The user can leave the composer while the request is in flight.
-    if (navigation.isFocused()) router.replace(`/posts/${result.data.id}`);
+    replaceScreen(`/posts/${result.data.id}`);
   });
 
   return { control, uploads, hasCaption, error, isPublishing: formState.isSubmitting, publishPost };

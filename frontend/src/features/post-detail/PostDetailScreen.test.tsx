@@ -107,6 +107,15 @@ test('keeps the text of a blocked comment', async () => {
   expect(screen.getByDisplayValue('So good')).toBeOnTheScreen();
 });
 
+test('shows the support card for a comment that suggests self-harm', async () => {
+  const { httpClient, user } = await renderPostDetail();
+  httpClient.stubError('POST /posts/:id/comments', 422, 'self_harm_support');
+
+  await sendComment(user, 'Flagged');
+
+  expect(screen.getByRole('button', { name: 'findahelpline.com' })).toBeOnTheScreen();
+});
+
 test('retries a failed comment with the same clientRequestId', async () => {
   const { httpClient, user } = await renderPostDetail();
   httpClient.stubError('POST /posts/:id/comments', 503, 'service_unavailable');

@@ -124,5 +124,13 @@ export const party = {
     yourself: 'Yourself',
     hint: "The room sees only your character's name and picture, next to your handle.",
     createOc: 'Create a character',
+    unavailable: "You can't speak as {{name}}",
+    unavailableReasons: {
+      notAllowed: 'The host turned off OC personas.',
+      hidden: 'A moderator hid this character.',
+      deleted: 'This character was deleted.',
+    },
+    selectSelf: 'Speak as yourself',
+    selectOther: 'Switch character',
   },
 };

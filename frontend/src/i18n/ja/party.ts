@@ -120,5 +120,13 @@ export const party = {
     yourself: '自分',
     hint: 'ルームに表示されるのは、キャラクターの名前と画像、あなたのユーザー名だけです。',
     createOc: 'キャラクターを作る',
+    unavailable: '{{name}}としては発言できません',
+    unavailableReasons: {
+      notAllowed: 'ホストがなりきりをオフにしました。',
+      hidden: 'モデレーターがこのキャラクターを非表示にしました。',
+      deleted: 'このキャラクターは削除されました。',
+    },
+    selectSelf: '自分として話す',
+    selectOther: 'キャラクターを変更',
   },
 };

@@ -6,11 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Sheet } from '@/components/overlays/Sheet';
-import { hasErrorCode } from '@/integrations/apiResult';
 import { getErrorMessage } from '@/services/errorMessages';
 import { useLazyPreviewInviteQuery } from '@/services/partyRooms';
 
-import { parseInviteCode } from '../inviteCodes';
+import { getInviteRefusalMessage, parseInviteCode } from '../inviteCodes';
 
 type Props = { isOpen: boolean; onClose: () => void };
 
@@ -22,12 +21,10 @@ export function InviteCodeSheet({ isOpen, onClose }: Props) {
   const { control, handleSubmit, setError, reset, formState } = useForm({ defaultValues: { text: '' } });
 
   const checkCode = handleSubmit(async ({ text }) => {
-    const invalidCodeError = { message: t('errors.invalid_invite_code') };
     const code = parseInviteCode(text);
-    if (!code) return setError('text', text.trim() ? invalidCodeError : { message: t('common.required') });
+    if (!code) return setError('text', { message: t(text.trim() ? 'errors.invalid_invite_code' : 'common.required') });
     const { error } = await previewInvite(code);
-    if (hasErrorCode(error, 'validation_failed')) return setError('text', invalidCodeError);
-    if (error) return setError('text', { message: getErrorMessage(error) });
+    if (error) return setError('text', { message: getInviteRefusalMessage(error) ?? getErrorMessage(error) });
     setValidCode(code);
     onClose();
   });
@@ -36,7 +33,7 @@ export function InviteCodeSheet({ isOpen, onClose }: Props) {
     if (!validCode) return;
     setValidCode(null);
     reset();
-    router.push(`/invite/${validCode}`);
+    router.navigate(`/invite/${validCode}`);
   }
 
   return (

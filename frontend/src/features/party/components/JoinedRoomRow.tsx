@@ -28,7 +28,7 @@ export const JoinedRoomRow = memo(function JoinedRoomRow({ room }: { room: Joine
   return (
     <Pressable
       role="button"
-      onPress={() => router.push(`/rooms/${room.id}`)}
+      onPress={() => router.navigate(`/rooms/${room.id}`)}
       className="flex-row items-center gap-3 px-4 py-2.5 active:opacity-60"
     >
       <RoomCover cover={room.cover} className="h-14 w-14 rounded-thumbnail" />

@@ -34,7 +34,7 @@ export function PersonaSheet({ isOpen, selectedOcId, onSelect, onClose }: Props)
   }
 
   function openRequestedEditor(): void {
-    if (shouldOpenEditor) router.push('/oc/new');
+    if (shouldOpenEditor) router.navigate('/oc/new');
     setShouldOpenEditor(false);
   }
 

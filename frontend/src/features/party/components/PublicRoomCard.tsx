@@ -28,7 +28,7 @@ export const PublicRoomCard = memo(function PublicRoomCard({ room }: { room: Par
   async function joinAndOpenRoom(): Promise<void> {
     const { error } = await joinRoom(room.id);
     if (error) showErrorToast(error);
-    else router.push(`/rooms/${room.id}`);
+    else router.navigate(`/rooms/${room.id}`);
   }
 
   return (

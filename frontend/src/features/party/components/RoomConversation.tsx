@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ButtonProps } from '@/components/Button';
 import { ConversationLayout } from '@/components/chat/ConversationLayout';
-import { MessageComposer } from '@/components/chat/MessageComposer';
 import { MessageList, type MessageListHandle } from '@/components/chat/MessageList';
 import { OutboxBubble } from '@/components/chat/OutboxBubble';
 import { EmptyState } from '@/components/states/EmptyState';
@@ -12,14 +11,13 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 
 import { NewMessagesDivider } from './NewMessagesDivider';
-import { PersonaButton } from './PersonaButton';
+import { RoomComposer } from './RoomComposer';
 import { RoomMessage } from './RoomMessage';
+import { RoomSupportCard } from './RoomSupportCard';
 import { OwnPersonaLabel } from './SpeakerLabels';
 import { TypingIndicator } from './TypingIndicator';
 import { useMemberActions } from '../hooks/useMemberActions';
-import { usePersona } from '../hooks/usePersona';
 import { useRoomTimeline } from '../hooks/useRoomTimeline';
-import { useTypingEmitter } from '../hooks/useTypingEmitter';
 import type { RoomRow } from '../roomTimeline';
 
 export function RoomConversation({ room }: { room: PartyRoomResponse }) {
@@ -27,13 +25,11 @@ export function RoomConversation({ room }: { room: PartyRoomResponse }) {
   const listRef = useRef<MessageListHandle>(null);
   const isHost = useCurrentUser().id === room.hostId;
   const { query, rows, initialRowId } = useRoomTimeline(room.id);
-  const persona = usePersona(room);
-  const emitTyping = useTypingEmitter(room.id);
   const buildMemberActions = useMemberActions(room);
   const inviteAction: ButtonProps = {
     label: t('party.invite.title'),
     icon: 'person-add-outline',
-    onPress: () => router.push(`/rooms/${room.id}/invite`),
+    onPress: () => router.navigate(`/rooms/${room.id}/invite`),
   };
 
   const renderRow = useCallback(
@@ -41,6 +37,8 @@ export function RoomConversation({ room }: { room: PartyRoomResponse }) {
       switch (row.kind) {
         case 'divider':
           return <NewMessagesDivider />;
+        case 'support':
+          return <RoomSupportCard roomId={room.id} />;
         case 'confirmed':
           return (
             <RoomMessage
@@ -53,7 +51,7 @@ export function RoomConversation({ room }: { room: PartyRoomResponse }) {
           return <OutboxBubble message={row.message} label={<OwnPersonaLabel persona={row.message.persona} />} />;
       }
     },
-    [buildMemberActions],
+    [buildMemberActions, room.id],
   );
 
   return (
@@ -76,13 +74,7 @@ export function RoomConversation({ room }: { room: PartyRoomResponse }) {
         }
       />
       <TypingIndicator roomId={room.id} />
-      <MessageComposer
-        destination={{ kind: 'room', conversationId: room.id, persona }}
-        placeholder={persona ? t('party.room.personaPlaceholder', { name: persona.name }) : t('party.room.placeholder')}
-        leading={room.allowsPersonas && <PersonaButton roomId={room.id} persona={persona} />}
-        onChangeText={emitTyping}
-        onSubmit={() => listRef.current?.scrollToLatest()}
-      />
+      <RoomComposer room={room} onSubmit={() => listRef.current?.scrollToLatest()} />
     </ConversationLayout>
   );
 }

@@ -29,7 +29,7 @@ export function RoomHeader({ room }: { room: PartyRoomResponse }) {
           icon="people-outline"
           variant="filled"
           accessibilityLabel={t('party.members.heading')}
-          onPress={() => router.push(`/rooms/${room.id}/members`)}
+          onPress={() => router.navigate(`/rooms/${room.id}/members`)}
         />
       </View>
       <OfflineBanner />

@@ -25,7 +25,7 @@ function SpeakerAvatar({ message: { author, persona } }: { message: PartyMessage
       role="link"
       aria-label={t('party.room.profileOf', { handle: author.handle })}
       hitSlop={5}
-      onPress={() => router.push(`/users/${author.id}`)}
+      onPress={() => router.navigate(`/users/${author.id}`)}
       className="active:opacity-70"
     >
       <Avatar name={name} media={image} size={AVATAR_SIZE} />

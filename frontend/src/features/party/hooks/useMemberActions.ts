@@ -41,7 +41,7 @@ export function useMemberActions({ id: roomId, hostId }: PartyRoomResponse): Bui
       {
         label: t('party.members.viewProfile'),
         icon: 'person-outline',
-        onPress: () => router.push(`/users/${member.id}`),
+        onPress: () => router.navigate(`/users/${member.id}`),
       },
       buildReportAction(targetType, targetId, member),
       buildBlockAction(member),

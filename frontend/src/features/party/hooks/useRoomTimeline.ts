@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import type { InfiniteQueryResult } from '@/components/PaginatedList';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useOutboxMessages } from '@/hooks/useOutboxMessages';
 import type { PartyMessageResponse } from '@/services/generated/schema';
 import { flattenPages } from '@/services/pagination';
+import { selectComposerDraft } from '@/store/outbox/composerDrafts';
 
 import { buildRoomRows, DIVIDER_ROW_ID, filterUnreadMessages, type RoomRow } from '../roomTimeline';
 import { useReadTracking } from './useReadTracking';
@@ -22,6 +24,9 @@ export function useRoomTimeline(roomId: string): RoomTimeline {
   const { currentData, hasNextPage, isFetching, isError, fetchNextPage } = query;
   const messages = useMemo(() => flattenPages(currentData).reverse(), [currentData]);
   const outboxMessages = useOutboxMessages(roomId, messages);
+  const hasSupportCard = useAppSelector(
+    (state) => selectComposerDraft(state, roomId).refusal?.code === 'self_harm_support',
+  );
   const readEvents = useReadTracking(roomId);
   const [initialRowId, setInitialRowId] = useState<string>();
 
@@ -45,8 +50,8 @@ export function useRoomTimeline(roomId: string): RoomTimeline {
   }, [fetchNextPage, isBacklogLoaded, isError, isFetching, messages, opensAtDivider]);
 
   const rows = useMemo(
-    () => buildRoomRows({ messages, outboxMessages, firstUnreadMessageId, currentUserId }),
-    [currentUserId, firstUnreadMessageId, messages, outboxMessages],
+    () => buildRoomRows({ messages, outboxMessages, firstUnreadMessageId, currentUserId, hasSupportCard }),
+    [currentUserId, firstUnreadMessageId, hasSupportCard, messages, outboxMessages],
   );
 
   return { query, rows, initialRowId };

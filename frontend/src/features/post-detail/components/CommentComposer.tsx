@@ -10,7 +10,9 @@ import { Notice } from '@/components/Notice';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
+import { SupportCard } from '@/components/SupportCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { hasErrorCode } from '@/integrations/apiResult';
 import { useCreateCommentMutation } from '@/services/comments';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 import { playLightHaptic } from '@/utils/haptics';
@@ -29,15 +31,18 @@ export function CommentComposer({ postId, onSent }: Props) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const [draft, setDraft] = useState(createDraft);
-  const [createComment, { error, isLoading }] = useCreateCommentMutation();
+  const [createComment, { error, isLoading, reset: clearError }] = useCreateCommentMutation();
   const characterCount = countCharacters(draft.body);
   const isTooLong = characterCount > maxLength;
   const canSend = isOnline && characterCount > 0 && !isTooLong;
+  const showsSupportCard = hasErrorCode(error, 'self_harm_support');
   useDiscardConfirmation(characterCount > 0);
 
   async function sendComment(): Promise<void> {
     playLightHaptic();
-    const { data: comment } = await createComment({ postId, ...draft });
+    const { data: comment, error: requestError } = await createComment({ postId, ...draft });
+    // The support card does not fit above the keyboard.
+    if (hasErrorCode(requestError, 'self_harm_support')) Keyboard.dismiss();
     if (!comment) return;
     // Text typed during the request is kept.
     setDraft((currentDraft) => (currentDraft === draft ? createDraft() : currentDraft));
@@ -48,7 +53,8 @@ export function CommentComposer({ postId, onSent }: Props) {
   return (
     <ScreenFooter>
       <OfflineNotice message={t('posts.comments.offline')} />
-      {isOnline && error && <ErrorNotice error={error} />}
+      {showsSupportCard && <SupportCard onDismiss={clearError} />}
+      {isOnline && error && !showsSupportCard && <ErrorNotice error={error} />}
       {isTooLong && <Notice message={t('common.tooLong', { maxLength })} />}
       <View className="flex-row items-end gap-2">
         <ComposerInput
