@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Linking, View } from 'react-native';
 
+import { listHelplines, type Helpline } from '@/utils/helplines';
+
 import { AppText } from './AppText';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -21,6 +23,32 @@ function HelplineButton({ label, icon, url }: { label: string; icon: IconName; u
       className="grow"
       onPress={() => Linking.openURL(url).catch(showErrorToast)}
     />
+  );
+}
+
+function HelplineSection({ helpline: { region, phoneNumber, acceptsSms } }: { helpline: Helpline }) {
+  const { t } = useTranslation();
+
+  return (
+    <View className="gap-1.5">
+      <AppText variant="caption" color="muted">
+        {t(`chat.support.helplines.${region}`)}
+      </AppText>
+      <View className="flex-row flex-wrap gap-2">
+        <HelplineButton
+          label={t('chat.support.call', { phoneNumber })}
+          icon="call-outline"
+          url={`tel:${phoneNumber}`}
+        />
+        {acceptsSms && (
+          <HelplineButton
+            label={t('chat.support.text', { phoneNumber })}
+            icon="chatbubble-outline"
+            url={`sms:${phoneNumber}`}
+          />
+        )}
+      </View>
+    </View>
   );
 }
 
@@ -45,14 +73,15 @@ export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
         )}
       </View>
       <AppText color="muted">{t('chat.support.message')}</AppText>
-      <View className="flex-row flex-wrap gap-2">
-        <HelplineButton label={t('chat.support.call')} icon="call-outline" url="tel:988" />
-        <HelplineButton label={t('chat.support.text')} icon="chatbubble-outline" url="sms:988" />
+      {listHelplines().map((helpline) => (
+        <HelplineSection key={helpline.region} helpline={helpline} />
+      ))}
+      <View className="gap-1.5">
+        <AppText variant="caption" color="muted">
+          {t('chat.support.elsewhere')}
+        </AppText>
+        <HelplineButton label="findahelpline.com" icon="globe-outline" url="https://findahelpline.com" />
       </View>
-      <AppText variant="caption" color="muted">
-        {t('chat.support.region')}
-      </AppText>
-      <HelplineButton label="findahelpline.com" icon="globe-outline" url="https://findahelpline.com" />
     </Panel>
   );
 }

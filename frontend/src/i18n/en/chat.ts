@@ -1,5 +1,6 @@
 export const chat = {
   aiDisclosure: 'AI character · replies are made up',
+  shortAiDisclosure: 'AI · replies are made up',
   viewProfile: 'View profile',
   generate: 'Picture a scene',
   jumpToLatest: 'Jump to latest',
@@ -70,9 +71,10 @@ export const chat = {
     title: "You don't have to face this alone",
     message:
       'It sounds like things are really hard right now. Talking to someone you trust can help, and trained people will listen for free, any time.',
-    call: 'Call 988',
-    text: 'Text 988',
-    region: '988 is for the US and Canada. Anywhere else:',
+    call: 'Call {{phoneNumber}}',
+    text: 'Text {{phoneNumber}}',
+    helplines: { japan: 'In Japan: Yorisoi Hotline', northAmerica: 'In the US and Canada' },
+    elsewhere: 'Anywhere else',
   },
   breakReminder: {
     title: 'Time for a little break?',

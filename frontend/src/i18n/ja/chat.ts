@@ -1,5 +1,6 @@
 export const chat = {
   aiDisclosure: 'AIキャラ · 返信は創作です',
+  shortAiDisclosure: 'AI · 返信は創作です',
   viewProfile: 'プロフィールを見る',
   generate: 'シーンを絵にする',
   jumpToLatest: '最新のメッセージへ',
@@ -70,9 +71,10 @@ export const chat = {
     title: 'ひとりで悩まないで',
     message:
       'いま、とてもつらい気持ちなのかもしれません。信頼できる人に話してみてください。無料で話を聞いてくれる相談窓口もあります。',
-    call: '988に電話',
-    text: '988にSMS',
-    region: '988は米国とカナダの窓口です。日本やその他の地域はこちら：',
+    call: '{{phoneNumber}}に電話',
+    text: '{{phoneNumber}}にSMS',
+    helplines: { japan: '日本：よりそいホットライン（24時間）', northAmerica: '米国・カナダ' },
+    elsewhere: 'その他の地域',
   },
   breakReminder: {
     title: '少し休憩しませんか？',

@@ -9,11 +9,14 @@ import { IconButton } from '@/components/IconButton';
 import { BackButton } from '@/components/screen/BackButton';
 import { LightStatusBar } from '@/components/screen/LightStatusBar';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useTheme } from '@/hooks/useTheme';
 import type { OcSummary } from '@/services/generated/schema';
 
 import { BreakReminder } from './BreakReminder';
 import { useChatMenu } from '../hooks/useChatMenu';
+
+const FULL_DISCLOSURE_MIN_WIDTH = 375;
 
 type Props = { oc: OcSummary; onOpenMemories: () => void };
 
@@ -21,6 +24,7 @@ export function ChatHeader({ oc, onOpenMemories }: Props) {
   const { t } = useTranslation();
   const { scrim } = useTheme().colors;
   const topInset = useSafeAreaInsets().top;
+  const isCompact = useIsCompactWidth(FULL_DISCLOSURE_MIN_WIDTH);
   const showMenu = useChatMenu(oc);
 
   return (
@@ -34,14 +38,14 @@ export function ChatHeader({ oc, onOpenMemories }: Props) {
         <Pressable
           role="link"
           accessibilityHint={t('chat.viewProfile')}
-          onPress={() => router.push(`/oc/${oc.id}`)}
+          onPress={() => router.navigate(`/oc/${oc.id}`)}
           className="min-h-11 flex-1 justify-center py-1 pl-2 active:opacity-70"
         >
           <AppText role="heading" variant="subheading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {oc.name}
           </AppText>
           <AppText variant="badge" font="regular" color="white" maxFontSizeMultiplier={1.3}>
-            {t('chat.aiDisclosure')}
+            {t(isCompact ? 'chat.shortAiDisclosure' : 'chat.aiDisclosure')}
           </AppText>
         </Pressable>
         <IconButton
