@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
@@ -24,6 +24,7 @@ function OcFormSkeleton() {
 
 export function EditOcScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useToast();
   const { ocId } = useLocalSearchParams<{ ocId: string }>();
   const ocQuery = useGetOcQuery(ocId);
@@ -31,7 +32,8 @@ export function EditOcScreen() {
 
   function closeEditor(): void {
     showToast(t('ocs.editor.saved'));
-    router.dismissTo(`/oc/${ocId}`);
+    // The user may have left the screen during the request.
+    if (navigation.isFocused()) router.dismissTo(`/oc/${ocId}`);
   }
 
   return (

@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { TRANSITION_DURATION_MS } from '@/constants/theme';
 import { buildOc } from '@test/factories/ocs';
-import { renderScreen } from '@test/renderScreen';
+import { advanceTime, renderScreen } from '@test/renderScreen';
 
 import { NewOcScreen } from './NewOcScreen';
 
@@ -22,6 +23,20 @@ test('opens OC Detail after saving', async () => {
   await user.press(getSaveButton());
 
   await waitFor(() => expect(getPathname()).toBe('/oc/oc-1'));
+});
+
+test('stays on the previous screen if the user left during the save', async () => {
+  const { httpClient, user, getPathname } = await renderNamedOc();
+  let resolveResponse;
+  httpClient.stubHandler('POST /oc', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await user.press(getSaveButton());
+  await user.press(screen.getByRole('button', { name: 'Close' }));
+  await user.press(screen.getByRole('button', { name: 'Discard' }));
+  await advanceTime(TRANSITION_DURATION_MS);
+
+  await act(async () => resolveResponse({ data: buildOc() }));
+
+  expect(getPathname()).toBe('/');
 });
 
 test('requires a name', async () => {
@@ -62,6 +77,18 @@ test('repeats the clientRequestId when saving again', async () => {
 
   const requestIds = httpClient.getRequests('POST /oc').map(({ body }) => body.clientRequestId);
   expect(requestIds).toEqual([expect.any(String), requestIds[0]]);
+});
+
+test('saves the edits made after a lost response', async () => {
+  const { httpClient, user } = await renderNamedOc();
+  httpClient.stubError('POST /oc', 504, 'service_unavailable');
+  await user.press(getSaveButton());
+  httpClient.stubResponse('POST /oc', buildOc({ backstory: '' }));
+  await user.paste(screen.getByLabelText('Backstory'), 'She hears the stars.');
+
+  await user.press(getSaveButton());
+
+  expect(httpClient.getRequests('PATCH /oc/oc-1')).toMatchObject([{ body: { backstory: 'She hears the stars.' } }]);
 });
 
 test('disables saving during an upload', async () => {

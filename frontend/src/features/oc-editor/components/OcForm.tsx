@@ -1,19 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { DraftRestoredNotice } from '@/components/forms/DraftRestoredNotice';
 import { FormTraitsField } from '@/components/forms/FormTraitsField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { AvatarField } from '@/components/media/AvatarField';
 import { MediaField } from '@/components/media/MediaField';
 import { UploadIncompleteNotice } from '@/components/media/UploadIncompleteNotice';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
-import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
-import { OfflineNotice } from '@/components/states/OfflineNotice';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { getErrorMessage } from '@/services/errorMessages';
 import type { OcCreateRequest, OcResponse } from '@/services/generated/schema';
 import { resolveTraits } from '@/utils/traits';
 
@@ -33,17 +33,20 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
   const isOnline = useIsOnline();
   const form = useForm({ resolver: zodResolver(ocSchema), defaultValues: buildOcValues(oc) });
   const { control, formState } = form;
+  const { isRestored, deleteDraft } = useFormDraft(oc?.id ?? 'new-oc', form);
+  const [saveError, setSaveError] = useState<unknown>();
   const name = useWatch({ control, name: 'name' });
   const mainImage = useMediaUploads({ maxCount: 1, initialMedia: oc?.mainImage ? [oc.mainImage] : [] });
   const referenceImages = useMediaUploads({
     maxCount: OC_CONSTRAINTS.referenceMediaIds.maxItems,
     initialMedia: oc?.referenceImages,
   });
-  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || mainImage.isDirty || referenceImages.isDirty);
+  const hasUnsavedChanges = formState.isDirty || mainImage.isDirty || referenceImages.isDirty;
+  const { allowNavigation } = useDiscardConfirmation(hasUnsavedChanges, deleteDraft);
   const areUploadsComplete = mainImage.isComplete && referenceImages.isComplete;
-  const submitErrorMessage = formState.errors.root?.message;
 
   const submitForm = form.handleSubmit(async ({ personality, ...values }) => {
+    setSaveError(undefined);
     try {
       const savedOc = await saveOc({
         ...values,
@@ -51,10 +54,11 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
         mainMediaId: mainImage.mediaIds[0] ?? null,
         referenceMediaIds: referenceImages.mediaIds,
       });
+      deleteDraft();
       allowNavigation();
       onSaved(savedOc);
     } catch (error) {
-      form.setError('root', { message: getErrorMessage(error) });
+      setSaveError(error);
     }
   });
 
@@ -62,18 +66,19 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
     <ScreenScrollView
       footer={
         <>
-          {submitErrorMessage && isOnline ? <Notice message={submitErrorMessage} /> : null}
-          <OfflineNotice message={t('ocs.editor.offline')} />
           {isOnline && !areUploadsComplete && <UploadIncompleteNotice />}
-          <Button
+          <SubmitFooter
             label={t('ocs.editor.save')}
+            offlineMessage={t('ocs.editor.offline')}
+            error={saveError}
             isBusy={formState.isSubmitting}
-            isDisabled={!isOnline || !areUploadsComplete}
+            isDisabled={!areUploadsComplete}
             onPress={submitForm}
           />
         </>
       }
     >
+      {isRestored && <DraftRestoredNotice />}
       <AvatarField label={t('ocs.fields.mainImage')} name={name} uploads={mainImage} />
       <MediaField label={t('ocs.fields.referenceImages')} uploads={referenceImages} />
       <OcTextField control={control} name="name" autoCapitalize="words" autoCorrect={false} />
