@@ -10,6 +10,7 @@ import {
   type MessageDestination,
 } from './outbox';
 import { selectIsOnline } from '../network/connectivity';
+import { personaSelected } from '../party/partyPersonas';
 import type { AppThunk } from '../types';
 
 /** Moves the composer draft of `destination` to the outbox. */
@@ -42,13 +43,14 @@ export function returnToComposer(clientRequestId: string): AppThunk {
   return (dispatch, getState) => {
     const message = selectOutboxMessage(getState(), clientRequestId);
     if (!message || message.status === 'sending') return;
-    const { conversationId, body, replacesMessageId, error } = message;
+    const { conversationId, body, persona, replacesMessageId, error } = message;
     if (replacesMessageId && error?.code !== 'message_not_latest') {
       dispatch(editStarted({ conversationId, messageId: replacesMessageId, text: body }));
     } else {
       const { text } = selectComposerDraft(getState(), conversationId);
       dispatch(draftChanged({ conversationId, text: text ? `${body}\n${text}` : body }));
     }
+    if (persona) dispatch(personaSelected({ roomId: conversationId, oc: persona }));
     dispatch(messageDequeued(clientRequestId));
   };
 }
