@@ -13,7 +13,7 @@ import { TEXT_STREAM_TIMEOUT_MS } from './textStreams';
 
 type MessagePath = { ocId: string; messageId: string };
 
-/** The thunks in store/ocChatRequests.ts apply the results of these mutations to listOcMessages. */
+/** The thunks in store/oc-chat/ocChatRequests.ts apply the results of these mutations to listOcMessages. */
 export const ocMessagesApi = api.injectEndpoints({
   endpoints: (build) => ({
     listOcMessages: build.infiniteQuery<OcMessagePage, string, Cursor>({

@@ -11,7 +11,7 @@ import { TypingDots } from './TypingDots';
 const LONG_PRESS_DELAY_MS = 350;
 const LONG_PRESS_ACTIONS = [{ name: 'activate' }, { name: 'longpress' }];
 
-export type MessageBubbleProps = {
+type Props = {
   body: string;
   isOwn: boolean;
   /** Shows typing dots while `body` is empty, and a cursor after it otherwise. */
@@ -27,16 +27,7 @@ export type MessageBubbleProps = {
   onLongPress?: () => void;
 };
 
-export function MessageBubble({
-  body,
-  isOwn,
-  isStreaming = false,
-  avatar,
-  label,
-  badge,
-  footer,
-  onLongPress,
-}: MessageBubbleProps) {
+export function MessageBubble({ body, isOwn, isStreaming = false, avatar, label, badge, footer, onLongPress }: Props) {
   const { t } = useTranslation();
   const alignmentClass = isOwn ? 'items-end' : 'items-start';
 

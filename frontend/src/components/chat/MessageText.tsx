@@ -13,9 +13,9 @@ const SEGMENT_FONTS: Record<MessageSegment['style'], FontToken> = {
 // CJK fonts have no italics, and an own bubble has one text color, so these actions need a background there.
 const CJK_PATTERN = /[\u3040-\ud7af]/;
 
-type Props = { body: string; isOwn: boolean; isStreaming: boolean };
+type Props = { body: string; isOwn?: boolean; isStreaming?: boolean };
 
-export function MessageText({ body, isOwn, isStreaming }: Props) {
+export function MessageText({ body, isOwn = false, isStreaming = false }: Props) {
   const { colors } = useTheme();
   const speechColor = isOwn ? 'white' : 'foreground';
   const actionColor = isOwn ? 'white' : 'ai-accent';

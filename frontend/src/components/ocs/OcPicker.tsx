@@ -20,7 +20,7 @@ function CreateOption() {
       role="button"
       aria-label={t('ocs.newCharacter')}
       caption={t('ocs.picker.create')}
-      onPress={() => router.push('/oc/new')}
+      onPress={() => router.navigate('/oc/new')}
     >
       <View className="m-1 h-[52px] w-[52px] items-center justify-center rounded-full border border-dashed border-muted">
         <Icon name="add" size={22} color="muted" />

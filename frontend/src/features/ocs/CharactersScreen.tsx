@@ -19,7 +19,7 @@ import { OcRow } from './components/OcRow';
 import { SuggestionCard } from './components/SuggestionCard';
 
 function openOcEditor(): void {
-  router.push('/oc/new');
+  router.navigate('/oc/new');
 }
 
 function renderOc({ item, index }: ListRenderItemInfo<OcListItem>) {

@@ -24,7 +24,7 @@ function EmptyGallery({ oc }: { oc: OcResponse | undefined }) {
       icon="images-outline"
       title={t('ocs.gallery.emptyTitle')}
       description={t('ocs.gallery.emptyDescription')}
-      action={{ label: t('ocs.generate'), icon: 'sparkles', onPress: () => router.push(`/generate?ocId=${oc.id}`) }}
+      action={{ label: t('ocs.generate'), icon: 'sparkles', onPress: () => router.navigate(`/generate?ocId=${oc.id}`) }}
     />
   );
 }

@@ -33,7 +33,7 @@ export function StarterPrompts({ ocId }: { ocId: string }) {
           className="min-h-12 flex-row items-center gap-3 rounded-tile border border-border bg-card-background/95 px-4 py-2.5 active:opacity-70"
         >
           <View className="flex-1">
-            <MessageText body={text} isOwn={false} isStreaming={false} />
+            <MessageText body={text} />
           </View>
           <Icon name="arrow-up-circle" size={22} color="brand" />
         </Pressable>

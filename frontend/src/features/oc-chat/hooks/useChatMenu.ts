@@ -36,9 +36,9 @@ export function useChatMenu({ id, name }: OcSummary): () => void {
     showActionMenu({
       title: name,
       actions: [
-        { label: t('chat.viewProfile'), icon: 'person-outline', onPress: () => router.push(`/oc/${id}`) },
-        { label: t('ocs.gallery.title'), icon: 'images-outline', onPress: () => router.push(`/oc/${id}/gallery`) },
-        { label: t('ocs.editor.editTitle'), icon: 'create-outline', onPress: () => router.push(`/oc/${id}/edit`) },
+        { label: t('chat.viewProfile'), icon: 'person-outline', onPress: () => router.navigate(`/oc/${id}`) },
+        { label: t('ocs.gallery.title'), icon: 'images-outline', onPress: () => router.navigate(`/oc/${id}/gallery`) },
+        { label: t('ocs.editor.editTitle'), icon: 'create-outline', onPress: () => router.navigate(`/oc/${id}/edit`) },
         { label: t('chat.clear.action'), icon: 'trash-outline', isDestructive: true, onPress: confirmClearChat },
       ],
     });

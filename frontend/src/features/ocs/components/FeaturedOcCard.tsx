@@ -23,7 +23,7 @@ export const FeaturedOcCard = memo(function FeaturedOcCard({ oc }: { oc: OcListI
       <Pressable
         role="button"
         aria-label={t('ocs.list.openProfile', { name })}
-        onPress={() => router.push(`/oc/${id}`)}
+        onPress={() => router.navigate(`/oc/${id}`)}
         className="w-[46%] active:opacity-70"
       >
         {image ? (
@@ -49,7 +49,7 @@ export const FeaturedOcCard = memo(function FeaturedOcCard({ oc }: { oc: OcListI
           label={t(lastMessage?.sender === 'oc' ? 'ocs.list.reply' : 'ocs.chat')}
           icon="chatbubble-ellipses"
           size="small"
-          onPress={() => router.push(`/oc/${id}/chat`)}
+          onPress={() => router.navigate(`/oc/${id}/chat`)}
         />
       </View>
     </Panel>

@@ -26,7 +26,7 @@ export function GalleryPreview({ oc }: { oc: OcResponse }) {
       <SuggestionCard
         title={t('ocs.gallery.emptyTitle')}
         description={t('ocs.gallery.emptyDescription')}
-        onPress={() => router.push(`/generate?ocId=${oc.id}`)}
+        onPress={() => router.navigate(`/generate?ocId=${oc.id}`)}
       />
     ) : null;
   }
@@ -38,7 +38,7 @@ export function GalleryPreview({ oc }: { oc: OcResponse }) {
           <Pressable
             role="link"
             hitSlop={13}
-            onPress={() => router.push(`/oc/${oc.id}/gallery`)}
+            onPress={() => router.navigate(`/oc/${oc.id}/gallery`)}
             className="active:opacity-60"
           >
             <AppText variant="caption" color="muted">

@@ -25,7 +25,7 @@ function ImageActions({ oc, image, onClose }: ImageActionsProps) {
 
   function openCardBuilder(): void {
     onClose();
-    router.push(`/cards/new?ocId=${oc.id}&mediaId=${image.id}`);
+    router.navigate(`/cards/new?ocId=${oc.id}&mediaId=${image.id}`);
   }
 
   return (

@@ -27,11 +27,7 @@ export function OcAboutPanel({ oc }: { oc: OcResponse }) {
             <AppText variant="caption" color="muted">
               {t(`ocs.fields.${name}`)}
             </AppText>
-            {name === 'greeting' ? (
-              <MessageText body={oc.greeting} isOwn={false} isStreaming={false} />
-            ) : (
-              <AppText>{oc[name]}</AppText>
-            )}
+            {name === 'greeting' ? <MessageText body={oc.greeting} /> : <AppText>{oc[name]}</AppText>}
           </View>
         </View>
       ))}

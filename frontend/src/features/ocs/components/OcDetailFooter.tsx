@@ -20,13 +20,13 @@ export function OcDetailFooter({ oc }: { oc: OcResponse }) {
             icon="sparkles"
             variant="secondary"
             className="flex-1"
-            onPress={() => router.push(`/generate?ocId=${oc.id}`)}
+            onPress={() => router.navigate(`/generate?ocId=${oc.id}`)}
           />
           <Button
             label={t('ocs.chat')}
             icon="chatbubble-ellipses"
             className="flex-1"
-            onPress={() => router.push(`/oc/${oc.id}/chat`)}
+            onPress={() => router.navigate(`/oc/${oc.id}/chat`)}
           />
         </View>
       ) : (

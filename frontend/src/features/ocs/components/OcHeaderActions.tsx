@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
@@ -12,6 +12,7 @@ type Props = { oc: OcResponse; variant: 'overlay' | 'plain' };
 
 export function OwnerActions({ oc: { id, name }, variant }: Props) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { requestConfirmation, showActionMenu } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const [deleteOc, { isLoading: isDeleting }] = useDeleteOcMutation();
@@ -28,14 +29,14 @@ export function OwnerActions({ oc: { id, name }, variant }: Props) {
     if (error) return showErrorToast(error);
     showToast(t('ocs.detail.deleted', { name }));
     // The previous screen can be the chat or the post of the deleted OC.
-    router.dismissTo('/characters');
+    if (navigation.isFocused()) router.dismissTo('/characters');
   }
 
   function showMenu(): void {
     showActionMenu({
       title: name,
       actions: [
-        { label: t('ocs.makeCard'), icon: 'id-card-outline', onPress: () => router.push(`/cards/new?ocId=${id}`) },
+        { label: t('ocs.makeCard'), icon: 'id-card-outline', onPress: () => router.navigate(`/cards/new?ocId=${id}`) },
         { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
       ],
     });
@@ -47,7 +48,7 @@ export function OwnerActions({ oc: { id, name }, variant }: Props) {
         icon="create-outline"
         accessibilityLabel={t('ocs.editor.editTitle')}
         variant={variant}
-        onPress={() => router.push(`/oc/${id}/edit`)}
+        onPress={() => router.navigate(`/oc/${id}/edit`)}
       />
       <IconButton
         icon="ellipsis-horizontal"
@@ -71,7 +72,7 @@ export function VisitorActions({ oc: { id, name, owner }, variant }: Props) {
         {
           label: t('ocs.detail.viewCreator'),
           icon: 'person-outline',
-          onPress: () => router.push(`/users/${owner.id}`),
+          onPress: () => router.navigate(`/users/${owner.id}`),
         },
         buildReportAction('oc', id, owner),
         buildBlockAction(owner),

@@ -24,7 +24,7 @@ function OcByline({ oc: { owner, isOwn, visibility } }: { oc: OcResponse }) {
     <Pressable
       role="link"
       hitSlop={13}
-      onPress={() => router.push(`/users/${owner.id}`)}
+      onPress={() => router.navigate(`/users/${owner.id}`)}
       className="flex-row items-center gap-1.5 active:opacity-60"
     >
       {isOwn ? (

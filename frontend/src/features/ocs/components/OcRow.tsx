@@ -25,14 +25,14 @@ export const OcRow = memo(function OcRow({ oc }: { oc: OcListItem }) {
       <Pressable
         role="button"
         aria-label={t('ocs.list.openProfile', { name })}
-        onPress={() => router.push(`/oc/${id}`)}
+        onPress={() => router.navigate(`/oc/${id}`)}
         className="active:opacity-70"
       >
         <Avatar name={name} media={image} size={56} />
       </Pressable>
       <Pressable
         role="button"
-        onPress={() => router.push(`/oc/${id}/chat`)}
+        onPress={() => router.navigate(`/oc/${id}/chat`)}
         className="min-h-[76px] flex-1 flex-row items-center gap-3 py-2 pl-3 pr-4 active:opacity-70"
       >
         <View className="flex-1 gap-0.5">
