@@ -5,14 +5,14 @@ import type { MediaResponse } from '@/services/generated/schema';
 
 import { GradientFill } from '../GradientFill';
 import { Icon } from '../Icon';
-import { MediaImage } from '../MediaImage';
+import { MediaImage, type MediaVariant } from '../MediaImage';
 
 // Faces are usually above the center of a portrait.
 const CONTENT_POSITION = { top: '35%', left: '50%' } as const;
 
-type Props = { image: MediaResponse | null | undefined; variant?: 'thumbnail' | 'original' };
+type Props = { image: MediaResponse | null | undefined; variant?: MediaVariant };
 
-/** Fills its parent view. The thumbnail is usually cached, so it is drawn beneath the original while that loads. */
+/** Fills its parent view. */
 export function CardArtwork({ image, variant }: Props) {
   if (!image) {
     return (
@@ -24,17 +24,5 @@ export function CardArtwork({ image, variant }: Props) {
       </View>
     );
   }
-  return (
-    <MediaImage media={image} contentPosition={CONTENT_POSITION} className="absolute inset-0">
-      {variant === 'original' && (
-        <MediaImage
-          media={image}
-          variant={variant}
-          contentPosition={CONTENT_POSITION}
-          className="flex-1"
-          style={{ backgroundColor: 'transparent' }}
-        />
-      )}
-    </MediaImage>
-  );
+  return <MediaImage media={image} variant={variant} contentPosition={CONTENT_POSITION} className="absolute inset-0" />;
 }

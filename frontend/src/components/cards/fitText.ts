@@ -16,7 +16,7 @@ const GLYPH_WIDTHS_EM: [RegExp, number][] = [
 const FALLBACK_GLYPH_WIDTH_EM = 1.36;
 
 export type TextBox = { width: number; height: number; maxFontSize: number };
-export type TextFit = { fontSize: number; lineHeight: number; maxLineCount: number };
+type TextFit = { fontSize: number; lineHeight: number; maxLineCount: number };
 
 /** Returns the largest font size at which `text` fits `box`. It needs no layout pass, so a card renders in one frame. */
 export function fitText(text: string, { width, height, maxFontSize }: TextBox): TextFit {
