@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { CardFields, CardTemplate, MediaResponse } from '@/services/generated/schema';
 
+import type { MediaVariant } from '../MediaImage';
 import { CardArtwork } from './CardArtwork';
 import type { CardTemplateProps } from './cardTemplateProps';
 import { HoloTemplate } from './HoloTemplate';
@@ -11,8 +12,8 @@ import { PhotocardTemplate } from './PhotocardTemplate';
 import { ProfileTemplate } from './ProfileTemplate';
 import { TicketTemplate } from './TicketTemplate';
 
-const CANVAS_SIZE = { width: 360, height: 504 };
-export const CARD_ASPECT_RATIO = CANVAS_SIZE.width / CANVAS_SIZE.height;
+export const CARD_CANVAS_SIZE = { width: 360, height: 504 };
+export const CARD_ASPECT_RATIO = CARD_CANVAS_SIZE.width / CARD_CANVAS_SIZE.height;
 
 const TEMPLATE_COMPONENTS: Record<CardTemplate, ComponentType<CardTemplateProps>> = {
   holo: HoloTemplate,
@@ -21,14 +22,13 @@ const TEMPLATE_COMPONENTS: Record<CardTemplate, ComponentType<CardTemplateProps>
   profile: ProfileTemplate,
 };
 
-type Props = {
-  template: CardTemplate;
-  fields: CardFields;
+/** The content of a card other than its image. `handle` is the creator's. */
+export type CardContent = { template: CardTemplate; fields: CardFields; handle: string };
+
+type Props = CardContent & {
   image: MediaResponse | null | undefined;
-  /** The creator's handle. */
-  handle: string;
   width: number;
-  imageVariant?: 'thumbnail' | 'original';
+  imageVariant?: MediaVariant;
   /** Refers to the unscaled canvas, for capturing it as an image. */
   canvasRef?: Ref<View>;
 };
@@ -49,7 +49,7 @@ export function CharacterCard({ template, fields, image, handle, width, imageVar
       className="items-center justify-center"
       style={{ width, height: width / CARD_ASPECT_RATIO, pointerEvents: 'none' }}
     >
-      <View style={{ ...CANVAS_SIZE, transform: [{ scale: width / CANVAS_SIZE.width }] }}>
+      <View style={{ ...CARD_CANVAS_SIZE, transform: [{ scale: width / CARD_CANVAS_SIZE.width }] }}>
         <View ref={canvasRef} collapsable={false} className="flex-1">
           <Template
             title={title}

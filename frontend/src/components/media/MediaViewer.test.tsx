@@ -2,7 +2,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { changeAppState } from '@test/appState';
+import { buildCard } from '@test/factories/cards';
 import { buildMedia } from '@test/factories/media';
+import { CAPTURED_VIEW_URI } from '@test/fakes/fakeViewCapturer';
 import { renderScreen } from '@test/renderScreen';
 
 import { MediaViewer } from './MediaViewer';
@@ -33,6 +35,17 @@ test('saves the original of the displayed item', async () => {
   await user.press(screen.getByRole('button', { name: 'Save to device' }));
 
   expect(photoLibrary.savedUris).toEqual(['https://api.test/media/third/original']);
+});
+
+test('saves a card with its frame', async () => {
+  const { template, fields, image } = buildCard();
+  const { photoLibrary, user } = await renderScreen(() => (
+    <MediaViewer media={[image]} card={{ template, fields, handle: 'kiki' }} initialIndex={0} onClose={() => {}} />
+  ));
+
+  await user.press(screen.getByRole('button', { name: 'Save to device' }));
+
+  expect(photoLibrary.savedUris).toEqual([CAPTURED_VIEW_URI]);
 });
 
 test('reports a failed save', async () => {

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
@@ -7,6 +7,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import type { MediaResponse } from '@/services/generated/schema';
 
+import type { CardContent } from '../cards/CharacterCard';
 import { AppModal } from '../overlays/AppModal';
 import { ThemeScope } from '../ThemeScope';
 import { useViewerGestures } from './viewer/useViewerGestures';
@@ -18,6 +19,8 @@ type Props = {
   /** The index in `media` to open at. The viewer is closed while it is null. */
   initialIndex: number | null;
   onClose: () => void;
+  /** Shows and saves the only item of `media` as the image of this card. */
+  card?: CardContent;
   /** Renders buttons for the displayed item, at the bottom of the viewer. */
   renderActions?: (media: MediaResponse) => ReactNode;
 };
@@ -26,11 +29,13 @@ function ViewerContent({
   media: initialMedia,
   initialIndex,
   onClose,
+  card,
   renderActions,
 }: Props & { initialIndex: number }) {
   // A list that changes while the viewer is open would replace the displayed item.
   const [media] = useState(initialMedia);
   const [isZoomed, setIsZoomed] = useState(false);
+  const canvasRef = useRef<View>(null);
   const { width, height } = useSafeAreaFrame();
   const viewport = { width, height };
   const { pageIndex, showPage, gesture, pagesStyle, backdropStyle } = useViewerGestures({
@@ -57,6 +62,8 @@ function ViewerContent({
                   <ViewerPage
                     key={item.id}
                     media={item}
+                    card={card}
+                    canvasRef={canvasRef}
                     index={index}
                     viewport={viewport}
                     isActive={index === pageIndex}
@@ -71,6 +78,7 @@ function ViewerContent({
       {activeMedia && !isZoomed && (
         <ViewerControls
           media={activeMedia}
+          canvasRef={card && canvasRef}
           pageIndex={pageIndex}
           pageCount={media.length}
           onPageChange={showPage}

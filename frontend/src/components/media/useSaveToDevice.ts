@@ -1,5 +1,6 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
 
 import { useIntegrations } from '@/hooks/useIntegrations';
 import type { MediaResponse } from '@/services/generated/schema';
@@ -9,7 +10,8 @@ import { useToast } from '../overlays/useToast';
 
 type SaveToDevice = {
   saveMedia: (media: MediaResponse) => Promise<void>;
-  saveLocalFile: (uri: string) => Promise<void>;
+  /** Captures the view at `viewRef` as an image. */
+  saveView: (viewRef: RefObject<View | null>) => Promise<void>;
   isSaving: boolean;
   /** While it is true, show SavePermissionNotice in place of the Save button. */
   isPermissionDenied: boolean;
@@ -18,7 +20,7 @@ type SaveToDevice = {
 /** Saves to the photo library, and reports the outcome in a toast. */
 export function useSaveToDevice(): SaveToDevice {
   const { t } = useTranslation();
-  const { apiUrl, photoLibrary } = useIntegrations();
+  const { apiUrl, photoLibrary, viewCapturer } = useIntegrations();
   const { showToast } = useToast();
   const [isSaving, setIsSaving] = useState(false);
   const [isPermissionDenied, setIsPermissionDenied] = useState(false);
@@ -46,7 +48,8 @@ export function useSaveToDevice(): SaveToDevice {
   return {
     saveMedia: ({ id, url, mime }) =>
       saveWithPermission(() => photoLibrary.saveRemoteFile(apiUrl + url, `penlight-${id}.${mime.split('/')[1]}`)),
-    saveLocalFile: (uri) => saveWithPermission(() => photoLibrary.saveLocalFile(uri)),
+    saveView: (viewRef) =>
+      saveWithPermission(async () => photoLibrary.saveLocalFile(await viewCapturer.captureView(viewRef))),
     isSaving,
     isPermissionDenied,
   };

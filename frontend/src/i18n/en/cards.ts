@@ -14,6 +14,7 @@ export const cards = {
     'This card and its post, with all likes and comments, will be gone for good. Your character and generations stay.',
   deleted: 'Card deleted',
   builder: {
+    notFoundDetail: 'The card, or the character or picture for it, was deleted.',
     title: 'Character card',
     shortTitle: 'Card',
     templateLabel: '{{template}} template',

@@ -14,6 +14,7 @@ export const cards = {
     'カードと投稿が、いいねやコメントごと削除されます。元には戻せません。キャラクターと生成した画像は残ります。',
   deleted: 'カードを削除しました',
   builder: {
+    notFoundDetail: 'カード、またはカードに使うキャラクターや画像が削除されています。',
     title: 'カード作成',
     shortTitle: 'カード',
     templateLabel: '{{template}}テンプレート',

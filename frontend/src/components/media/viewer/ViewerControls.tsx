@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -35,13 +35,19 @@ function PageStepper({ pageIndex, pageCount, onPageChange }: PageStepperProps) {
   );
 }
 
-type Props = PageStepperProps & { media: MediaResponse; actions: ReactNode; onClose: () => void };
+type Props = PageStepperProps & {
+  media: MediaResponse;
+  /** If it is set, Save captures this view in place of saving `media`. */
+  canvasRef?: RefObject<View | null>;
+  actions: ReactNode;
+  onClose: () => void;
+};
 
-export function ViewerControls({ media, actions, onClose, ...stepperProps }: Props) {
+export function ViewerControls({ media, canvasRef, actions, onClose, ...stepperProps }: Props) {
   const { t } = useTranslation();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
-  const { saveMedia, isSaving, isPermissionDenied } = useSaveToDevice();
+  const { saveMedia, saveView, isSaving, isPermissionDenied } = useSaveToDevice();
 
   return (
     <>
@@ -55,7 +61,7 @@ export function ViewerControls({ media, actions, onClose, ...stepperProps }: Pro
               accessibilityLabel={t('media.saveToDevice')}
               variant="filled"
               isBusy={isSaving}
-              onPress={() => saveMedia(media)}
+              onPress={() => (canvasRef ? saveView(canvasRef) : saveMedia(media))}
             />
           )}
         </View>

@@ -1,20 +1,24 @@
+import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { GUTTER } from '@/constants/theme';
 import type { MediaResponse } from '@/services/generated/schema';
 import { isVideoMime } from '@/utils/mediaTypes';
 
+import { CARD_CANVAS_SIZE, CharacterCard, type CardContent } from '../../cards/CharacterCard';
 import { MediaImage } from '../../MediaImage';
 import { VideoPlayer } from '../VideoPlayer';
 import { ZoomableView } from './ZoomableView';
 import { fitSize, type Size } from './zoomGeometry';
 
-// Keeps the native video controls clear of the viewer's own.
-const VIDEO_MARGIN = 64;
+const CONTROLS_HEIGHT = 64;
 
 type Props = {
   media: MediaResponse;
+  card: CardContent | undefined;
+  canvasRef: Ref<View>;
   index: number;
   viewport: Size;
   isActive: boolean;
@@ -22,10 +26,40 @@ type Props = {
   onZoomChange: (isZoomed: boolean) => void;
 };
 
-export function ViewerPage({ media, index, viewport, isActive, ...zoomProps }: Props) {
+export function ViewerPage({ media, card, canvasRef, index, viewport, isActive, ...zoomProps }: Props) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const videoViewport = { width: viewport.width, height: viewport.height - 2 * (insets.top + VIDEO_MARGIN) };
+  // The viewer's controls must not cover the text of a card or the native video controls.
+  const uncoveredHeight = viewport.height - 2 * (useSafeAreaInsets().top + CONTROLS_HEIGHT);
+
+  function renderContent() {
+    if (isVideoMime(media.mime)) {
+      return (
+        <MediaImage media={media} style={fitSize(media, { width: viewport.width, height: uncoveredHeight })}>
+          {isActive && <VideoPlayer media={media} shouldAutoplay />}
+        </MediaImage>
+      );
+    }
+    if (card) {
+      const cardSize = fitSize(CARD_CANVAS_SIZE, { width: viewport.width - 2 * GUTTER, height: uncoveredHeight });
+      return (
+        <ZoomableView contentSize={cardSize} viewport={viewport} {...zoomProps}>
+          <CharacterCard {...card} image={media} imageVariant="original" width={cardSize.width} canvasRef={canvasRef} />
+        </ZoomableView>
+      );
+    }
+    return (
+      <ZoomableView contentSize={fitSize(media, viewport)} viewport={viewport} {...zoomProps}>
+        <MediaImage
+          media={media}
+          variant="original"
+          contentFit="contain"
+          allowDownscaling={false}
+          accessibilityLabel={t('media.picture', { number: index + 1 })}
+          className="flex-1"
+        />
+      </ZoomableView>
+    );
+  }
 
   return (
     <View
@@ -33,25 +67,7 @@ export function ViewerPage({ media, index, viewport, isActive, ...zoomProps }: P
       className="absolute items-center justify-center"
       style={{ ...viewport, left: index * viewport.width }}
     >
-      {isVideoMime(media.mime) ? (
-        <MediaImage media={media} style={fitSize(media, videoViewport)}>
-          {isActive && <VideoPlayer media={media} shouldAutoplay />}
-        </MediaImage>
-      ) : (
-        <ZoomableView contentSize={fitSize(media, viewport)} viewport={viewport} {...zoomProps}>
-          {/* The cached thumbnail is visible until the original has loaded. */}
-          <MediaImage media={media} contentFit="contain" className="flex-1">
-            <MediaImage
-              media={media}
-              variant="original"
-              contentFit="contain"
-              allowDownscaling={false}
-              accessibilityLabel={t('media.picture', { number: index + 1 })}
-              className="flex-1"
-            />
-          </MediaImage>
-        </ZoomableView>
-      )}
+      {renderContent()}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 export type Size = { width: number; height: number };
-export type Point = { x: number; y: number };
+type Point = { x: number; y: number };
 /** x and y translate the center of the content from the center of the viewport. */
-export type Zoom = Point & { scale: number };
+type Zoom = Point & { scale: number };
 
 export const IDENTITY_ZOOM: Zoom = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 5;

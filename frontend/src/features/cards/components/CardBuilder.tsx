@@ -10,6 +10,7 @@ import { CharacterCard } from '@/components/cards/CharacterCard';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { SavePermissionNotice } from '@/components/media/SavePermissionNotice';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
+import { useSaveToDevice } from '@/components/media/useSaveToDevice';
 import { PublishingNotice, usePublishingBlocker } from '@/components/publishing/PublishingNotice';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
@@ -24,7 +25,6 @@ import {
   hasSameContent,
   type CardValues,
 } from '../cardValues';
-import { useCardImageExport } from '../useCardImageExport';
 import { useSavedCard, type CardAction } from '../useSavedCard';
 import { CardFormFields } from './CardFormFields';
 import { CardMenuButton } from './CardMenuButton';
@@ -48,7 +48,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
   const values = useWatch({ control: form.control, compute: (currentValues: CardValues) => ({ ...currentValues }) });
   const uploads = useMediaUploads({ maxCount: 1 });
   const { savedCard, pendingAction, error, submitCard } = useSavedCard(cardId);
-  const { exportImage, isExporting, isPermissionDenied } = useCardImageExport(canvasRef);
+  const { saveView, isSaving, isPermissionDenied } = useSaveToDevice();
 
   const hasChanges = !hasSameContent(values, savedCard ? convertCardToValues(savedCard) : initialValues);
   const { allowNavigation } = useDiscardConfirmation(hasChanges);
@@ -80,9 +80,9 @@ export function CardBuilder({ cardId, initialValues }: Props) {
             icon={isCompact ? undefined : 'download-outline'}
             variant="secondary"
             className="shrink grow"
-            isBusy={isExporting}
+            isBusy={isSaving}
             isDisabled={incompleteMessage !== null}
-            onPress={exportImage}
+            onPress={() => saveView(canvasRef)}
           />
         )}
         {postId && !hasChanges ? (

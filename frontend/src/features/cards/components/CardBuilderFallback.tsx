@@ -17,6 +17,7 @@ export function CardBuilderFallback({ query }: { query: QueryResult<unknown> }) 
       <ScreenHeader title={t('cards.builder.shortTitle')} />
       <QueryBoundary
         query={query}
+        notFoundDescription={t('cards.builder.notFoundDetail')}
         skeleton={
           <Skeleton className="items-center gap-5 px-4">
             <SkeletonBlock className="rounded-tile" style={{ width, height }} />

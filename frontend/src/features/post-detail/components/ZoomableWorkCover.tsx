@@ -8,7 +8,7 @@ import type { PostResponse } from '@/services/generated/schema';
 
 const CARD_WIDTH_RATIO = 0.78;
 
-/** Opens the image of a published OC or card in the viewer. */
+/** Opens the image of a published OC, or a published card, in the viewer. */
 export function ZoomableWorkCover({ post, width }: { post: PostResponse; width: number }) {
   const { t } = useTranslation();
   const [isViewerOpen, setIsViewerOpen] = useState(false);
@@ -25,7 +25,12 @@ export function ZoomableWorkCover({ post, width }: { post: PostResponse; width: 
       >
         {cover}
       </Pressable>
-      <MediaViewer media={post.media} initialIndex={isViewerOpen ? 0 : null} onClose={() => setIsViewerOpen(false)} />
+      <MediaViewer
+        media={post.media}
+        card={post.card && post.author ? { ...post.card, handle: post.author.handle } : undefined}
+        initialIndex={isViewerOpen ? 0 : null}
+        onClose={() => setIsViewerOpen(false)}
+      />
     </>
   );
 }
