@@ -4,10 +4,8 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 
 const DEVELOPMENT_SOURCE_PATTERN = /frontend\/(dev|test|e2e)\/|react-native-web\//;
-// On Android, expo-router imports this font for its native tabs whether or not an app uses them.
-const ROUTER_FONT_NAME = 'MaterialSymbols_400Regular';
 
-const allowedFontNames = [...readFileSync('src/constants/fontAssets.ts', 'utf8').match(/\w+/g), ROUTER_FONT_NAME];
+const allowedFontNames = readFileSync('src/constants/fontAssets.ts', 'utf8').match(/\w+/g);
 const readJson = (path) => JSON.parse(readFileSync(`dist/${path}`, 'utf8'));
 
 for (const platform of ['ios', 'android']) {
