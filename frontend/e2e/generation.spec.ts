@@ -63,6 +63,20 @@ test('a failed job shows its reason and is refunded', async ({ page }) => {
   await expect(page.getByText('20 of 20 free images left')).toBeVisible();
 });
 
+test('the edited prompt of a failed chat job produces a result in that chat', async ({ page }) => {
+  const account = await createAccount();
+  const ocId = await createOc(account);
+  await submitGenJob(account, { ocId, source: 'chat', prompt: FAILING_PROMPT });
+  await openApp(page, account, `/oc/${ocId}/chat`);
+  await page.getByRole('link', { name: /The AI didn't answer this time/ }).click();
+  await page.getByRole('button', { name: 'Edit prompt' }).click();
+  await page.getByLabel('What should we make?').fill('First snow');
+
+  await page.getByRole('button', { name: 'Generate 1 image' }).click();
+
+  await expect(page.getByRole('link', { name: /Your scene is ready.*First snow/ })).toBeVisible();
+});
+
 test('the results of a listed job open while offline', async ({ page, context }) => {
   const account = await createAccount();
   await completeGenJob(account, { prompt: 'First snow' });
@@ -74,6 +88,23 @@ test('the results of a listed job open while offline', async ({ page, context })
   await jobLink.click();
 
   await expect(page.getByRole('button', { name: 'View full screen' })).toBeVisible();
+});
+
+test('an image that failed to load is shown after reconnection', async ({ page, context }) => {
+  const account = await createAccount();
+  await completeGenJob(account, { prompt: 'First snow' });
+  await page.route('**/media/**', (route) => route.abort());
+  const failedRequestPromise = page.waitForEvent('requestfailed', (request) => request.url().includes('/media/'));
+  await openApp(page, account, '/generations');
+  await failedRequestPromise;
+  await context.setOffline(true);
+  await page.getByText('Offline', { exact: true }).filter({ visible: true }).waitFor();
+  await page.unrouteAll();
+
+  await context.setOffline(false);
+
+  const image = page.getByRole('link', { name: 'First snow' }).locator('img');
+  await expect(image).not.toHaveJSProperty('naturalWidth', 0);
 });
 
 test('a chat message becomes a picture, then a published card', async ({ page }) => {

@@ -126,6 +126,22 @@ test('shows the reason and the refund of a failed job', async () => {
   expect(screen.getByText("It didn't use your allowance or credits.")).toBeOnTheScreen();
 });
 
+test('keeps the edited prompt of a failed chat job in its chat', async () => {
+  const { user, getSearchParams } = await renderResults({ ...FAILED_JOB, ocId: 'oc-1', source: 'chat' });
+
+  await user.press(screen.getByRole('button', { name: 'Edit prompt' }));
+
+  expect(getSearchParams()).toMatchObject({ ocId: 'oc-1', source: 'chat' });
+});
+
+test('reuses the prompt of a succeeded chat job outside its chat', async () => {
+  const { user, getSearchParams } = await renderResults({ ...IMAGE_JOB, source: 'chat' });
+
+  await user.press(screen.getByRole('button', { name: 'Reuse prompt' }));
+
+  expect(getSearchParams()).toMatchObject({ source: 'standalone' });
+});
+
 test('shows the new job after Try again', async () => {
   const { httpClient, user } = await renderResults(FAILED_JOB);
   httpClient.stubResponse('POST /gen', buildGenJob({ id: 'job-2' }));
@@ -150,4 +166,5 @@ test('says that a deleted job is gone', async () => {
   await renderResults(null);
 
   expect(screen.getByText('This generation is gone')).toBeOnTheScreen();
+  expect(screen.getByText('It was deleted from your Generations.')).toBeOnTheScreen();
 });

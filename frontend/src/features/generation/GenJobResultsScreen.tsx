@@ -58,7 +58,12 @@ export function GenJobResultsScreen() {
         title={t('generation.results.title')}
         actions={job && !isGenJobActive(job) && <HeaderActions job={job} />}
       />
-      <QueryBoundary query={jobQuery} skeleton={<ResultsSkeleton />} notFoundTitle={t('generation.results.notFound')}>
+      <QueryBoundary
+        query={jobQuery}
+        skeleton={<ResultsSkeleton />}
+        notFoundTitle={t('generation.results.notFound')}
+        notFoundDescription={t('generation.results.notFoundDetail')}
+      >
         {renderJob}
       </QueryBoundary>
     </Screen>

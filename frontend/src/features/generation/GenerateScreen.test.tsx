@@ -121,12 +121,12 @@ describe('submission', () => {
     expect(screen.getByRole('progressbar', { name: 'Queued' })).toBeOnTheScreen();
   });
 
-  test('returns to the chat that opened the screen', async () => {
+  test('shows the chat that the job belongs to', async () => {
     const { pressButton, getPathname } = await renderGenerate({ params: CHAT_PARAMS });
 
     await pressButton('Generate 2 images');
 
-    expect(getPathname()).toBe('/');
+    expect(getPathname()).toBe('/oc/oc-1/chat');
   });
 
   test('keeps a job for another OC out of the chat', async () => {

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,6 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { SupportCard } from '@/components/SupportCard';
-import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useGetGenQuotaQuery, useListGenJobsInfiniteQuery } from '@/services/genJobs';
 import { flattenPages } from '@/services/pagination';
@@ -31,7 +30,7 @@ import { useSubmissionError } from './useSubmissionError';
 
 export function GenerateScreen() {
   const { t } = useTranslation();
-  const closeScreen = useCloseScreen();
+  const navigation = useNavigation();
   const defaultValues = parseGenerateParams(useLocalSearchParams());
   const { control, handleSubmit, getValues, setValue, reset, formState } = useForm({
     resolver: zodResolver(generateFormSchema),
@@ -67,9 +66,9 @@ export function GenerateScreen() {
     // A prompt that was edited during the request is still unsubmitted.
     if (getValues('prompt').trim() !== values.prompt) return;
     reset(getValues());
-    if (job.source === 'chat') {
+    if (job.source === 'chat' && navigation.isFocused()) {
       allowNavigation();
-      closeScreen();
+      router.dismissTo(`/oc/${job.ocId}/chat`);
     }
   }
 

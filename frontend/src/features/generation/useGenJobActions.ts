@@ -16,7 +16,10 @@ export function useGenJobActions(job: GenJobResponse, onDeleted?: () => void): G
 
   function reusePrompt(): void {
     const { kind, ocId, prompt, style, resultCount } = job;
-    router.navigate({ pathname: '/generate', params: { kind, prompt, style, resultCount, ...(ocId && { ocId }) } });
+    // The replacement for a failed job belongs in the same chat.
+    const source = job.status === 'failed' ? job.source : 'standalone';
+    const params = { kind, prompt, style, resultCount, ...(ocId && { ocId, source }) };
+    router.navigate({ pathname: '/generate', params });
   }
 
   async function deleteJob(): Promise<void> {

@@ -78,6 +78,7 @@ export const generation = {
   results: {
     title: 'Results',
     notFound: 'This generation is gone',
+    notFoundDetail: 'It was deleted from your Generations.',
     reusePrompt: 'Reuse prompt',
     editPrompt: 'Edit prompt',
     viewFullScreen: 'View full screen',

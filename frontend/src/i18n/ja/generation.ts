@@ -67,6 +67,7 @@ export const generation = {
   results: {
     title: '生成結果',
     notFound: 'この生成は見つかりません',
+    notFoundDetail: '生成履歴から削除されています。',
     reusePrompt: 'プロンプトを再利用',
     editPrompt: '内容を編集',
     viewFullScreen: '全画面で見る',
