@@ -18,9 +18,10 @@ const ROUTER_ELEMENT = <ExpoRoot context={require.context('./app')} />;
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot({ integrations }: { integrations: Integrations }) {
-  const [areFontsLoaded] = useFonts(FONT_ASSETS);
+  const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const [store, setStore] = useState<AppStore>();
-  const isReady = areFontsLoaded && store !== undefined;
+  // After fontError, text falls back to the system font.
+  const isReady = (areFontsLoaded || fontError !== null) && store !== undefined;
 
   useEffect(() => {
     const controller = new AbortController();

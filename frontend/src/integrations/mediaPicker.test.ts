@@ -1,3 +1,4 @@
+import { Directory, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -9,6 +10,7 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', WEBP: 'webp' },
 }));
 jest.mock('expo-file-system', () => ({
+  ...jest.requireActual('expo-file-system'),
   File: function (uri) {
     return { name: uri.split('/').pop(), size: uri.includes('oversized') ? 11 * 1024 * 1024 : 1000 };
   },
@@ -64,4 +66,17 @@ test('returns no files after cancellation', async () => {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: true, assets: null });
 
   expect(await systemMediaPicker.pickImages(4)).toEqual([]);
+});
+
+test.each([
+  ['ImagePicker', false],
+  ['ImageManipulator', false],
+  ['fonts', true],
+])('after deleteCachedFiles, the cache directory %s exists: %s', async (directoryName, expected) => {
+  const directory = new Directory(Paths.cache, directoryName);
+  directory.create();
+
+  await systemMediaPicker.deleteCachedFiles();
+
+  expect(directory.exists).toBe(expected);
 });

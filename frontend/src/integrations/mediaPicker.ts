@@ -1,4 +1,4 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, VideoExportPreset, type ImagePickerAsset } from 'expo-image-picker';
 
@@ -8,14 +8,18 @@ const MAX_IMAGE_DIMENSION = 2560;
 const COMPRESSION_QUALITY = 0.9;
 const TRANSPARENT_MIME_TYPES = ['image/png', 'image/webp'];
 const SUPPORTED_MIME_TYPES = ['image/jpeg', ...TRANSPARENT_MIME_TYPES];
+// On both platforms, the two modules write their output to these subdirectories of the cache.
+const CACHE_DIRECTORY_NAMES = ['ImagePicker', 'ImageManipulator'];
 
 /** A local file, in the shape that React Native's FormData uploads. `type` is a MIME type and `size` is in bytes. */
 export type PickedFile = { uri: string; name: string; type: string; size: number };
 
-/** Both methods resolve with an empty array if the user cancels. */
+/** Picking resolves with an empty array if the user cancels. */
 export interface MediaPicker {
   pickImages(maxCount: number): Promise<PickedFile[]>;
   pickVideo(): Promise<PickedFile[]>;
+  /** Deletes the app's temporary copies of every file that was picked. */
+  deleteCachedFiles(): Promise<void>;
 }
 
 function describeFile(uri: string, type: string): PickedFile {
@@ -62,5 +66,12 @@ export const systemMediaPicker: MediaPicker = {
       videoExportPreset: VideoExportPreset.H264_1280x720,
     });
     return (assets ?? []).map(({ uri, mimeType = 'video/mp4' }) => describeFile(uri, mimeType));
+  },
+
+  async deleteCachedFiles() {
+    for (const directoryName of CACHE_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, directoryName);
+      if (directory.exists) directory.delete();
+    }
   },
 };

@@ -4,7 +4,7 @@ import { jwtDecode } from 'jwt-decode';
 // jwt-decode requires a global atob.
 globalThis.atob ??= decode;
 
-export type AccessTokenClaims = { userId: string; expiresAt: Date };
+type AccessTokenClaims = { userId: string; expiresAt: Date };
 
 export function decodeAccessToken(accessToken: string): AccessTokenClaims {
   const { sub, exp } = jwtDecode<{ sub: string; exp: number }>(accessToken);

@@ -8,12 +8,19 @@ export function buildPickedFile(overrides: Partial<PickedFile> = {}): PickedFile
 export class FakeMediaPicker implements MediaPicker {
   images = [buildPickedFile()];
   video = buildPickedFile({ uri: 'file:///cache/clip.mp4', name: 'clip.mp4', type: 'video/mp4' });
+  hasCachedFiles = false;
 
   async pickImages() {
+    this.hasCachedFiles = true;
     return this.images;
   }
 
   async pickVideo() {
+    this.hasCachedFiles = true;
     return [this.video];
+  }
+
+  async deleteCachedFiles() {
+    this.hasCachedFiles = false;
   }
 }

@@ -1,18 +1,23 @@
 import { Image } from 'expo-image';
 
-import type { AccountStorage } from './accountStorage';
 import { signedOut } from './session';
-import type { AppThunk } from '../types';
+import type { AppThunk, ThunkExtra } from '../types';
 
-export async function eraseStorageAndImageCache(accountStorage: AccountStorage): Promise<void> {
-  await Promise.all([accountStorage.eraseAll(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+/** Never rejects: a file that cannot be deleted must not prevent the other deletions or the sign-out. */
+export async function eraseStorageAndCaches({ accountStorage, integrations }: ThunkExtra): Promise<void> {
+  await Promise.allSettled([
+    accountStorage.eraseAll(),
+    integrations.mediaPicker.deleteCachedFiles(),
+    Image.clearDiskCache(),
+    Image.clearMemoryCache(),
+  ]);
 }
 
-/** Signs out, and erases the account's storage and the cached images. */
+/** Signs out, and erases the account's storage and the cached media. */
 export function eraseDeviceData(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { accountStorage }) => {
+  return async (dispatch, _getState, extra) => {
     dispatch(signedOut());
     // signedOut erases nothing if a 401 for the revoked token has already ended the session.
-    await eraseStorageAndImageCache(accountStorage);
+    await eraseStorageAndCaches(extra);
   };
 }

@@ -88,6 +88,15 @@ test('starting with an expired token is signed out', async () => {
   expect(selectIsSignedIn(store.getState())).toBe(false);
 });
 
+test('starting with an unreadable token is signed out', async () => {
+  await startSignedIn();
+  integrations.tokenStorage.readToken = () => Promise.reject(new Error('Could not decrypt the value'));
+
+  await startApp();
+
+  expect(selectIsSignedIn(store.getState())).toBe(false);
+});
+
 test('a restart restores only the first page of a list', async () => {
   await startSignedIn();
   await dispatchAndFlush(listItems.initiate(undefined));
@@ -145,6 +154,25 @@ test('a deliberate sign-out clears the image cache', async () => {
   await dispatchAndFlush(signedOut());
 
   expect(clearDiskCache).toHaveBeenCalledTimes(1);
+});
+
+test('a deliberate sign-out deletes the copies of picked files', async () => {
+  await startSignedIn();
+  await integrations.mediaPicker.pickImages();
+
+  await dispatchAndFlush(signedOut());
+
+  expect(integrations.mediaPicker.hasCachedFiles).toBe(false);
+});
+
+test('signing in works after a sign-out that failed to delete a file', async () => {
+  await startSignedIn();
+  integrations.mediaPicker.deleteCachedFiles = () => Promise.reject(new Error('Permission denied'));
+  await dispatchAndFlush(signedOut());
+
+  await signIn('alex');
+
+  expect(selectCurrentUser(store.getState()).id).toBe('alex');
 });
 
 test('preferences survive a sign-out', async () => {

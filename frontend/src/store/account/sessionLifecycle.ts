@@ -6,7 +6,7 @@ import { sessionExpired } from '@/services/actions';
 import { authApi } from '@/services/auth';
 import { decodeAccessToken } from '@/utils/accessTokens';
 
-import { eraseStorageAndImageCache } from './eraseDeviceData';
+import { eraseStorageAndCaches } from './eraseDeviceData';
 import { deletePersistedApiCache } from '../network/apiCachePersistence';
 import { openStore, type Credentials, type StoreHandle } from '../openStore';
 import { signedOut } from './session';
@@ -35,7 +35,8 @@ export async function runSessionLifecycle(
 }
 
 async function readCredentials({ tokenStorage }: Integrations): Promise<Credentials | null> {
-  const accessToken = await tokenStorage.readToken();
+  // SecureStore rejects if it cannot decrypt the value. The next sign-in overwrites it.
+  const accessToken = await tokenStorage.readToken().catch(() => null);
   return accessToken && isFuture(decodeAccessToken(accessToken).expiresAt) ? { accessToken } : null;
 }
 
@@ -57,6 +58,6 @@ async function persistSessionChange({ context }: StoreHandle, action: Action): P
     return action.payload;
   }
   await integrations.tokenStorage.deleteToken();
-  await (signedOut.match(action) ? eraseStorageAndImageCache(accountStorage) : deletePersistedApiCache(accountStorage));
+  await (signedOut.match(action) ? eraseStorageAndCaches(context) : deletePersistedApiCache(accountStorage));
   return null;
 }
