@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildGenQuota } from '@test/factories/genJobs';
@@ -29,6 +30,15 @@ test('shows the remaining daily allowance', async () => {
   await renderCredits();
 
   expect(await screen.findByText('17 of 20 left')).toBeOnTheScreen();
+});
+
+test('reloads the daily allowance on pull to refresh', async () => {
+  const { httpClient } = await renderCredits();
+  httpClient.stubResponse('GET /gen/quota', buildGenQuota({ remainingImageCount: 20 }));
+
+  await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('20 of 20 left')).toBeOnTheScreen();
 });
 
 test('lists a charge with its sign', async () => {

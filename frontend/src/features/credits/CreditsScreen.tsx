@@ -11,6 +11,7 @@ import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { RowListSkeleton, Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useIntegrations } from '@/hooks/useIntegrations';
 import { useGetCreditAccountQuery, useListCreditEntriesInfiniteQuery } from '@/services/credits';
+import { useGetGenQuotaQuery } from '@/services/genJobs';
 
 import { BalancePanel } from './components/BalancePanel';
 import { CreditEntryRow } from './components/CreditEntryRow';
@@ -22,6 +23,12 @@ export function CreditsScreen() {
   const { billingService } = useIntegrations();
   const accountQuery = useGetCreditAccountQuery();
   const entriesQuery = useListCreditEntriesInfiniteQuery();
+  const quotaQuery = useGetGenQuotaQuery();
+
+  function refreshHeader(): void {
+    void accountQuery.refetch();
+    void quotaQuery.refetch();
+  }
 
   return (
     <Screen>
@@ -39,12 +46,12 @@ export function CreditsScreen() {
         {({ balance, products }) => (
           <PaginatedList
             query={entriesQuery}
-            onRefresh={accountQuery.refetch}
+            onRefresh={refreshHeader}
             renderItem={({ item }) => <CreditEntryRow entry={item} />}
             ListHeaderComponent={
               <View className="gap-5 px-4 py-1">
                 <BalancePanel balance={balance} />
-                <DailyAllowance />
+                <DailyAllowance quotaQuery={quotaQuery} />
                 {billingService ? (
                   <CreditStore billingService={billingService} products={products} />
                 ) : (

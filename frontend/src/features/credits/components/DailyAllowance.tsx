@@ -7,19 +7,19 @@ import { Icon } from '@/components/Icon';
 import { Panel } from '@/components/Panel';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
+import type { QueryResult } from '@/components/states/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useTheme } from '@/hooks/useTheme';
-import type { GenAllowanceResponse, GenJobKind } from '@/services/generated/schema';
-import { useGetGenQuotaQuery } from '@/services/genJobs';
+import type { GenAllowanceResponse, GenJobKind, GenQuotaResponse } from '@/services/generated/schema';
 
 const KIND_STYLES = {
   image: { icon: 'image', color: 'ai-accent' },
   video: { icon: 'videocam', color: 'info' },
 } as const;
 
-export function DailyAllowance() {
+export function DailyAllowance({ quotaQuery }: { quotaQuery: QueryResult<GenQuotaResponse> }) {
   const { t } = useTranslation();
-  const { data: quota, error, refetch } = useGetGenQuotaQuery();
+  const { currentData: quota, error, refetch } = quotaQuery;
 
   return (
     <View className="gap-2">
@@ -33,7 +33,7 @@ export function DailyAllowance() {
           <AllowanceMeter kind="video" allowance={quota.video} />
         </View>
       )}
-      {!quota && error && <ErrorNotice error={error} onRetry={refetch} />}
+      {!quota && error ? <ErrorNotice error={error} onRetry={refetch} /> : null}
       {!quota && !error && (
         <Skeleton>
           <SkeletonBlock className="h-28 rounded-card" />
