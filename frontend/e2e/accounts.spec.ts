@@ -37,6 +37,16 @@ test('saving Edit Profile returns to Home', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
 });
 
+for (const buttonName of ['Close', 'Save profile']) {
+  test(`${buttonName} leads to Home when a link opened Edit Profile`, async ({ page }) => {
+    await openApp(page, await createAccount(), '/edit-profile');
+
+    await page.getByRole('button', { name: buttonName }).click();
+
+    await expect(page.getByRole('tab', { name: 'Home', selected: true })).toBeVisible();
+  });
+}
+
 test('the session survives a restart', async ({ page }) => {
   const account = await createAccount();
   await page.goto('/');

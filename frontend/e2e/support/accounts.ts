@@ -4,7 +4,7 @@ import { expect, request, type APIRequestContext, type Page } from '@playwright/
 
 import { API_URL } from './environment';
 
-export const SIGN_IN_CODE = '123456';
+const SIGN_IN_CODE = '123456';
 
 export type Account = { id: string; email: string; handle: string; accessToken: string; api: APIRequestContext };
 

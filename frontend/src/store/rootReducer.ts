@@ -5,6 +5,7 @@ import { api } from '@/services/api';
 import { currentUserSlice } from './account/currentUser';
 import { sessionSlice } from './account/session';
 import { fanficDraftsSlice } from './fanfic/fanficDrafts';
+import { formDraftsSlice } from './formDrafts';
 import { connectivitySlice } from './network/connectivity';
 import { breakReminderSlice } from './oc-chat/breakReminder';
 import { ocRegenerationsSlice } from './oc-chat/ocRegenerations';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   connectivitySlice,
   currentUserSlice,
   fanficDraftsSlice,
+  formDraftsSlice,
   ocRegenerationsSlice,
   outboxSlice,
   partyPersonasSlice,
@@ -33,6 +35,7 @@ export const PERSISTED_SLICE_NAMES: (keyof RootState)[] = [
   'breakReminder',
   'composerDrafts',
   'currentUser',
+  'formDrafts',
   'outbox',
   'partyPersonas',
   'preferences',

@@ -32,6 +32,7 @@ export function FormTraitsField<Values extends FieldValues>({
   const { traits, draft }: TraitsValue = value;
   const [isInputRequested, setIsInputRequested] = useState(false);
   const canAddTrait = traits.length < constraints.maxItems;
+  const isInputVisible = draft !== '' || (isInputRequested && canAddTrait);
   const errorMessage = buildTraitsSchema(constraints).safeParse(value).error?.issues[0]?.message;
   const displayedSuggestions = suggestions
     .filter((suggestion) => !traits.some((trait) => trait.toLowerCase() === suggestion.toLowerCase()))
@@ -64,11 +65,11 @@ export function FormTraitsField<Values extends FieldValues>({
             onPress={() => onChange({ traits: [...traits, trait], draft })}
           />
         ))}
-        {canAddTrait && !isInputRequested && (
+        {canAddTrait && !isInputVisible && (
           <Chip label={t('ocs.traits.custom')} icon="add" onPress={() => setIsInputRequested(true)} />
         )}
       </View>
-      {isInputRequested && (canAddTrait || draft !== '') && (
+      {isInputVisible && (
         <View className="flex-row gap-2">
           <View className="flex-1">
             <TextField
@@ -78,9 +79,10 @@ export function FormTraitsField<Values extends FieldValues>({
               placeholder={t('ocs.traits.inputPlaceholder')}
               value={draft}
               errorMessage={errorMessage}
-              autoFocus
+              autoFocus={isInputRequested}
               autoCapitalize="none"
               submitBehavior="submit"
+              onFocus={() => setIsInputRequested(true)}
               onChangeText={(text) => onChange({ traits, draft: text })}
               onSubmitEditing={commitDraft}
             />

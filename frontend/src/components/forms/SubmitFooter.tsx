@@ -4,17 +4,17 @@ import { Button, type ButtonProps } from '../Button';
 import { ErrorNotice } from '../states/ErrorNotice';
 import { OfflineNotice } from '../states/OfflineNotice';
 
-type Props = Omit<ButtonProps, 'isDisabled'> & { offlineMessage: string; error: unknown };
+type Props = ButtonProps & { offlineMessage: string; error: unknown };
 
 /** A button that sends a request, below the reason why it is disabled or why the last request failed. */
-export function SubmitFooter({ offlineMessage, error, ...buttonProps }: Props) {
+export function SubmitFooter({ offlineMessage, error, isDisabled, ...buttonProps }: Props) {
   const isOnline = useIsOnline();
 
   return (
     <>
       <OfflineNotice message={offlineMessage} />
       {isOnline && error ? <ErrorNotice error={error} /> : null}
-      <Button {...buttonProps} isDisabled={!isOnline} />
+      <Button {...buttonProps} isDisabled={isDisabled || !isOnline} />
     </>
   );
 }

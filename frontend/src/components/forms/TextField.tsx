@@ -46,12 +46,15 @@ export function TextField({
   const counter = characterLimit
     ? `${formatNumber(countCharacters(value))}/${formatNumber(characterLimit)}`
     : undefined;
+  const isOverLimit = countCharacters(value) > (characterLimit ?? Infinity);
   const validBorderClass = isFocused ? 'border-brand' : 'border-border';
   const footnote = errorMessage ?? hint;
 
   return (
     <View className="gap-2">
-      {!isLabelHidden && <SectionHeader title={label} detail={counter} />}
+      {!isLabelHidden && (
+        <SectionHeader title={label} detail={counter} detailColor={isOverLimit ? 'danger' : 'muted'} />
+      )}
       <View
         className={clsx(
           'flex-row items-center gap-2.5 rounded-card border bg-card-background px-4',

@@ -6,23 +6,28 @@ import { useTranslation } from 'react-i18next';
 import { useDialogs } from '../overlays/useDialogs';
 
 /** Asks before the user leaves a screen that has unsaved changes. Call `allowNavigation` after saving them. */
-export function useDiscardConfirmation(hasUnsavedChanges: boolean): { allowNavigation: () => void } {
+export function useDiscardConfirmation(
+  hasUnsavedChanges: boolean,
+  onDiscard?: () => void,
+): { allowNavigation: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { requestConfirmation } = useDialogs();
   const isNavigationAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
-    const shouldNavigate =
-      isNavigationAllowedRef.current ||
-      (await requestConfirmation({
+    if (!isNavigationAllowedRef.current) {
+      const isConfirmed = await requestConfirmation({
         title: t('common.discardTitle'),
         message: t('common.discardMessage'),
         confirmLabel: t('common.discard'),
         cancelLabel: t('common.keepEditing'),
         isDestructive: true,
-      }));
-    if (shouldNavigate) navigation.dispatch(data.action);
+      });
+      if (!isConfirmed) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {

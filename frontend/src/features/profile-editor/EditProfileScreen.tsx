@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
@@ -10,12 +10,14 @@ import { ProfileForm } from './components/ProfileForm';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { showToast } = useToast();
   const { displayName, handle, bio } = useCurrentUser();
 
   function closeEditor(): void {
     showToast(t('profileEditor.saved'));
-    router.dismissTo('/');
+    // The user may have left the screen during the request.
+    if (navigation.isFocused()) router.dismissTo('/');
   }
 
   return (

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { selectIsSignedIn } from '@/store/account/session';
+import { formDraftChanged } from '@/store/formDrafts';
 import { changeAppState } from '@test/appState';
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { renderScreen } from '@test/renderScreen';
@@ -84,4 +85,13 @@ test('signs out after a confirmation', async () => {
   await user.press(screen.getByLabelText('Sign out'));
 
   await waitFor(() => expect(selectIsSignedIn(store.getState())).toBe(false));
+});
+
+test('warns that signing out loses an unsaved form', async () => {
+  const { user, store } = await renderScreen(SettingsScreen);
+  store.dispatch(formDraftChanged({ draftKey: 'profile', draft: { bio: 'Front row' } }));
+
+  await user.press(screen.getByText('Sign out'));
+
+  expect(await screen.findByText(/1 message or draft is only on this phone/)).toBeOnTheScreen();
 });

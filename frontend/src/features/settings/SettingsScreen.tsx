@@ -38,21 +38,21 @@ export function SettingsScreen() {
             label={t('settings.language')}
             value={LANGUAGE_NAMES[getLanguage()]}
             trailingIcon="chevron-forward"
-            onPress={() => router.push('/settings/language')}
+            onPress={() => router.navigate('/settings/language')}
           />
           <MenuRow
             icon="contrast-outline"
             label={t('settings.appearance')}
             value={t(`settings.appearances.${appearance}`)}
             trailingIcon="chevron-forward"
-            onPress={() => router.push('/settings/appearance')}
+            onPress={() => router.navigate('/settings/appearance')}
           />
           <MenuRow
             icon="flash-outline"
             label={t('settings.credits')}
             value={credits && formatNumber(credits.balance)}
             trailingIcon="chevron-forward"
-            onPress={() => router.push('/credits')}
+            onPress={() => router.navigate('/credits')}
           />
         </PanelSection>
         <PanelSection title={t('settings.accountSection')}>
@@ -61,13 +61,13 @@ export function SettingsScreen() {
             label={t('blocking.listTitle')}
             value={blockedCount ? formatNumber(blockedCount) : undefined}
             trailingIcon="chevron-forward"
-            onPress={() => router.push('/settings/blocked-users')}
+            onPress={() => router.navigate('/settings/blocked-users')}
           />
           <MenuRow
             icon="shield-checkmark-outline"
             label={t('auth.rules')}
             trailingIcon="chevron-forward"
-            onPress={() => router.push('/rules')}
+            onPress={() => router.navigate('/rules')}
           />
           <MenuRow
             icon="log-out-outline"
@@ -79,7 +79,7 @@ export function SettingsScreen() {
             icon="trash-outline"
             label={t('account.requestDeletion')}
             isDestructive
-            onPress={() => router.push('/settings/data-deletion')}
+            onPress={() => router.navigate('/settings/data-deletion')}
           />
         </PanelSection>
         <AppText variant="caption" color="muted" className="text-center">

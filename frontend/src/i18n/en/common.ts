@@ -31,4 +31,5 @@ export const common = {
   discardMessage: "What you changed here hasn't been saved.",
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  draftRestored: "We kept the changes that you hadn't saved.",
 };

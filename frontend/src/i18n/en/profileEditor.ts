@@ -13,6 +13,7 @@ export const profileEditor = {
   bioHint: 'Everyone can see this. Leave out your school, address and phone number.',
   finishSetup: "Let's go",
   saveProfile: 'Save profile',
+  offline: "You're offline. Reconnect to save your profile.",
   saved: 'Profile saved',
   useAnotherEmail: 'Use another email',
 };

@@ -31,4 +31,5 @@ export const common = {
   discardMessage: 'ここでの変更はまだ保存されていません。',
   discard: '破棄する',
   keepEditing: '編集を続ける',
+  draftRestored: '保存されていなかった変更を復元しました。',
 };

@@ -13,6 +13,7 @@ export const profileEditor = {
   bioHint: '誰でも見られます。学校名、住所、電話番号は書かないでください。',
   finishSetup: 'はじめる',
   saveProfile: 'プロフィールを保存',
+  offline: 'オフラインです。保存するには接続してください。',
   saved: 'プロフィールを保存しました',
   useAnotherEmail: '別のメールアドレスを使う',
 };

@@ -3,15 +3,16 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
+import { DraftRestoredNotice } from '@/components/forms/DraftRestoredNotice';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { AvatarField } from '@/components/media/AvatarField';
 import { UploadIncompleteNotice } from '@/components/media/UploadIncompleteNotice';
 import { useMediaUploads } from '@/components/media/useMediaUploads';
-import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useFormDraft } from '@/hooks/useFormDraft';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { getErrorMessage } from '@/services/errorMessages';
 import { useUpdateMeMutation } from '@/services/me';
@@ -28,21 +29,21 @@ type Props = {
 
 export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secondaryAction }: Props) {
   const { t } = useTranslation();
-  const [updateMe] = useUpdateMeMutation();
-  const { control, handleSubmit, setError, formState } = useForm({
-    resolver: zodResolver(profileSchema),
-    defaultValues,
-  });
+  const [updateMe, { error: updateError }] = useUpdateMeMutation();
+  const form = useForm({ resolver: zodResolver(profileSchema), defaultValues });
+  const { control, handleSubmit, setError, setFocus, formState } = form;
+  const { isRestored, deleteDraft } = useFormDraft('profile', form);
   const displayName = useWatch({ control, name: 'displayName' });
   const { avatar } = useCurrentUser();
   const avatarUploads = useMediaUploads({ maxCount: 1, initialMedia: avatar ? [avatar] : [] });
-  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || avatarUploads.isDirty);
-  const submitErrorMessage = formState.errors.root?.message;
+  const { allowNavigation } = useDiscardConfirmation(formState.isDirty || avatarUploads.isDirty, deleteDraft);
 
   const saveProfile = handleSubmit(async (values) => {
     const { error } = await updateMe({ ...values, avatarMediaId: avatarUploads.mediaIds[0] ?? null });
-    if (error)
-      return setError(hasErrorCode(error, 'handle_taken') ? 'handle' : 'root', { message: getErrorMessage(error) });
+    if (hasErrorCode(error, 'handle_taken'))
+      setError('handle', { message: getErrorMessage(error) }, { shouldFocus: true });
+    if (error) return;
+    deleteDraft();
     allowNavigation();
     onSaved?.();
   });
@@ -51,10 +52,11 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
     <ScreenScrollView
       footer={
         <>
-          {submitErrorMessage ? <Notice message={submitErrorMessage} /> : null}
           {!avatarUploads.isComplete && <UploadIncompleteNotice />}
-          <Button
+          <SubmitFooter
             label={submitLabel}
+            offlineMessage={t('profileEditor.offline')}
+            error={hasErrorCode(updateError, 'handle_taken') ? undefined : updateError}
             isBusy={formState.isSubmitting}
             isDisabled={!avatarUploads.isComplete}
             onPress={saveProfile}
@@ -63,6 +65,7 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
       }
     >
       {header}
+      {isRestored && <DraftRestoredNotice />}
       <AvatarField name={displayName} uploads={avatarUploads} />
       <FormTextField
         control={control}
@@ -70,6 +73,9 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
         label={t('profileEditor.displayName')}
         placeholder={t('profileEditor.displayNamePlaceholder')}
         characterLimit={PROFILE_CONSTRAINTS.displayName.maxLength}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('handle')}
       />
       <FormTextField
         control={control}
@@ -80,6 +86,9 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
         icon="at"
         autoCapitalize="none"
         autoCorrect={false}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('bio')}
       />
       <FormTextField
         control={control}
