@@ -14,8 +14,9 @@ export const errors = {
   handle_taken: 'Someone already has that handle',
   account_suspended: 'This account is suspended',
   deletion_pending: 'This account is waiting to be deleted',
-  media_too_large: 'That file is too big. Pictures can be up to 10 MB and videos up to 50 MB.',
-  media_resolution_too_high: 'That picture is too large. Choose one under 50 megapixels.',
+  media_too_large:
+    'That file is too big. Pictures can be up to {{maxImageMegabytes}} MB and videos up to {{maxVideoMegabytes}} MB.',
+  media_resolution_too_high: "That file's resolution is too high. Choose a smaller picture or video.",
   media_unsupported: 'Choose a JPEG, PNG or WebP picture, or an MP4 or MOV where videos are allowed.',
   media_corrupt: 'That file is damaged or incomplete. Try another one.',
   ai_refused: "This character can't reply to that",
