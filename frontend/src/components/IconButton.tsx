@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
@@ -36,10 +37,14 @@ export function IconButton({
   isBusy = false,
   isDisabled = false,
 }: Props) {
+  const { t } = useTranslation();
+
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
+      // On a phone, aria-label hides the label of the badge from a screen reader.
+      aria-valuetext={badgeCount > 0 ? t('common.unreadCount', { count: badgeCount }) : undefined}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}

@@ -71,7 +71,8 @@ export function PaginatedList<Item extends { id: string }>({
           onRefresh={refreshFirstPage}
           progressViewOffset={progressViewOffset}
           tintColor={colors.brand}
-          colors={[colors['brand-fill']]}
+          colors={[colors.brand]}
+          progressBackgroundColor={colors['control-background']}
         />
       }
       ListEmptyComponent={

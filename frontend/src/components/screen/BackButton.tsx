@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/utils/navigation';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
 
 import { IconButton } from '../IconButton';
 
@@ -8,13 +8,14 @@ export type BackButtonProps = { kind?: 'back' | 'close'; variant?: 'plain' | 'ov
 
 export function BackButton({ kind = 'back', variant }: BackButtonProps) {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
 
   return (
     <IconButton
       icon={kind === 'back' ? 'chevron-back' : 'close'}
       accessibilityLabel={t(`common.${kind}`)}
       variant={variant}
-      onPress={navigateBack}
+      onPress={closeScreen}
     />
   );
 }

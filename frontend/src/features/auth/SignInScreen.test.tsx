@@ -20,6 +20,15 @@ test('opens the code screen with the normalized address', async () => {
   expect([getPathname(), getSearchParams().email]).toEqual(['/verify-code', 'fan@example.com']);
 });
 
+test('ignores the Send key while a request is pending', async () => {
+  const { httpClient, user } = await renderSignIn();
+  await submitEmail(user, 'fan@example.com');
+
+  await user.type(screen.getByLabelText('Email address'), '', { submitEditing: true });
+
+  expect(httpClient.getRequests('POST /auth/code')).toHaveLength(1);
+});
+
 test('rejects an incomplete address without a request', async () => {
   const { httpClient, user } = await renderSignIn();
 

@@ -78,14 +78,14 @@ export function SignInScreen() {
                 autoCapitalize="none"
                 autoCorrect={false}
                 enterKeyHint="send"
-                onSubmitEditing={() => submitEmail()}
+                onSubmitEditing={isLoading ? undefined : () => submitEmail()}
               />
               <Button label={t('auth.sendCode')} isBusy={isLoading} onPress={submitEmail} />
               <View className="mt-1">
                 <AppText variant="caption" color="muted" className="text-center">
                   {t('auth.footnote')}
                 </AppText>
-                <Button label={t('auth.rules')} variant="text" size="small" onPress={() => router.push('/rules')} />
+                <Button label={t('auth.rules')} variant="text" size="small" onPress={() => router.navigate('/rules')} />
               </View>
             </View>
           </ScrollView>

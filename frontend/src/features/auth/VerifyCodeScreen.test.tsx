@@ -64,3 +64,9 @@ test('resends the code after the countdown', async () => {
 
   expect(await screen.findByText('A new code is on its way')).toBeOnTheScreen();
 });
+
+test('redirects to Sign-in without the email parameter', async () => {
+  const { getPathname } = await renderScreen(VerifyCodeScreen, { currentUser: null });
+
+  expect(getPathname()).toBe('/sign-in');
+});

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,8 +17,14 @@ import { CODE_LENGTH, CodeInput } from './components/CodeInput';
 import { ResendCodeButton } from './components/ResendCodeButton';
 
 export function VerifyCodeScreen() {
+  const { email } = useLocalSearchParams<{ email?: string }>();
+
+  // A link can open this route without an address.
+  return email ? <VerifyCodeForm email={email} /> : <Redirect href="/sign-in" />;
+}
+
+function VerifyCodeForm({ email }: { email: string }) {
   const { t } = useTranslation();
-  const { email } = useLocalSearchParams<{ email: string }>();
   const [code, setCode] = useState('');
   const [verifySignInCode, { error, isLoading, isSuccess, reset }] = useVerifySignInCodeMutation();
   const isBusy = isLoading || isSuccess;

@@ -16,11 +16,20 @@ test('opens a mail to the contact address while signed out', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith(`mailto:${POLICY.contactEmail}`);
 });
 
+test("dials the helpline of the device's time zone", async () => {
+  jest.mocked(Linking.openURL).mockResolvedValue(true);
+  const { user } = await renderScreen(RulesScreen);
+
+  await user.press(screen.getByText('Call the Yorisoi Hotline (Japan)'));
+
+  expect(Linking.openURL).toHaveBeenCalledWith('tel:0120-279-338');
+});
+
 test('reports a link that no app can open', async () => {
   jest.mocked(Linking.openURL).mockRejectedValue(new Error('No handler'));
   const { user } = await renderScreen(RulesScreen);
 
-  await user.press(screen.getByText('988'));
+  await user.press(screen.getByText('findahelpline.com'));
 
   expect(await screen.findByText('No app on this phone can open that')).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import { PanelSection } from '@/components/PanelSection';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { listHelplines } from '@/utils/helplines';
 
 const SECTIONS = [
   {
@@ -51,12 +52,15 @@ export function RulesScreen() {
           </PanelSection>
         ))}
         <PanelSection title={t('rules.supportSection')}>
-          <ExternalLinkRow
-            icon="call-outline"
-            label={t('rules.lifeline')}
-            detail={t('rules.lifelineNumber')}
-            url={`tel:${t('rules.lifelineNumber')}`}
-          />
+          {listHelplines().map(({ region, phoneNumber }) => (
+            <ExternalLinkRow
+              key={region}
+              icon="call-outline"
+              label={t(`rules.helplines.${region}`)}
+              detail={phoneNumber}
+              url={`tel:${phoneNumber}`}
+            />
+          ))}
           <ExternalLinkRow
             icon="globe-outline"
             label={t('rules.helplineDirectory')}

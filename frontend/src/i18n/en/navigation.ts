@@ -1,5 +1,7 @@
 export const navigation = {
   tabs: { index: 'Home', characters: 'Characters', party: 'Party', profile: 'Profile' },
+  notFoundTitle: "We can't find that page",
+  notFoundDescription: 'The link may be mistyped or out of date.',
   create: 'Create',
   createMenu: {
     oc: { title: 'New OC', description: 'A look, a voice, a story' },

@@ -28,8 +28,10 @@ export const rules = {
     blocking: { title: 'Block anyone, any time', description: "You won't see each other, and they aren't told." },
   },
   supportSection: 'Need someone to talk to?',
-  lifeline: 'Call or text the US crisis line',
-  lifelineNumber: '988',
+  helplines: {
+    japan: 'Call the Yorisoi Hotline (Japan)',
+    northAmerica: 'Call or text the crisis line (US and Canada)',
+  },
   helplineDirectory: 'Find a helpline near you',
   contactSection: 'Questions and appeals',
   contact: 'Email the Penlight team',

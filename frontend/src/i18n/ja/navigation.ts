@@ -1,5 +1,7 @@
 export const navigation = {
   tabs: { index: 'ホーム', characters: 'キャラ', party: 'パーティー', profile: 'マイページ' },
+  notFoundTitle: 'ページが見つかりません',
+  notFoundDescription: 'リンクが間違っているか、古くなっている可能性があります。',
   create: 'つくる',
   createMenu: {
     oc: { title: '新しいキャラ', description: '見た目や性格' },

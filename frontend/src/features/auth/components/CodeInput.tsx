@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useTheme } from '@/hooks/useTheme';
 import { API_CONSTRAINTS } from '@/services/generated/constraints';
 
 export const CODE_LENGTH = API_CONSTRAINTS.SignInVerificationRequest.code.maxLength;
@@ -20,6 +21,7 @@ type Props = { code: string; onChange: (code: string) => void; hasError: boolean
 /** One transparent input covers the digit cells, so that paste and autofill behave as in any text field. */
 export function CodeInput({ code, onChange, hasError }: Props) {
   const { t } = useTranslation();
+  const { colorScheme } = useTheme();
 
   function getBorderClass(index: number): string {
     if (hasError) return 'border-danger';
@@ -49,6 +51,7 @@ export function CodeInput({ code, onChange, hasError }: Props) {
         onChangeText={(text) => onChange(extractCode(text, code))}
         inputMode="numeric"
         autoComplete="one-time-code"
+        keyboardAppearance={colorScheme}
         autoFocus
         caretHidden
         // iOS sends no touches to a view whose opacity is 0.01 or less.
