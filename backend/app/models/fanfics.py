@@ -20,6 +20,8 @@ class StoryEntity(Entity):
     # Derived from body_json, so that lists never load it.
     excerpt: Mapped[str]
     word_count: Mapped[int]
+    # Code points, without line breaks.
+    character_count: Mapped[int] = mapped_column(server_default="0")
     # A hash of the title, the body and the tag ids.
     content_digest: Mapped[str]
     updated_at: Mapped[datetime] = mapped_column(default=get_utc_time)

@@ -30,6 +30,7 @@ class FanficSummary(ApiModel):
     title: str
     excerpt: str
     word_count: int
+    character_count: int
     tags: list[FanficTagSummary]
 
 
@@ -37,5 +38,6 @@ class FanficSnapshotResponse(ApiModel):
     id: UUID
     title: str
     word_count: int
+    character_count: int
     tags: list[FanficTag]
     body_json: StoryDocument

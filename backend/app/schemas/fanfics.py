@@ -65,6 +65,7 @@ class FanficListItem(ApiModel):
     title: str
     excerpt: str
     word_count: int
+    character_count: int
     tags: list[FanficTag]
     publication: FanficPublication | None
     is_conflict_copy: bool

@@ -35,6 +35,6 @@ async def create_fanfic(session, owner, text="She left.", **overrides):
 async def create_snapshot(session, owner, **overrides):
     """Creates no post."""
     fanfic = await create_fanfic(session, owner, **overrides)
-    column_names = ("title", "body_json", "excerpt", "word_count", "content_digest")
+    column_names = ("title", "body_json", "excerpt", "word_count", "character_count", "content_digest")
     columns = {name: getattr(fanfic, name) for name in column_names}
     return await insert_row(session, FanficSnapshot(fanfic_id=fanfic.id, tags=[], **columns))

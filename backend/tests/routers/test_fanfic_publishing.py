@@ -36,6 +36,12 @@ async def test_another_user_reads_published_story(published_fanfic, read_snapsho
     assert response.json()["bodyJson"] == build_document("She left.")
 
 
+async def test_snapshot_has_the_length_of_its_story(published_fanfic, read_snapshot):
+    snapshot = (await read_snapshot()).json()
+
+    assert (snapshot["wordCount"], snapshot["characterCount"]) == (2, 9)
+
+
 async def test_later_edit_stays_private(client, published_fanfic, read_snapshot):
     await client.put(f"/fanfic/{published_fanfic.id}", json=build_save_request("She stayed."))
 

@@ -88,6 +88,12 @@ async def test_word_count_follows_script(client, text, expected_count):
     assert response.json()["wordCount"] == expected_count
 
 
+async def test_character_count_omits_line_breaks(client):
+    response = await client.post("/fanfic", json={"title": "", "bodyJson": build_document("笑った。", "🎤 ok")})
+
+    assert response.json()["characterCount"] == 8
+
+
 async def test_tags_keep_request_order(client, session, user):
     oc, idol = await create_oc(session, user), await create_idol(session)
 

@@ -24,6 +24,7 @@ def write_fanfic_content(fanfic: Fanfic, content: FanficRequest, now: datetime) 
     fanfic.pending_continuation = content.pending_continuation.model_dump() if content.pending_continuation else None
     fanfic.excerpt = _build_excerpt(text)
     fanfic.word_count = len(_WORD_PATTERN.findall(text))
+    fanfic.character_count = len(text) - text.count("\n")
     fanfic.content_digest = hashlib.sha256(published_json.encode()).hexdigest()
     fanfic.updated_at = now
 

@@ -57,6 +57,7 @@ async def publish_snapshot(
             body_json=fanfic.body_json,
             excerpt=fanfic.excerpt,
             word_count=fanfic.word_count,
+            character_count=fanfic.character_count,
             content_digest=fanfic.content_digest,
             tags=[tag.model_dump(mode="json", include={"kind", "id", "name"}) for tag in tags],
             updated_at=integrations.clock.get_time(),

@@ -86,6 +86,7 @@ def _build_list_item(
         title=fanfic.title,
         excerpt=fanfic.excerpt,
         word_count=fanfic.word_count,
+        character_count=fanfic.character_count,
         tags=[tags_by_id[tag_id] for tag_id in fanfic.tags if tag_id in tags_by_id],
         publication=publication,
         is_conflict_copy=fanfic.is_conflict_copy,
