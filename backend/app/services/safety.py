@@ -21,6 +21,15 @@ TEXT_CHUNK_LENGTH = 4_000
 TEXT_CHUNK_OVERLAP = 200
 
 
+class SelfHarmSupportError(UnprocessableError):
+    def __init__(self) -> None:
+        super().__init__(
+            ErrorCode.SELF_HARM_SUPPORT,
+            "You don't have to go through this alone. "
+            "Call or text 988 in the US, or find a helpline at findahelpline.com.",
+        )
+
+
 async def classify_text(session: AsyncSession, integrations: Integrations, text: str) -> SafetyVerdict:
     """Return the first verdict other than SAFE among the chunks of text."""
     await release_connection(session)
@@ -30,22 +39,25 @@ async def classify_text(session: AsyncSession, integrations: Integrations, text:
     return _combine_verdicts(await asyncio.gather(*map(integrations.text_safety_filter.classify_text, chunks)))
 
 
-async def classify_frames(
-    session: AsyncSession, integrations: Integrations, jpeg_frames: Iterable[bytes]
-) -> SafetyVerdict:
-    await release_connection(session)
-    return _combine_verdicts(await asyncio.gather(*map(integrations.image_safety_filter.classify_image, jpeg_frames)))
-
-
 async def require_safe_public_content(
-    session: AsyncSession, integrations: Integrations, texts: Iterable[str] = (), media: Sequence[Media] = ()
+    session: AsyncSession,
+    integrations: Integrations,
+    texts: Iterable[str] = (),
+    media: Sequence[Media] = (),
+    *,
+    is_message: bool = False,
 ) -> None:
-    """Raise content_blocked unless texts and media may be shown to other users."""
+    """Raise content_blocked unless texts and media may be shown to other users.
+
+    With is_message, self-harm in texts raises self_harm_support instead.
+    """
     unapproved_media = [item for item in media if not item.is_safety_approved]
     verdict = await classify_text(session, integrations, "\n".join(filter(None, texts)))
-    if verdict is SafetyVerdict.SAFE and unapproved_media:
+    if verdict is SafetyVerdict.SELF_HARM and is_message:
+        raise SelfHarmSupportError
+    if verdict is SafetyVerdict.SAFE:
         frames = [frame for item in unapproved_media for frame in await _sample_frames(integrations, item)]
-        verdict = await classify_frames(session, integrations, frames)
+        verdict = _combine_verdicts(await asyncio.gather(*map(integrations.image_safety_filter.classify_image, frames)))
     if verdict is not SafetyVerdict.SAFE:
         raise UnprocessableError(ErrorCode.CONTENT_BLOCKED, "The safety filter blocked the content")
     for item in unapproved_media:

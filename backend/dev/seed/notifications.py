@@ -1,16 +1,21 @@
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 from sqlalchemy import select
 
 from app.models.gen_jobs import GenJob
-from app.models.notifications import Notification, NotificationKind
+from app.models.notifications import Notification
 from app.models.oc_messages import OcMessage
 from app.models.ocs import Oc
 from app.models.posts import Comment, Post
 from app.models.user_follows import UserFollow
 from app.models.users import User
 from app.services.community.post_responses import load_post_response
-from app.services.oc_chat.proactive_messages import build_proactive_notification
+from app.services.notification_builders import (
+    build_comment_notification,
+    build_follow_notification,
+    build_gen_job_notification,
+    build_proactive_notification,
+)
 from dev.seed.context import SeedContext
 
 UNREAD_COUNT = 3
@@ -36,30 +41,16 @@ async def _build_proactive_notifications(context: SeedContext, user: User) -> li
     rows = await context.session.execute(
         select(Oc, OcMessage).join(OcMessage).where(Oc.owner_id == user.id, OcMessage.proactive)
     )
-    notifications = []
-    for oc, message in rows:
-        notification = build_proactive_notification(oc, message)
-        notification.created_at = message.created_at
-        notifications.append(notification)
-    return notifications
+    return [
+        _backdate_notification(build_proactive_notification(oc, message), message.created_at) for oc, message in rows
+    ]
 
 
 async def _build_job_notifications(context: SeedContext, user: User) -> list[Notification]:
     jobs = await context.session.scalars(
         select(GenJob).where(GenJob.user_id == user.id).order_by(GenJob.created_at.desc()).limit(MAX_COUNT_PER_KIND)
     )
-    return [
-        Notification(
-            user_id=user.id,
-            kind=NotificationKind.GEN_JOB_SUCCEEDED,
-            target_id=job.id,
-            subject=job.kind,
-            preview_text=job.prompt,
-            media_id=job.result_media_ids[0],
-            created_at=job.created_at,
-        )
-        for job in jobs
-    ]
+    return [_backdate_notification(build_gen_job_notification(job), job.created_at) for job in jobs]
 
 
 async def _build_comment_notifications(context: SeedContext, user: User) -> list[Notification]:
@@ -74,17 +65,7 @@ async def _build_comment_notifications(context: SeedContext, user: User) -> list
     for comment in comments.all():
         post = await load_post_response(context.session, context.integrations, user, comment.post_id)
         notifications.append(
-            Notification(
-                user_id=user.id,
-                kind=NotificationKind.COMMENT,
-                target_id=post.id,
-                actor_user_id=comment.user_id,
-                comment_id=comment.id,
-                subject=post.kind,
-                preview_text=comment.body,
-                media_id=post.media[0].id if post.media else None,
-                created_at=comment.created_at,
-            )
+            _backdate_notification(build_comment_notification(user.id, post, comment), comment.created_at)
         )
     return notifications
 
@@ -99,12 +80,11 @@ async def _build_follow_notifications(context: SeedContext, user: User) -> list[
     )
     now = context.integrations.clock.get_time()
     return [
-        Notification(
-            user_id=user.id,
-            kind=NotificationKind.FOLLOW,
-            target_id=follow.follower_id,
-            actor_user_id=follow.follower_id,
-            created_at=now - timedelta(days=day_count),
-        )
+        _backdate_notification(build_follow_notification(user.id, follow.follower_id), now - timedelta(days=day_count))
         for day_count, follow in enumerate(follows, start=1)
     ]
+
+
+def _backdate_notification(notification: Notification, created_at: datetime) -> Notification:
+    notification.created_at = created_at
+    return notification

@@ -4,6 +4,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.integrations.safety_filter import SafetyVerdict
 from app.services.community.comments import COMMENT_RATE_LIMIT
 from tests.factories.idols import create_idol
 from tests.factories.posts import create_comment, create_idol_post, create_post
@@ -85,6 +86,15 @@ async def test_unsafe_comment_is_not_stored(client, integrations, post):
     response = await send_comment(client, post, "unsafe text")
 
     assert response.json()["code"] == "content_blocked"
+    assert await fetch_comment_bodies(client, post) == []
+
+
+async def test_self_harm_in_a_comment_returns_support(client, integrations, post):
+    integrations.text_safety_filter.flag_substring("flagged", SafetyVerdict.SELF_HARM)
+
+    response = await send_comment(client, post, "flagged")
+
+    assert response.json()["code"] == "self_harm_support"
     assert await fetch_comment_bodies(client, post) == []
 
 

@@ -6,6 +6,7 @@ from uuid import uuid4
 
 import pytest
 
+from app.integrations.safety_filter import SafetyVerdict
 from app.services.party.party_rate_limits import enforce_event_limit
 from tests.factories.party import create_room
 from tests.factories.users import create_block
@@ -123,6 +124,15 @@ async def test_message_is_blocked_by_the_safety_filter(client, integrations, roo
     acknowledgement = await send_message(socket, room, "flagged")
 
     assert acknowledgement["error"]["code"] == "content_blocked"
+    assert await list_stored_messages(client, room) == []
+
+
+async def test_self_harm_in_a_message_is_acknowledged_with_support(client, integrations, room, socket):
+    integrations.text_safety_filter.flag_substring("flagged", SafetyVerdict.SELF_HARM)
+
+    acknowledgement = await send_message(socket, room, "flagged")
+
+    assert acknowledgement["error"]["code"] == "self_harm_support"
     assert await list_stored_messages(client, room) == []
 
 

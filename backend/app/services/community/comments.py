@@ -8,15 +8,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import NotFoundError
 from app.db.pagination import fetch_row_page
 from app.integrations.container import Integrations
-from app.models.notifications import Notification, NotificationKind
 from app.models.posts import Comment, Post
 from app.models.users import User
 from app.schemas.comments import CommentPage, CommentRequest, CommentResponse
-from app.schemas.posts import PostResponse
 from app.services.accounts.user_summaries import build_user_summary
 from app.services.community.post_access import get_visible_post
 from app.services.community.post_responses import load_post_response
 from app.services.media.media_access import load_media_responses
+from app.services.notification_builders import build_comment_notification
 from app.services.notifications import add_notification, publish_notification
 from app.services.safety import require_safe_public_content
 from app.services.visibility import is_user_visible
@@ -42,7 +41,7 @@ async def create_comment(
 ) -> CommentResponse:
     await integrations.rate_limiter.enforce_limit(COMMENT_RATE_LIMIT, "create_comment", user.id)
     post = await load_post_response(session, integrations, user, post_id)
-    await require_safe_public_content(session, integrations, texts=[request.body])
+    await require_safe_public_content(session, integrations, texts=[request.body], is_message=True)
 
     # The row lock serializes concurrent requests, so that a repeat finds the comment of the first.
     await get_visible_post(session, user, post_id, for_update=True)
@@ -61,7 +60,10 @@ async def create_comment(
         session.add(comment)
         await session.flush()
         await _adjust_comment_count(session, post_id, 1)
-        notification = await _add_comment_notification(session, integrations, post, comment)
+        if post.author:
+            notification = await add_notification(
+                session, integrations, build_comment_notification(post.author.id, post, comment)
+            )
     await session.commit()
     await publish_notification(session, integrations, notification)
     [response] = await _build_responses(session, integrations, [(comment, user)])
@@ -84,24 +86,6 @@ async def delete_comment(session: AsyncSession, user: User, post_id: UUID, comme
 
 async def _adjust_comment_count(session: AsyncSession, post_id: UUID, delta: int) -> None:
     await session.execute(update(Post).where(Post.id == post_id).values(comment_count=Post.comment_count + delta))
-
-
-async def _add_comment_notification(
-    session: AsyncSession, integrations: Integrations, post: PostResponse, comment: Comment
-) -> Notification | None:
-    if post.author is None:
-        return None
-    notification = Notification(
-        user_id=post.author.id,
-        kind=NotificationKind.COMMENT,
-        target_id=post.id,
-        actor_user_id=comment.user_id,
-        comment_id=comment.id,
-        subject=post.kind,
-        preview_text=comment.body,
-        media_id=post.media[0].id if post.media else None,
-    )
-    return await add_notification(session, integrations, notification)
 
 
 async def _build_responses(

@@ -17,6 +17,7 @@ from app.schemas.users import UserProfileResponse
 from app.services.accounts.user_summaries import build_user_summary
 from app.services.community.post_access import IS_POST_PUBLIC
 from app.services.media.media_access import load_media_responses
+from app.services.notification_builders import build_follow_notification
 from app.services.notifications import add_notification, publish_notification
 from app.services.visibility import is_user_active, is_user_visible
 
@@ -74,10 +75,7 @@ async def _add_follow_notification(
     )
     if await session.scalar(select(has_notification)):
         return None
-    notification = Notification(
-        user_id=followee.id, kind=NotificationKind.FOLLOW, target_id=follower.id, actor_user_id=follower.id
-    )
-    return await add_notification(session, integrations, notification)
+    return await add_notification(session, integrations, build_follow_notification(followee.id, follower.id))
 
 
 def _count_rows(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:

@@ -11,7 +11,6 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.integrations.media_model_input import MediaModelInput, ReferenceImage
 from app.models.gen_jobs import GenJob, GenJobFailureReason, GenJobStatus
-from app.models.notifications import Notification, NotificationKind
 from app.services.generation.gen_job_outputs import GenJobOutcome, generate_outputs
 from app.services.generation.gen_job_responses import publish_job_update
 from app.services.generation.gen_job_transitions import IS_JOB_ACTIVE, finish_jobs, get_lease_duration, transition_jobs
@@ -19,6 +18,7 @@ from app.services.media.media_access import load_available_media
 from app.services.media.media_references import release_media
 from app.services.media.media_store import store_media
 from app.services.media.processed_media import ProcessedMedia
+from app.services.notification_builders import build_gen_job_notification
 from app.services.notifications import add_notification, publish_notification
 
 MAX_ATTEMPT_COUNT = 3
@@ -125,7 +125,7 @@ async def _record_outcome(
         await session.commit()
         return
     [finished_job] = finished_jobs
-    notification = await add_notification(session, integrations, _build_notification(finished_job))
+    notification = await add_notification(session, integrations, build_gen_job_notification(finished_job))
     await session.commit()
     await publish_job_update(session, integrations, finished_job)
     await publish_notification(session, integrations, notification)
@@ -140,15 +140,3 @@ async def _store_outputs(
         media.is_safety_approved = True
         media_ids.append(media.id)
     return media_ids
-
-
-def _build_notification(job: GenJob) -> Notification:
-    has_succeeded = job.status is GenJobStatus.SUCCEEDED
-    return Notification(
-        user_id=job.user_id,
-        kind=NotificationKind.GEN_JOB_SUCCEEDED if has_succeeded else NotificationKind.GEN_JOB_FAILED,
-        target_id=job.id,
-        subject=job.kind,
-        preview_text=job.prompt,
-        media_id=job.result_media_ids[0] if has_succeeded else None,
-    )

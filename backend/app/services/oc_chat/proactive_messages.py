@@ -11,12 +11,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import ApiError, ErrorCode, UnprocessableError
 from app.integrations.container import Integrations
 from app.integrations.safety_filter import SafetyVerdict
-from app.models.notifications import Notification, NotificationKind
 from app.models.oc_messages import OcMessage, OcMessageSender, ProactiveDelivery
 from app.models.ocs import Oc
 from app.models.users import User
 from app.schemas.ocs import ProactiveMessageEvent
 from app.services.accounts.user_locks import lock_user
+from app.services.notification_builders import build_proactive_notification
 from app.services.notifications import add_notification, publish_notification
 from app.services.oc_chat.oc_chat_context import (
     build_chat_context,
@@ -90,16 +90,3 @@ async def _deliver_message(session: AsyncSession, integrations: Integrations, oc
         [oc.owner_id], "proactive_message", ProactiveMessageEvent(oc_id=oc.id)
     )
     await publish_notification(session, integrations, notification)
-
-
-def build_proactive_notification(oc: Oc, message: OcMessage) -> Notification:
-    return Notification(
-        user_id=oc.owner_id,
-        kind=NotificationKind.PROACTIVE_MESSAGE,
-        target_id=oc.id,
-        oc_message_id=message.id,
-        subject=oc.name,
-        # A notification cannot display *actions* in italics.
-        preview_text=message.body.replace("*", ""),
-        media_id=oc.image_media_id,
-    )

@@ -10,10 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.core.errors import ErrorCode, NotFoundError, UnprocessableError
 from app.integrations.container import Integrations
 from app.models.blocks import Block
-from app.models.notifications import Notification, NotificationKind
 from app.models.party import PartyBan, PartyMember, PartyRoom
 from app.models.users import User
 from app.schemas.party_rooms import PartyRoomEvent, RoomDepartureEvent, RoomDepartureReason
+from app.services.notification_builders import build_room_removal_notification
 from app.services.notifications import add_notification, publish_notification
 from app.services.party.party_access import (
     get_hosted_room,
@@ -51,11 +51,7 @@ async def remove_member(
     session.add(PartyBan(room_id=room_id, user_id=member_id))
     departure = await _delete_members(session, room, [member_id], RoomDepartureReason.REMOVED)
     # The notification reaches a member who has no socket connected.
-    notification = await add_notification(
-        session,
-        integrations,
-        Notification(user_id=member_id, kind=NotificationKind.ROOM_REMOVAL, target_id=room_id, subject=room.name),
-    )
+    notification = await add_notification(session, integrations, build_room_removal_notification(member_id, room))
     await session.commit()
     await publish_departures(integrations, [departure])
     await publish_notification(session, integrations, notification)

@@ -21,8 +21,6 @@ from app.services.party.party_rate_limits import enforce_event_limit
 from app.services.safety import require_safe_public_content
 from app.services.visibility import VIEWER_ID, is_user_visible
 
-_TIMESTAMP_RESOLUTION = timedelta(microseconds=1)
-
 _IS_ROOM = PartyRoom.id == bindparam("room_id")
 _IS_SAME_REQUEST = (PartyMessage.user_id == VIEWER_ID) & (PartyMessage.client_request_id == bindparam("request_id"))
 _SELECT_SEND_STATE = (
@@ -37,7 +35,7 @@ _ADVANCE_ROOM_SEQUENCE = (
         last_sequence_number=PartyRoom.last_sequence_number + 1,
         # greatest() keeps created_at in sequence order when requests wait for the lock or server clocks differ.
         last_activity_at=func.greatest(
-            bindparam("now", type_=DateTime(timezone=True)), PartyRoom.last_activity_at + _TIMESTAMP_RESOLUTION
+            bindparam("now", type_=DateTime(timezone=True)), PartyRoom.last_activity_at + timedelta.resolution
         ),
     )
     .returning(PartyRoom.last_sequence_number, PartyRoom.last_activity_at)
@@ -102,7 +100,7 @@ async def _build_approved_message(
         message.persona_name = oc.name
         message.persona_media_id = images[0].id if images else None
     texts = filter(None, [message.persona_name, message.body])
-    await require_safe_public_content(session, integrations, texts=texts, media=images)
+    await require_safe_public_content(session, integrations, texts=texts, media=images, is_message=True)
     return message
 
 

@@ -10,11 +10,7 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.users import User
-from app.services.safety import classify_text
-
-SELF_HARM_SUPPORT_MESSAGE = (
-    "You don't have to go through this alone. Call or text 988 in the US, or find a helpline at findahelpline.com."
-)
+from app.services.safety import SelfHarmSupportError, classify_text
 
 
 async def admit_ai_request(
@@ -32,6 +28,6 @@ async def admit_ai_request(
         classify_text(session, integrations, user_text), classify_text(session, integrations, context_text)
     )
     if user_verdict is SafetyVerdict.SELF_HARM:
-        raise UnprocessableError(ErrorCode.SELF_HARM_SUPPORT, SELF_HARM_SUPPORT_MESSAGE)
+        raise SelfHarmSupportError
     if user_verdict is not SafetyVerdict.SAFE or context_verdict is not SafetyVerdict.SAFE:
         raise UnprocessableError(ErrorCode.AI_REFUSED, "The safety filter refused the model input")
