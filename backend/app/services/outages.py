@@ -8,8 +8,10 @@ from app.core.errors import ErrorCode
 from app.schemas.base import ErrorResponse
 
 OUTAGE_ERROR_TYPES: tuple[type[Exception], ...] = (
-    ConnectionError,
+    # asyncpg raises it unwrapped for a refused connection, an unreachable host or a failed DNS lookup.
+    OSError,
     asyncpg.CannotConnectNowError,
+    asyncpg.TooManyConnectionsError,
     redis.exceptions.ConnectionError,
     redis.exceptions.TimeoutError,
     sqlalchemy.exc.InterfaceError,
