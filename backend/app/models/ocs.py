@@ -39,7 +39,7 @@ class Oc(Entity):
     memories: Mapped[list[str]] = mapped_column(default=list)
     proactive_enabled: Mapped[bool] = mapped_column(default=False)
     visibility: Mapped[OcVisibility] = mapped_column(default=OcVisibility.PRIVATE)
-    # The time of the chat's last message, or of the OC's creation.
+    # The time of the chat's last message, even after Clear chat, or of the OC's creation.
     last_activity_at: Mapped[datetime] = mapped_column(default=get_utc_time)
     last_proactive_at: Mapped[datetime | None]
     hidden_at: Mapped[datetime | None]

@@ -76,6 +76,17 @@ async def test_regenerate_stopped_before_any_sentence_changes_nothing(chat, paus
     assert await chat.list_messages() == expected_messages
 
 
+async def test_regenerate_returns_404_if_the_greeting_is_replaced_meanwhile(create_chat, client, pause_model):
+    chat = await create_chat()
+    await client.patch(f"/oc/{chat.oc.id}", json={"greeting": "Hello"})
+    [greeting] = await chat.list_messages()
+
+    async with pause_model(chat.regenerate_reply(greeting["id"])) as request:
+        await client.patch(f"/oc/{chat.oc.id}", json={"greeting": "Hi"})
+
+    assert request.result().status_code == 404
+
+
 async def test_regenerate_rejects_an_earlier_reply(chat):
     _, earlier_reply_id = await chat.create_exchange()
     await chat.create_exchange()

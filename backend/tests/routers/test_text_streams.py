@@ -55,7 +55,13 @@ async def test_only_cleaned_text_is_published_and_stored(chat, text_model, get_p
 
 @pytest.mark.parametrize(
     ("raw_text", "expected_text"),
-    [("One. Two! And thr", "One. Two!"), ("Hi. *She smiles. She tur", "Hi. *She smiles.*")],
+    [
+        ("One. Two! And thr", "One. Two!"),
+        ("Hi. *She smiles. She tur", "Hi. *She smiles.*"),
+        ("やあ。*ミラは笑う。そして", "やあ。*ミラは笑う。*"),
+        ("やあ。*ミラは", "やあ。"),
+        ("*ミラは笑う。*やあ。今日", "*ミラは笑う。*やあ。"),
+    ],
 )
 async def test_reply_cut_by_the_token_limit_ends_at_a_sentence(chat, text_model, raw_text, expected_text):
     text_model.chunks, text_model.is_truncated = [raw_text], True

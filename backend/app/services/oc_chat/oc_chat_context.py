@@ -15,7 +15,9 @@ from app.services.text_generation.text_cleanup import CleanupRules
 
 GENERIC_USER_NAMES = ("User", "Human", "{{user}}")
 
-_OPEN_ACTION_PATTERN = re.compile(r"(?:^|\s)\*[^\s*][^*\n]*\Z")
+# Japanese has no space between a sentence and the next action.
+_OPEN_ACTION_PATTERN = re.compile(r"(?:^|[\s。！？])\*[^\s*][^*\n]*\Z")
+_EMPTY_ACTION_PATTERN = re.compile(r"(?<=[。！？])\*\Z")
 
 
 def build_chat_context(integrations: Integrations, user: User, oc: Oc, messages: Sequence[OcMessage]) -> ChatContext:
@@ -42,8 +44,10 @@ def build_cleanup_rules(user: User, oc: Oc) -> CleanupRules:
 
 
 def close_open_action(text: str) -> str:
-    """Add the closing asterisk if Stop or a length limit ended text inside an *action*."""
-    return f"{text}*" if _OPEN_ACTION_PATTERN.search(text) else text
+    """If Stop or a length limit ended text inside an *action*, close the action, or remove it if it is empty."""
+    if text.count("*") % 2 == 0:
+        return text
+    return f"{text}*" if _OPEN_ACTION_PATTERN.search(text) else _EMPTY_ACTION_PATTERN.sub("", text)
 
 
 def _list_name_forms(full_name: str) -> list[str]:

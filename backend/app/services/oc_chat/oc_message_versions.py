@@ -39,6 +39,8 @@ async def regenerate_reply(
             return OcRegenerationResponse(reply=None)
 
         oc = await lock_owned_oc(session, user, oc_id)
+        # A moderator or an edit of the greeting can delete message without the conversation lock.
+        await get_chat_message(session, oc, message_id)
         reply = append_reply(session, integrations, oc, message, text) if is_unanswered else _add_version(message, text)
         reply.regeneration_request_id = request.client_request_id
         await session.commit()

@@ -72,7 +72,7 @@ async def clear_chat(session: AsyncSession, integrations: Integrations, user: Us
         oc = await lock_owned_oc(session, user, oc_id)
         await session.execute(delete(OcMessage).where(OcMessage.oc_id == oc.id))
         await session.execute(update(GenJob).where(GenJob.oc_id == oc.id).values(source=GenJobSource.STANDALONE))
-        await recompute_last_activity(session, oc)
+        # last_activity_at is kept; otherwise a chat that was just in use would count as idle.
         add_greeting(session, oc, integrations.clock.get_time())
         await session.commit()
     return await list_messages(session, user, oc_id, cursor=None)

@@ -138,6 +138,25 @@ async def test_user_message_restarts_the_idle_time(idle_chat, run_scheduler):
     assert await count_messages(idle_chat) == [2]
 
 
+async def test_clearing_an_active_chat_does_not_make_it_idle(idle_chat, run_scheduler):
+    await idle_chat.create_exchange()
+    await idle_chat.clear_messages()
+
+    await run_scheduler()
+
+    assert await count_messages(idle_chat) == [0]
+
+
+async def test_deleting_the_message_keeps_the_12_hour_interval(idle_chat, run_scheduler):
+    await run_scheduler()
+    [message] = await idle_chat.list_messages()
+    await idle_chat.delete_message(message["id"])
+
+    await run_scheduler()
+
+    assert await count_messages(idle_chat) == [0]
+
+
 async def test_clearing_the_chat_keeps_the_12_hour_interval(idle_chat, run_scheduler):
     await run_scheduler()
     await idle_chat.clear_messages()
