@@ -3,6 +3,7 @@ import pytest
 from app.models.gen_jobs import GenJobSource, GenJobStatus
 from tests.factories.gen_jobs import create_gen_job
 from tests.factories.media import create_image_media
+from tests.factories.notifications import send_notification
 from tests.factories.ocs import create_oc
 from tests.gen_job_requests import get_gen_job
 
@@ -122,6 +123,17 @@ async def test_delete_removes_job_and_unused_result(client, session, user, resul
     await session.refresh(result)
     assert await list_job_ids(client) == []
     assert result.deleted_at is not None
+
+
+async def test_delete_removes_only_notification_of_job(client, session, integrations, user, result):
+    job = await create_gen_job(session, user, results=[result])
+    await send_notification(session, integrations, user, target_id=job.id)
+    other_notification = await send_notification(session, integrations, user)
+
+    await client.delete(f"/gen/{job.id}")
+
+    notifications = (await client.get("/notifications")).json()["items"]
+    assert [notification["id"] for notification in notifications] == [str(other_notification.id)]
 
 
 async def test_delete_keeps_result_that_is_oc_image(client, session, user, result):

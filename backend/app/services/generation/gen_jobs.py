@@ -9,6 +9,7 @@ from app.core.errors import ConflictError, ErrorCode, NotFoundError
 from app.db.pagination import fetch_row_page
 from app.integrations.container import Integrations
 from app.models.gen_jobs import GenJob, GenJobFailureReason, GenJobStatus
+from app.models.notifications import Notification
 from app.models.users import User
 from app.schemas.gen_jobs import GenJobListQuery, GenJobPage, GenJobResponse
 from app.services.generation.gen_job_responses import (
@@ -56,6 +57,8 @@ async def delete_gen_job(session: AsyncSession, integrations: Integrations, user
     if job.status in ACTIVE_STATUSES:
         raise ConflictError(ErrorCode.JOB_STATUS_CONFLICT, f"GenJob {job_id} is {job.status}, and must be finished")
     await session.execute(delete(GenJob).where(GenJob.id == job_id))
+    # The notification quotes the prompt.
+    await session.execute(delete(Notification).where(Notification.user_id == user.id, Notification.target_id == job_id))
     await release_media(session, integrations, job.result_media_ids)
     await session.commit()
 
