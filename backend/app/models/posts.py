@@ -46,7 +46,7 @@ class Post(Entity):
     kind: Mapped[PostKind]
     caption: Mapped[str] = mapped_column(default="")
     media_ids: Mapped[list[UUID]] = mapped_column(default=list)
-    # The Oc, Card or Fanfic that the post publishes.
+    # The Oc, Card or FanficSnapshot that the post publishes.
     ref_id: Mapped[UUID | None] = mapped_column(unique=True)
     visibility: Mapped[PostVisibility] = mapped_column(default=PostVisibility.PUBLIC)
     like_count: Mapped[int] = mapped_column(default=0)

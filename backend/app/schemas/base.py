@@ -1,6 +1,6 @@
 from typing import Annotated, Generic, TypeVar
 
-from pydantic import BaseModel, ConfigDict, StringConstraints
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 from app.core.errors import ErrorCode
@@ -11,6 +11,9 @@ _NO_NUL_PATTERN = r"^[^\x00]*$"
 # Add the length limits with Field(min_length=..., max_length=...); they count code points, after trimming.
 TrimmedText = Annotated[str, StringConstraints(strip_whitespace=True, pattern=_NO_NUL_PATTERN)]
 UntrimmedText = Annotated[str, StringConstraints(pattern=_NO_NUL_PATTERN)]
+
+# Keeps the first occurrence of each item of a list.
+RemoveDuplicates = AfterValidator(lambda items: list(dict.fromkeys(items)))
 
 ItemT = TypeVar("ItemT")
 

@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from app.models.oc_messages import OcMessageSender
 from app.models.ocs import OcVisibility
-from app.schemas.base import ApiModel, Page, TrimmedText
+from app.schemas.base import ApiModel, Page, RemoveDuplicates, TrimmedText
 from app.schemas.media import MediaResponse
 from app.schemas.user_summaries import UserSummary
 
@@ -19,16 +19,12 @@ def _deduplicate_traits(traits: list[str]) -> list[str]:
     return list(traits_by_key.values())
 
 
-def _deduplicate_ids(ids: list[UUID]) -> list[UUID]:
-    return list(dict.fromkeys(ids))
-
-
 OcName = Annotated[TrimmedText, Field(min_length=1, max_length=40)]
 OcProfileText = Annotated[TrimmedText, Field(max_length=1_000)]
 OcBackstory = Annotated[TrimmedText, Field(max_length=2_000)]
 OcTrait = Annotated[TrimmedText, Field(min_length=1, max_length=30)]
 OcTraits = Annotated[list[OcTrait], Field(max_length=10), AfterValidator(_deduplicate_traits)]
-OcReferenceMediaIds = Annotated[list[UUID], Field(max_length=4), AfterValidator(_deduplicate_ids)]
+OcReferenceMediaIds = Annotated[list[UUID], Field(max_length=4), RemoveDuplicates]
 
 
 class OcCreateRequest(ApiModel):

@@ -3,10 +3,10 @@ from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import Field, model_validator
 
 from app.models.posts import PostKind
-from app.schemas.base import ApiModel, Page, TrimmedText
+from app.schemas.base import ApiModel, Page, RemoveDuplicates, TrimmedText
 from app.schemas.cards import CardSummary
 from app.schemas.fanfic_snapshots import FanficSummary
 from app.schemas.idols import IdolSummary
@@ -15,13 +15,8 @@ from app.schemas.user_summaries import UserSummary
 
 MAX_POST_IMAGES = 4
 
-
-def _remove_duplicates(media_ids: list[UUID]) -> list[UUID]:
-    return list(dict.fromkeys(media_ids))
-
-
 Caption = Annotated[TrimmedText, Field(max_length=2_000)]
-UniqueMediaIds = Annotated[list[UUID], AfterValidator(_remove_duplicates)]
+UniqueMediaIds = Annotated[list[UUID], RemoveDuplicates]
 
 
 class FeedTab(StrEnum):

@@ -34,7 +34,7 @@ class Deployment:
         self.emails = []
         self.processes = []
         self.first_api, self.first_api_url = self._add_api_process("first_api", allocate_port())
-        self.second_api, self.second_api_url = self._add_api_process("second_api", allocate_port())
+        _, self.second_api_url = self._add_api_process("second_api", allocate_port())
         self.worker = self._add_process("worker", f"{CELERY_COMMAND} worker --loglevel INFO", " ready.")
         self._add_process("beat", f"{CELERY_COMMAND} beat --loglevel INFO", "beat: Starting")
 

@@ -1,6 +1,6 @@
 """The effects that a suspension and a deletion request have in common.
 
-services.visibility hides the account's content, and services.authentication refuses its requests.
+services.visibility hides the account's content, and services.accounts.authentication refuses its requests.
 """
 
 from uuid import UUID

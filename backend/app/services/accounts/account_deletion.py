@@ -1,4 +1,4 @@
-"""Requests for data deletion, and their cancellation. services.account_purge deletes the data."""
+"""Requests for data deletion, and their cancellation. services.accounts.account_purge deletes the data."""
 
 from datetime import timedelta
 
