@@ -19,6 +19,12 @@ test('reports nothing for a story that is only opened', () => {
   expect(flushReports(page.events)).toEqual([]);
 });
 
+test('reports that a saved range which holds other text is no longer pending', () => {
+  const page = mountEditorPage(buildDocument('She left.'), { from: 4, to: 10, text: ' sang.' });
+
+  expect(flushReports(page.events)).toMatchObject([{ excerpt: 'She left.', pendingContinuation: null }]);
+});
+
 test('reports a finished continuation with its range', () => {
   const page = mountEditorPage(buildDocument('She left.'));
 
@@ -29,6 +35,7 @@ test('reports a finished continuation with its range', () => {
       bodyJson: buildDocument('She left. It rained.'),
       pendingContinuation: { from: 10, to: 21, text: ' It rained.' },
       wordCount: 4,
+      characterCount: 20,
       excerpt: 'She left. It rained.',
     },
   ]);

@@ -18,12 +18,18 @@ function serializeStory(state: EditorState): StoryChange {
   const { doc } = state;
   const range = getContinuation(state);
   const excerpt = getRangeText(doc, { from: 0, to: Math.min(doc.content.size, EXCERPT_END_POSITION) });
+  const { wordCount, characterCount } = measureNode(doc);
   return {
     bodyJson: doc.toJSON(),
     pendingContinuation: range && { from: range.from, to: range.to, text: getRangeText(doc, range) },
-    wordCount: measureNode(doc).wordCount,
+    wordCount,
+    characterCount,
     excerpt: excerpt.replace(/\s+/g, ' ').trim(),
   };
+}
+
+export function reportStory({ state }: EditorView): void {
+  sendPageEvent({ type: 'story-changed', payload: serializeStory(getCommittedState(state)) });
 }
 
 export function createChangeReportPlugin(): Plugin {
@@ -32,7 +38,7 @@ export function createChangeReportPlugin(): Plugin {
   function sendReport(view: EditorView): void {
     window.clearTimeout(reportTimer);
     reportTimer = undefined;
-    sendPageEvent({ type: 'story-changed', payload: serializeStory(getCommittedState(view.state)) });
+    reportStory(view);
   }
 
   function scheduleReport(view: EditorView, delayMs: number): void {

@@ -9,9 +9,9 @@ const { maxLength, maxNodeCount, maxDepth } = STORY_LIMITS;
 const MAX_PASTED_DEPTH = maxDepth / 2;
 
 function isWithinLimits(doc: DocumentNode): boolean {
-  const { length, nodeCount, depth } = measureNode(doc);
-  // The server counts no newline after the last text block.
-  return length - 1 <= maxLength && nodeCount <= maxNodeCount && depth <= maxDepth;
+  const { characterCount, lineCount, nodeCount, depth } = measureNode(doc);
+  // The server's limit includes the newline between each two lines.
+  return characterCount + lineCount - 1 <= maxLength && nodeCount <= maxNodeCount && depth <= maxDepth;
 }
 
 export function createLimitsPlugin(): Plugin {

@@ -16,8 +16,8 @@ import { useEffect } from 'react';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 
-import { createChangeReportPlugin } from './changeReportPlugin';
-import { createContinuationPlugin } from './continuationPlugin';
+import { createChangeReportPlugin, reportStory } from './changeReportPlugin';
+import { createContinuationPlugin, getContinuation } from './continuationPlugin';
 import { createLimitsPlugin } from './limitsPlugin';
 import type { PageConfig } from './protocol';
 import { createScrollPlugin } from './scrollPlugin';
@@ -62,6 +62,8 @@ function StoryEditor({ container, config }: Props) {
     editor.registerPlugin(createChangeReportPlugin());
     // The transaction also makes tentap send its first state update.
     editor.view.dispatch(editor.state.tr.setSelection(Selection.atEnd(editor.state.doc)));
+    // Otherwise the app would offer Accept and Undo for a saved range that the page has discarded as invalid.
+    if (config.pendingContinuation && !getContinuation(editor.state)) reportStory(editor.view);
     sendPageEvent({ type: 'page-ready' });
   }, [editor, container, config]);
 

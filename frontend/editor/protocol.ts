@@ -6,9 +6,9 @@ import type { StoryDocument } from '@/utils/storyDocuments';
 export const STORY_BRIDGE_NAME = 'story';
 export const STORY_LIMITS = API_CONSTRAINTS.FanficSaveRequest.bodyJson['x-limits'];
 
-export type StoryContent = { bodyJson: StoryDocument; pendingContinuation: PendingContinuation | null };
+type StoryContent = { bodyJson: StoryDocument; pendingContinuation: PendingContinuation | null };
 
-export type StoryChange = StoryContent & { wordCount: number; excerpt: string };
+export type StoryChange = StoryContent & { wordCount: number; characterCount: number; excerpt: string };
 
 /** The page exposes each property as a CSS variable of the same name. */
 export type PageTheme = {

@@ -13,3 +13,9 @@ test.each([
 
   expect(measureNode(view.state.doc).wordCount).toBe(expectedCount);
 });
+
+test('counts characters as code points, without line breaks', () => {
+  const { view } = mountEditorPage(buildDocument('雨が降った。', '🎤'));
+
+  expect(measureNode(view.state.doc).characterCount).toBe(7);
+});

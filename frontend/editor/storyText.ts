@@ -5,7 +5,15 @@ export type DocumentNode = EditorState['doc'];
 /** ProseMirror positions: UTF-16 code units, plus one for each node boundary. */
 export type TextRange = { from: number; to: number };
 
-export type StoryMetrics = { length: number; wordCount: number; nodeCount: number; depth: number };
+type StoryMetrics = {
+  /** Code points, without line breaks. */
+  characterCount: number;
+  /** One for each text block and each hard break. */
+  lineCount: number;
+  wordCount: number;
+  nodeCount: number;
+  depth: number;
+};
 
 /** Kana and Han, which are written without spaces. Each letter counts as one word, as on the server. */
 export const UNSPACED_LETTERS = '\\u3040-\\u30ff\\u3400-\\u9fff';
@@ -23,14 +31,13 @@ function countWords(textBlock: DocumentNode): number {
   return getRangeText(textBlock, { from: 0, to: textBlock.content.size }).match(WORD_PATTERN)?.length ?? 0;
 }
 
-/** length counts code points, plus one for each hard break and each text block. */
 export function measureNode(node: DocumentNode): StoryMetrics {
   const cachedMetrics = metricsByNode.get(node);
   if (cachedMetrics) return cachedMetrics;
 
-  const text = node.text ?? (node.isTextblock || node.isLeaf ? '\n' : '');
   const metrics = {
-    length: Array.from(text).length,
+    characterCount: Array.from(node.text ?? '').length,
+    lineCount: node.isTextblock || node.type.name === 'hardBreak' ? 1 : 0,
     // A partly formatted word spans several text nodes.
     wordCount: node.isTextblock ? countWords(node) : 0,
     nodeCount: 1,
@@ -38,7 +45,8 @@ export function measureNode(node: DocumentNode): StoryMetrics {
   };
   node.forEach((child) => {
     const childMetrics = measureNode(child);
-    metrics.length += childMetrics.length;
+    metrics.characterCount += childMetrics.characterCount;
+    metrics.lineCount += childMetrics.lineCount;
     metrics.wordCount += childMetrics.wordCount;
     metrics.nodeCount += childMetrics.nodeCount;
     metrics.depth = Math.max(metrics.depth, childMetrics.depth + 1);

@@ -34,6 +34,7 @@ export async function renderFanficEditor(overrides: Partial<FanficResponse> = {}
           pendingContinuation,
           excerpt: text,
           wordCount: text.split(' ').length,
+          characterCount: text.length,
         },
       }),
     async pressButton(name: string) {

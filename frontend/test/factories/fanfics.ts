@@ -9,6 +9,7 @@ export function buildFanfic(overrides: Partial<FanficResponse> = {}): FanficResp
     bodyJson: buildDocument('She left.'),
     excerpt: 'She left.',
     wordCount: 2,
+    characterCount: 9,
     tags: [],
     pendingContinuation: null,
     publication: null,

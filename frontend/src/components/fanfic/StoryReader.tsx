@@ -10,6 +10,7 @@ import type { StoryBlock } from '@/utils/storyDocuments';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
+import { formatStoryLength } from './formatStoryLength';
 import { StoryBlocks } from './StoryBlocks';
 import { StoryTagChip } from './StoryTagChip';
 import { StoryTextSkeleton } from './StoryTextSkeleton';
@@ -19,14 +20,14 @@ import { QueryBoundary } from '../states/QueryBoundary';
 const BLOCKS_PER_PART = 80;
 
 function openTagProfile({ kind, id }: FanficTag): void {
-  router.push(kind === 'idol' ? `/idols/${id}` : `/oc/${id}`);
+  router.navigate(kind === 'idol' ? `/idols/${id}` : `/oc/${id}`);
 }
 
 /** Loads and displays a published story. The parent scrolls it. */
 export function StoryReader({ story }: { story: FanficSummary }) {
   const { t } = useTranslation();
   const snapshotQuery = useGetFanficSnapshotQuery(story.id);
-  const { title, wordCount } = snapshotQuery.currentData ?? story;
+  const summary = snapshotQuery.currentData ?? story;
   const tags = snapshotQuery.currentData?.tags ?? story.tags.map((tag) => ({ ...tag, image: null, isPublic: false }));
 
   return (
@@ -35,11 +36,11 @@ export function StoryReader({ story }: { story: FanficSummary }) {
         <View className="flex-row items-center gap-1.5">
           <Icon name="book" size={14} color="brand" />
           <AppText variant="caption" font="semibold" color="brand">
-            {t('fanfic.wordCount', { count: wordCount })}
+            {formatStoryLength(t, summary)}
           </AppText>
         </View>
         <AppText role="heading" variant="title" font="storyBold">
-          {title}
+          {summary.title}
         </AppText>
         {tags.length > 0 && (
           <View className="flex-row flex-wrap gap-2">

@@ -15,6 +15,7 @@ function buildEmptyFanfic(id: string): FanficResponse {
     bodyJson: { type: 'doc', content: [{ type: 'paragraph' }] },
     excerpt: '',
     wordCount: 0,
+    characterCount: 0,
     tags: [],
     pendingContinuation: null,
     publication: null,

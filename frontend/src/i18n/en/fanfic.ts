@@ -1,6 +1,6 @@
 export const fanfic = {
-  wordCount_one: '{{count, number}}\u00a0word',
-  wordCount_other: '{{count, number}}\u00a0words',
+  length_one: '{{count, number}}\u00a0word',
+  length_other: '{{count, number}}\u00a0words',
   keepReading: 'Keep reading',
   untitled: 'Untitled story',
   editor: {
@@ -8,6 +8,7 @@ export const fanfic = {
     body: 'Story',
     bodyPlaceholder: 'The lights went down, and…',
     notFound: 'This story is gone',
+    notFoundDetail: 'It was deleted from your Stories.',
     limitReached: "That doesn't fit. A story holds up to {{maxLength, number}} characters.",
   },
   saveStatus: {
@@ -59,7 +60,7 @@ export const fanfic = {
     missingContext: 'Write a first line, or tell the AI how to begin.',
     refused: "The AI can't write that. Your story is unchanged, so try another direction.",
     offlineShort: 'AI needs a connection',
-    offline: 'Keep writing. AI and publishing need a connection.',
+    offline: 'AI and publishing need a connection.',
   },
   publishing: {
     titleRequired: 'Give your story a title to publish it',

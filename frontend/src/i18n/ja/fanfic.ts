@@ -1,5 +1,5 @@
 export const fanfic = {
-  wordCount_other: '{{count, number}}語',
+  length_other: '{{count, number}}文字',
   keepReading: '続きを読む',
   untitled: '無題の小説',
   editor: {
@@ -7,6 +7,7 @@ export const fanfic = {
     body: '本文',
     bodyPlaceholder: '客席の明かりが落ちて…',
     notFound: 'この小説は見つかりません',
+    notFoundDetail: '小説の一覧から削除されています。',
     limitReached: 'これ以上は入りません。小説は{{maxLength, number}}文字までです。',
   },
   saveStatus: {
@@ -36,7 +37,7 @@ export const fanfic = {
     description: '誰が登場するかが読者に伝わり、AIもその人らしく書いてくれます。',
     idols: 'アイドル',
     ocs: 'あなたのキャラクター',
-    noOcs: '作ったキャラクターがここに表示されます。',
+    noOcs: '作ったキャラがここに表示されます。',
     limitReached: 'タグは{{maxCount}}個までです',
   },
   continuation: {
@@ -56,14 +57,14 @@ export const fanfic = {
     previousAttempt: '前の案',
     nextAttempt: '次の案',
     missingContext: '最初の一文か、AIへの指示を書きましょう',
-    refused: 'その内容はAIには書けません。本文はそのままです。別の展開を試してください。',
+    refused: 'AIには書けない内容です。本文はそのままなので、別の展開をどうぞ。',
     offlineShort: 'AIには接続が必要です',
-    offline: '執筆は続けられます。AIの利用と公開には接続が必要です。',
+    offline: 'AIと公開には接続が必要です。',
   },
   publishing: {
     titleRequired: '公開するにはタイトルを付けてください',
     bodyRequired: '公開する前に本文を書いてください',
-    pendingTitle: 'AIが書いた続きを残しますか？',
+    pendingTitle: 'AIの続きを残しますか？',
     acceptAndPublish: '採用して公開',
     undoAndPublish: '取り消して公開',
     confirmTitle: '「{{title}}」を公開しますか？',

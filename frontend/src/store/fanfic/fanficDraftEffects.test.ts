@@ -123,6 +123,15 @@ test("the server's newer version does not replace unsent edits", async () => {
   expect(selectDraft(store.getState(), 'fanfic-1')).toMatchObject({ title: 'Edited', version: 1 });
 });
 
+test('a stored draft without characterCount receives it from the same server version', async () => {
+  const { store } = await openEditedDraft();
+  store.dispatch(fanficOpened(buildFanfic({ id: 'fanfic-2', characterCount: undefined })));
+
+  store.dispatch(fanficOpened(buildFanfic({ id: 'fanfic-2', characterCount: 9 })));
+
+  expect(selectDraft(store.getState(), 'fanfic-2')).toMatchObject({ characterCount: 9 });
+});
+
 test.each([
   [true, 0],
   [false, 1],

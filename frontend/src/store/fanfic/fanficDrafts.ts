@@ -18,8 +18,8 @@ export type FanficDraft = FanficResponse & {
   conflictCopyId: string | null;
 };
 
-export type DraftChanges = Partial<
-  Pick<FanficDraft, 'title' | 'tags' | 'bodyJson' | 'pendingContinuation' | 'wordCount' | 'excerpt'>
+type DraftChanges = Partial<
+  Pick<FanficDraft, 'title' | 'tags' | 'bodyJson' | 'pendingContinuation' | 'wordCount' | 'characterCount' | 'excerpt'>
 >;
 
 type FanficDraftsState = { isRestored: boolean; hasStorageFailed: boolean; draftsById: Record<string, FanficDraft> };
@@ -61,6 +61,7 @@ export const fanficDraftsSlice = createSlice({
         if (!draft || payload.version > draft.version) {
           draftsById[payload.id] = payload;
         } else if (payload.version === draft.version) {
+          draft.characterCount = payload.characterCount;
           draft.tags = payload.tags;
           draft.publication = payload.publication;
         }

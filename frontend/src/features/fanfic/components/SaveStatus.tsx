@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { formatStoryLength } from '@/components/fanfic/formatStoryLength';
 import { Icon, type IconName } from '@/components/Icon';
 import type { ColorToken } from '@/constants/theme';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -36,7 +37,7 @@ export function SaveStatus(props: Props) {
     <View className="flex-1 flex-row items-center justify-center gap-1.5">
       <Icon name={icon} size={15} color={color} />
       <AppText variant="caption" color={color} numberOfLines={2} className="shrink">
-        {`${t(`fanfic.saveStatus.${status}`)} · ${t('fanfic.wordCount', { count: props.draft.wordCount })}`}
+        {`${t(`fanfic.saveStatus.${status}`)} · ${formatStoryLength(t, props.draft)}`}
       </AppText>
     </View>
   );

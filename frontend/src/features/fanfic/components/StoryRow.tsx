@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { formatStoryLength } from '@/components/fanfic/formatStoryLength';
 import { GradientFill } from '@/components/GradientFill';
 import { Icon, type IconName } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
@@ -67,7 +68,7 @@ export const StoryRow = memo(function StoryRow({ story }: { story: FanficListIte
     <Panel className="mx-4 mb-3">
       <Pressable
         role="button"
-        onPress={() => router.push(`/stories/${story.id}`)}
+        onPress={() => router.navigate(`/stories/${story.id}`)}
         className="flex-row gap-3.5 p-3 active:opacity-70"
       >
         <View className="min-h-28 w-20 items-center justify-center overflow-hidden rounded-thumbnail">
@@ -89,7 +90,7 @@ export const StoryRow = memo(function StoryRow({ story }: { story: FanficListIte
             {story.excerpt || t('fanfic.library.noText')}
           </AppText>
           <AppText variant="caption" color="muted" className="mt-auto pt-1">
-            {`${t('fanfic.wordCount', { count: story.wordCount })} · ${formatRelativeTime(story.updatedAt)}`}
+            {`${formatStoryLength(t, story)} · ${formatRelativeTime(story.updatedAt)}`}
           </AppText>
         </View>
       </Pressable>
