@@ -38,6 +38,26 @@ test('formatting from the toolbar is saved', async ({ page }) => {
     .toEqual(buildDocument(buildParagraph(buildText('She left.', 'bold'))));
 });
 
+test('the line being typed stays above the faded bottom edge', async ({ page }) => {
+  const fadeHeight = 12;
+  const story = await openStory(page, buildDocument(...Array.from({ length: 30 }, () => 'She left.')));
+  await story.body.press('Control+End');
+
+  await page.keyboard.type(' The arena was empty when Aria heard the humming again.');
+
+  const paragraph = story.body.locator('p').last();
+  const gap = await paragraph.evaluate((element) => window.innerHeight - element.getBoundingClientRect().bottom);
+  expect(gap).toBeGreaterThanOrEqual(fadeHeight);
+});
+
+test('the whole toolbar is visible at a width of 320', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+
+  const story = await openStory(page);
+
+  await expect(story.getButton('Redo edit')).toBeInViewport({ ratio: 1 });
+});
+
 for (const [name, html, expected] of [
   [
     'links, images, tables and numbered lists',

@@ -6,15 +6,26 @@ import { getContinuation } from './continuationPlugin';
 const SCROLL_MARGIN_PX = 32;
 
 export function createScrollPlugin(container: HTMLElement): Plugin {
+  function measureBottomOverflow(view: EditorView, position: number): number {
+    return view.coordsAtPos(position).bottom + SCROLL_MARGIN_PX - container.clientHeight;
+  }
+
   function scrollToActivePosition(view: EditorView): void {
     const position = view.hasFocus() ? view.state.selection.head : getContinuation(view.state)?.to;
     if (position === undefined || container.scrollHeight <= container.clientHeight) return;
-    const { top, bottom } = view.coordsAtPos(position);
-    const overflow = bottom + SCROLL_MARGIN_PX - container.clientHeight;
-    if (top < 0 || overflow > 0) container.scrollTop += overflow;
+    const overflow = measureBottomOverflow(view, position);
+    if (overflow > 0 || view.coordsAtPos(position).top < 0) container.scrollTop += overflow;
   }
 
   return new Plugin({
+    props: {
+      // ProseMirror scrolls the cursor only to the bottom edge, where the text fades. It still handles the top edge.
+      handleScrollToSelection(view) {
+        const overflow = measureBottomOverflow(view, view.state.selection.head);
+        if (overflow > 0) container.scrollTop += overflow;
+        return false;
+      },
+    },
     view(view) {
       // The keyboard and the continuation panel resize the page.
       const handleResize = () => scrollToActivePosition(view);

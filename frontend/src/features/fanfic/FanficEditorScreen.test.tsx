@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { Dimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { draftEdited } from '@/store/fanfic/fanficDrafts';
@@ -8,7 +9,7 @@ import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations'
 import { buildFanfic, buildSaveResponse } from '@test/factories/fanfics';
 import { buildIdol } from '@test/factories/idols';
 import { buildDocument } from '@test/factories/storyDocuments';
-import { renderFanficEditor } from '@test/renderFanficEditor';
+import { PENDING_CONTINUATION, renderFanficEditor } from '@test/renderFanficEditor';
 import { advanceTime, renderScreen } from '@test/renderScreen';
 
 import { FanficEditorScreen } from './FanficEditorScreen';
@@ -148,6 +149,35 @@ test('saves a tag chosen in the picker', async () => {
   await advanceTime(2000);
 
   expect(httpClient.getRequests(SAVE_ROUTE)).toMatchObject([{ body: { tags: ['idol-aria'] } }]);
+});
+
+describe('with a pending continuation in a short window', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeEach(() => Dimensions.set({ window: { width: 320, height: 640, scale: 2, fontScale: 1 } }));
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test('the title is hidden', async () => {
+    await renderFanficEditor({ pendingContinuation: PENDING_CONTINUATION });
+
+    expect(screen.queryByLabelText('Title')).toBeNull();
+  });
+
+  test('the title returns after Accept', async () => {
+    const { pressButton, reportStory } = await renderFanficEditor({ pendingContinuation: PENDING_CONTINUATION });
+
+    await pressButton('Accept');
+    await reportStory('She left.');
+
+    expect(screen.getByLabelText('Title')).toBeOnTheScreen();
+  });
+
+  test('Publish shows a missing title', async () => {
+    const { pressButton } = await renderFanficEditor({ title: '', pendingContinuation: PENDING_CONTINUATION });
+
+    await pressButton('Publish');
+
+    expect(screen.getByText('Give your story a title to publish it')).toBeOnTheScreen();
+  });
 });
 
 describe('with the keyboard open', () => {

@@ -8,17 +8,17 @@ import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { EmptyState } from '@/components/states/EmptyState';
-import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useListFanficsInfiniteQuery } from '@/services/fanfics';
 import { selectDraftsById } from '@/store/fanfic/fanficDrafts';
 
 import { ConflictNotice } from './components/ConflictNotice';
+import { StoriesSkeleton } from './components/StoriesSkeleton';
 import { StoryRow } from './components/StoryRow';
 import { mergeDraftsIntoPages } from './mergeDraftsIntoPages';
 
 function openNewStory(): void {
-  router.push('/stories/new');
+  router.navigate('/stories/new');
 }
 
 export function StoriesScreen() {
@@ -54,13 +54,7 @@ export function StoriesScreen() {
             ))}
           </View>
         }
-        skeleton={
-          <Skeleton className="gap-3 px-4">
-            {Array.from({ length: 4 }, (_, index) => (
-              <SkeletonBlock key={index} className="h-36 rounded-card" />
-            ))}
-          </Skeleton>
-        }
+        skeleton={<StoriesSkeleton />}
         emptyState={
           <EmptyState
             icon="book-outline"

@@ -65,6 +65,16 @@ test.each(['Stop', 'Back'])('%s stops the running request', async (buttonName) =
   expect(editor.httpClient.getRequests(STOP_ROUTE)).toMatchObject([{ path: `/text-streams/${clientRequestId}/stop` }]);
 });
 
+test('Stop shows progress until the request has returned', async () => {
+  const editor = await renderFanficEditor();
+  editor.httpClient.stubResponse(STOP_ROUTE);
+  await startRequest(editor);
+
+  await editor.pressButton('Stop');
+
+  expect(screen.getByRole('button', { name: 'Stop' })).toBeBusy();
+});
+
 test('Stop restores the story if the server is unreachable', async () => {
   const editor = await renderFanficEditor();
   await startRequest(editor);

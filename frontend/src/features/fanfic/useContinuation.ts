@@ -24,7 +24,7 @@ export type Continuation = ReturnType<typeof useContinuation>;
 export function useContinuation(draft: FanficDraft, channel: PageChannel) {
   const dispatch = useAppDispatch();
   const [continueFanfic] = useContinueFanficMutation();
-  const [stopTextStream] = useStopTextStreamMutation();
+  const [stopTextStream, stopResult] = useStopTextStreamMutation();
   const httpRequestRef = useRef<{ abort(): void }>(null);
   const [activeRequestId, setActiveRequestId] = useState<string | null>(null);
   const [instruction, setInstruction] = useState('');
@@ -117,6 +117,7 @@ export function useContinuation(draft: FanficDraft, channel: PageChannel) {
   return {
     isPending,
     isRequestActive: activeRequestId !== null || hasUnreportedAttempt,
+    isStopping: stopResult.originalArgs === activeRequestId && !stopResult.isError,
     instruction,
     error,
     attemptIndex,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/Button';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import type { Continuation } from '../useContinuation';
@@ -42,8 +43,7 @@ export function ContinuationActions({ continuation, isDisabled }: Props) {
 }
 
 function ActionButton({ icon, ...buttonProps }: ButtonProps) {
-  const { width, fontScale } = useWindowDimensions();
-  const isIconVisible = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  const isCompact = useIsCompactWidth(MIN_WIDTH_FOR_ICONS);
 
-  return <Button size="small" icon={isIconVisible ? icon : undefined} className="grow !px-2" {...buttonProps} />;
+  return <Button size="small" icon={isCompact ? undefined : icon} className="grow !px-2" {...buttonProps} />;
 }

@@ -27,8 +27,8 @@ type Props = {
 };
 
 export function ContinuationPanel(props: Props) {
-  const { isRequestActive, isPending, stopRequest } = props.continuation;
-  if (isRequestActive) return <WritingPanel onStop={stopRequest} />;
+  const { isRequestActive, isPending } = props.continuation;
+  if (isRequestActive) return <WritingPanel {...props} />;
   return isPending ? <PendingPanel {...props} /> : <IdlePanel {...props} />;
 }
 
@@ -86,7 +86,7 @@ function IdlePanel({ continuation, isDisabled, keyboardTarget, onInstructionFocu
   );
 }
 
-function WritingPanel({ onStop }: { onStop: () => void }) {
+function WritingPanel({ continuation }: Props) {
   const { t } = useTranslation();
 
   return (
@@ -96,7 +96,14 @@ function WritingPanel({ onStop }: { onStop: () => void }) {
         <AppText aria-live="polite" variant="label" color="ai-accent" className="flex-1">
           {t('fanfic.continuation.writing')}
         </AppText>
-        <Button label={t('fanfic.continuation.stop')} icon="stop" variant="secondary" size="small" onPress={onStop} />
+        <Button
+          label={t('fanfic.continuation.stop')}
+          icon="stop"
+          variant="secondary"
+          size="small"
+          isBusy={continuation.isStopping}
+          onPress={continuation.stopRequest}
+        />
       </View>
     </View>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
@@ -26,6 +26,9 @@ import { SaveStatus } from './SaveStatus';
 import { TagField } from './TagField';
 import { TitleField } from './TitleField';
 
+// The window height, at a font scale of 1, below which the title and tags leave too few lines to review a continuation.
+const MIN_HEIGHT_FOR_TITLE = 700;
+
 type Props = { draft: FanficDraft; onReloadRequired: () => void };
 
 export function FanficEditor({ draft, onReloadRequired }: Props) {
@@ -34,10 +37,14 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
   const { EditorView } = useIntegrations();
   const dispatch = useAppDispatch();
   const bottomInset = useBottomInset();
+  const { height, fontScale } = useWindowDimensions();
   const page = useEditorPage(draft, onReloadRequired);
   const continuation = useContinuation(draft, page.channel);
   const { keyboardTarget, setFocusedInput } = useKeyboardTarget(page.channel);
   const [isTitleRequired, setIsTitleRequired] = useState(false);
+  const hasContinuation = continuation.isPending || continuation.isRequestActive;
+  const hasSpaceForTitle = !hasContinuation || height >= MIN_HEIGHT_FOR_TITLE * fontScale;
+  const isTitleVisible = keyboardTarget ? keyboardTarget === 'title' : hasSpaceForTitle || isTitleRequired;
 
   function dismissKeyboard(): void {
     // Keyboard.dismiss reaches only native inputs.
@@ -63,8 +70,7 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
         )}
       </View>
 
-      {/* Above the keyboard, the body needs the space of these rows. */}
-      {(!keyboardTarget || keyboardTarget === 'title') && (
+      {isTitleVisible && (
         <View className="pb-2">
           <OfflineBanner />
           <ConflictNotice draft={draft} />

@@ -74,6 +74,7 @@ export function FanficLoader({ fanficId }: { fanficId: string }) {
         query={{ ...request, refetch: handleRetry }}
         skeleton={<EditorSkeleton />}
         notFoundTitle={t('fanfic.editor.notFound')}
+        notFoundDescription={t('fanfic.editor.notFoundDetail')}
       >
         {() => null}
       </QueryBoundary>

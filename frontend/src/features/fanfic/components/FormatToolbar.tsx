@@ -1,7 +1,7 @@
 import { useBridgeState, type EditorBridge } from '@10play/tentap-editor';
 import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, View, type TextStyle } from 'react-native';
+import { Pressable, View, type TextStyle } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Icon, type IconName } from '@/components/Icon';
@@ -42,19 +42,10 @@ export function FormatToolbar({ editor, isDisabled }: { editor: EditorBridge; is
   ];
 
   return (
-    <View role="toolbar" className="border-t border-border">
-      {/* Scrolls only on a display that is too narrow for all the touch targets. */}
-      <ScrollView
-        horizontal
-        persistentScrollbar
-        alwaysBounceHorizontal={false}
-        keyboardShouldPersistTaps="always"
-        contentContainerClassName="grow justify-evenly py-1"
-      >
-        {buttons.map((button) => (
-          <ToolbarButton key={button.name} {...button} isDisabled={isDisabled || button.isDisabled} />
-        ))}
-      </ScrollView>
+    <View role="toolbar" className="flex-row border-t border-border">
+      {buttons.map((button) => (
+        <ToolbarButton key={button.name} {...button} isDisabled={isDisabled || button.isDisabled} />
+      ))}
     </View>
   );
 }
@@ -71,19 +62,19 @@ function ToolbarButton({ name, onPress, isActive, isDisabled }: ToolbarButtonPro
       aria-selected={isActive}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className={clsx(
-        'h-11 w-11 items-center justify-center rounded-full active:opacity-60',
-        isActive ? 'bg-brand/15' : 'bg-brand/0',
-        isDisabled && 'opacity-40',
-      )}
+      className={clsx('h-[52px] flex-1 items-center justify-center active:opacity-60', isDisabled && 'opacity-40')}
     >
-      {'icon' in symbol ? (
-        <Icon name={symbol.icon} color={color} />
-      ) : (
-        <AppText variant="subheading" color={color} allowFontScaling={false} style={symbol.style}>
-          {symbol.letter}
-        </AppText>
-      )}
+      <View
+        className={clsx('h-10 w-10 items-center justify-center rounded-full', isActive ? 'bg-brand/15' : 'bg-brand/0')}
+      >
+        {'icon' in symbol ? (
+          <Icon name={symbol.icon} color={color} />
+        ) : (
+          <AppText variant="subheading" color={color} allowFontScaling={false} style={symbol.style}>
+            {symbol.letter}
+          </AppText>
+        )}
+      </View>
     </Pressable>
   );
 }
