@@ -1,4 +1,10 @@
-import type { PendingContinuation, StoryMark, StoryParagraph, StoryText } from '@/services/generated/schema';
+import type {
+  PendingContinuation,
+  StoryHardBreak,
+  StoryMark,
+  StoryParagraph,
+  StoryText,
+} from '@/services/generated/schema';
 import type { StoryBlock, StoryDocument } from '@/utils/storyDocuments';
 import type { PageConfig } from '@editor/protocol';
 
@@ -6,7 +12,7 @@ export function buildText(text: string, markType: StoryMark['type']): StoryText 
   return { type: 'text', marks: [{ type: markType }], text };
 }
 
-export function buildParagraph(...content: (string | StoryText)[]): StoryParagraph {
+export function buildParagraph(...content: (string | StoryText | StoryHardBreak)[]): StoryParagraph {
   if (content.length === 0) return { type: 'paragraph' };
   return {
     type: 'paragraph',

@@ -2,10 +2,12 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILIES, type ColorToken } from '@/constants/theme';
-import type { StoryMark, StoryParagraph } from '@/services/generated/schema';
+import type { StoryHardBreak, StoryMark, StoryText } from '@/services/generated/schema';
 import type { StoryBlock } from '@/utils/storyDocuments';
 
 import { AppText } from '../AppText';
+
+type InlineNode = StoryText | StoryHardBreak;
 
 /** Renders blocks as native text, in the typography of editor/styles.css. The parent sets the gap between them. */
 export function StoryBlocks({ blocks, color = 'foreground' }: { blocks: StoryBlock[]; color?: ColorToken }) {
@@ -16,9 +18,13 @@ const BlockView = memo(function BlockView({ block, color }: { block: StoryBlock;
   switch (block.type) {
     case 'paragraph':
       return (
-        <AppText selectable variant="story" color={color}>
-          <InlineContent content={block.content} />
-        </AppText>
+        <View>
+          {splitLines(block.content).map((line, index) => (
+            <AppText key={index} selectable variant="story" color={color}>
+              <InlineContent content={line} />
+            </AppText>
+          ))}
+        </View>
       );
     case 'heading':
       return (
@@ -50,9 +56,19 @@ const BlockView = memo(function BlockView({ block, color }: { block: StoryBlock;
   }
 });
 
-function InlineContent({ content, isHeading = false }: { content: StoryParagraph['content']; isHeading?: boolean }) {
-  // The space gives an empty paragraph the height of one line.
-  if (!content) return ' ';
+/** A pasted story can be one paragraph with hard breaks, and iOS draws nothing for a text view of that height. */
+function splitLines(content: InlineNode[] = []): InlineNode[][] {
+  const lines: InlineNode[][] = [[]];
+  for (const node of content) {
+    if (node.type === 'hardBreak') lines.push([]);
+    else lines.at(-1)?.push(node);
+  }
+  return lines;
+}
+
+function InlineContent({ content = [], isHeading = false }: { content?: InlineNode[]; isHeading?: boolean }) {
+  // The space gives an empty line its height.
+  if (content.length === 0) return ' ';
 
   return content.map((node, index) => {
     const hasMark = (type: StoryMark['type']) => node.marks?.some((mark) => mark.type === type);

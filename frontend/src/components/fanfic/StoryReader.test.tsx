@@ -14,7 +14,7 @@ import { renderScreen } from '@test/renderScreen';
 
 import { StoryReader } from './StoryReader';
 
-const STORY = { id: 'snapshot-1', title: 'Encore', excerpt: '', wordCount: 2, tags: [] };
+const STORY = { id: 'snapshot-1', title: 'Encore', excerpt: '', wordCount: 2, characterCount: 9, tags: [] };
 
 function renderReader(bodyJson, tags = []) {
   const integrations = createFakeIntegrations();
@@ -32,6 +32,13 @@ test('renders bold text in its own font family', async () => {
   await renderReader(buildDocument(buildParagraph('She ', buildText('left', 'bold'))));
 
   expect(screen.getByText('left')).toHaveStyle({ fontFamily: FONT_FAMILIES.storyBold });
+});
+
+test('renders each line of a paragraph in its own text view', async () => {
+  await renderReader(buildDocument(buildParagraph('One', { type: 'hardBreak' }, 'Two')));
+
+  expect(screen.getAllByText(/^(One|Two)$/)).toHaveLength(2);
+  expect(screen.queryByText(/One\s+Two/)).toBeNull();
 });
 
 test('renders markup as plain text', async () => {
