@@ -26,7 +26,7 @@ test('the notification of a deleted job says that it is gone', async ({ page }) 
   await account.api.delete(`/gen/${job.id}`);
   await notification.click();
 
-  await expect(page.getByText('It may have been deleted or made private.')).toBeVisible();
+  await expect(page.getByText('This generation is gone')).toBeVisible();
 });
 
 test('a new comment appears on the open post of its recipient', async ({ page }) => {

@@ -20,7 +20,7 @@ export function NotificationBell() {
       variant="filled"
       accessibilityLabel={count > 0 ? t('notifications.titleWithCount', { count }) : t('notifications.title')}
       badgeCount={count}
-      onPress={() => router.push('/notifications')}
+      onPress={() => router.navigate('/notifications')}
     />
   );
 }

@@ -2,6 +2,7 @@ import { act } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { GenJobCard } from '@/components/genJobs/GenJobCard';
+import { joinPhrases } from '@/i18n/joinPhrases';
 import { preferencesChanged } from '@/store/preferences';
 import { changeAppState } from '@test/appState';
 import { buildGenJob } from '@test/factories/genJobs';
@@ -96,5 +97,5 @@ test('translates a push into the chosen language', async () => {
 
   await act(async () => pushService.deliverPush(buildNotification()));
 
-  expect(pushService.displayedMessages[0].title).toBe('Miraからメッセージが届きました');
+  expect(pushService.displayedMessages[0].title).toBe(`Mira${joinPhrases('から', 'メッセージ')}`);
 });

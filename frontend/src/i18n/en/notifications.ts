@@ -5,7 +5,7 @@ export const notifications = {
   unreadSection: 'New',
   readSection: 'Earlier',
   emptyTitle: 'All quiet for now',
-  emptyDescription: 'Messages from your characters, replies, new followers and finished pictures show up here.',
+  emptyDescription: 'Character messages, replies, followers and finished pictures show up here.',
   emptyAction: 'Visit your characters',
   jobRefunded: "It didn't count towards your limit",
   titles: {
