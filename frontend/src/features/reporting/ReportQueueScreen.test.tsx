@@ -40,6 +40,12 @@ test.each([
   expect(await screen.findByText('Snapshot text')).toBeOnTheScreen();
 });
 
+test('shows the action in a reported reply without its asterisks', async () => {
+  await renderQueue(buildQueuedReport({ targetType: 'oc_message' }, { body: '*waves* Hello' }));
+
+  expect(await screen.findByText('waves Hello')).toBeOnTheScreen();
+});
+
 test('draws a reported card', async () => {
   await renderQueue(
     buildQueuedReport({ targetType: 'post', media: [buildMedia()] }, { postKind: 'card', card: buildCard() }),

@@ -10,7 +10,7 @@ export const blocking = {
       description: "You stop following each other. They leave the rooms you host and can't rejoin.",
     },
     disclosure: {
-      title: "We won't tell them you blocked them",
+      title: "We won't tell them",
       description: 'You can unblock them any time in Settings.',
     },
   },
@@ -19,7 +19,7 @@ export const blocking = {
   offline: "You're offline. Reconnect to block them.",
   listTitle: 'Blocked users',
   emptyTitle: "You haven't blocked anyone",
-  emptyDescription: 'If someone bothers you, you can block them from their profile, post, comment or message.',
+  emptyDescription: 'If someone bothers you, block them from their profile, post or message.',
   unblock: 'Unblock',
   unblockHandle: 'Unblock @{{handle}}',
   unblockTitle: 'Unblock @{{handle}}?',

@@ -38,8 +38,8 @@ export const moderation = {
   emptyTitle: 'All clear',
   emptyDescription: 'No reports are waiting for review.',
   refresh: 'Check again',
-  reportCount_one: '{{count}} report',
-  reportCount_other: '{{count}} reports',
+  reportCount_one: '{{count}}\u00a0report',
+  reportCount_other: '{{count}}\u00a0reports',
   targetNames: {
     post: 'Post',
     idol_post: 'Idol post',

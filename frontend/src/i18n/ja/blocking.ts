@@ -3,7 +3,7 @@ export const blocking = {
   effects: {
     content: {
       title: 'お互いに表示されなくなります',
-      description: 'プロフィール、投稿、コメント、キャラクター、ルームのメッセージが対象です。',
+      description: 'プロフィール、投稿、コメント、キャラ、ルームの発言が対象です。',
     },
     relations: {
       title: 'フォローが解除されます',
@@ -11,7 +11,7 @@ export const blocking = {
     },
     disclosure: {
       title: '相手には通知されません',
-      description: 'ブロックは設定からいつでも解除できます。',
+      description: '設定からいつでも解除できます。',
     },
   },
   block: 'ブロックする',

@@ -30,9 +30,9 @@ export const moderation = {
   offline: 'オフラインです。報告するには接続してください。',
   send: '報告を送信',
   sentTitle: '報告を受け付けました',
-  sentDescription: 'ありがとうございます。モデレーターがコミュニティルールに沿って確認します。',
+  sentDescription: 'モデレーターがコミュニティルールに沿って内容を確認します。',
   selfHarmHelp:
-    '今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。相談窓口は findahelpline.com で探せます。',
+    '今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。よりそいホットライン（0120-279-338）にも相談できます。海外の窓口は findahelpline.com で探せます。',
 
   queueTitle: '報告一覧',
   emptyTitle: 'すべて対応済みです',

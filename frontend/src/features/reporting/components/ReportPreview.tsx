@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Avatar } from '@/components/Avatar';
+import { MessageText } from '@/components/chat/MessageText';
 import { Chip } from '@/components/Chip';
 import { Icon } from '@/components/Icon';
 import { RoomCover } from '@/components/party/RoomCover';
@@ -16,7 +17,6 @@ export function ReportPreview({ report }: { report: QueuedReport }) {
   const { t } = useTranslation();
   const { targetType, author, snapshot } = report;
   const hasAvatar = targetType === 'user' || targetType === 'room_message';
-  const isMessage = targetType === 'comment' || targetType === 'room_message' || targetType === 'oc_message';
 
   return (
     <View className="gap-2.5 rounded-thumbnail border border-border bg-background p-3">
@@ -62,11 +62,19 @@ export function ReportPreview({ report }: { report: QueuedReport }) {
         </View>
       )}
       {snapshot.caption ? <SnapshotText text={snapshot.caption} /> : null}
-      {snapshot.body ? (
-        <View className={isMessage ? 'self-start rounded-tile rounded-tl-md bg-control-background px-3.5 py-2.5' : ''}>
-          <SnapshotText text={snapshot.body} variant={snapshot.postKind === 'fanfic' ? 'story' : 'body'} />
-        </View>
-      ) : null}
+      {snapshot.body ? <SnapshotBody report={report} /> : null}
+    </View>
+  );
+}
+
+function SnapshotBody({ report: { targetType, snapshot } }: { report: QueuedReport }) {
+  const isChatMessage = targetType === 'room_message' || targetType === 'oc_message';
+  if (!isChatMessage && targetType !== 'comment') {
+    return <SnapshotText text={snapshot.body} variant={snapshot.postKind === 'fanfic' ? 'story' : 'body'} />;
+  }
+  return (
+    <View className="self-start rounded-tile rounded-tl-md bg-control-background px-3.5 py-2.5">
+      {isChatMessage ? <MessageText body={snapshot.body} /> : <SnapshotText text={snapshot.body} />}
     </View>
   );
 }
