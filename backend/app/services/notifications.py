@@ -3,10 +3,10 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, func, or_, select, true, update
+from sqlalchemy import and_, bindparam, exists, func, or_, select, true, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.db.pagination import fetch_row_page
+from app.db.pagination import PageQuery
 from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.models.notifications import Notification, NotificationKind
@@ -21,7 +21,7 @@ from app.schemas.notifications import (
 )
 from app.services.accounts.user_summaries import build_user_summary
 from app.services.media.media_access import load_media_responses
-from app.services.visibility import is_user_active, is_user_visible
+from app.services.visibility import VIEWER_ID, is_user_active, is_user_visible
 
 MAX_PREVIEW_LENGTH = 200
 
@@ -39,6 +39,13 @@ _SELECT_RESPONSE_ROWS = select(
     User,
     exists().where(UserFollow.follower_id == Notification.user_id, UserFollow.followee_id == User.id),
 ).outerjoin(User, User.id == Notification.actor_user_id)
+_IS_VISIBLE = and_(
+    Notification.user_id == VIEWER_ID,
+    or_(Notification.actor_user_id.is_(None), is_user_visible(Notification.actor_user_id, VIEWER_ID)),
+)
+_SELECT_RESPONSE_ROW = _SELECT_RESPONSE_ROWS.where(Notification.id == bindparam("notification_id"))
+_VISIBLE_NOTIFICATIONS = PageQuery(_SELECT_RESPONSE_ROWS.where(_IS_VISIBLE), (Notification.created_at, Notification.id))
+_COUNT_UNREAD = select(func.count()).where(_IS_VISIBLE, Notification.read_at.is_(None))
 
 
 async def add_notification(
@@ -62,7 +69,7 @@ async def publish_notification(
     """Send the committed result of add_notification to its recipient's sockets."""
     if notification is None:
         return
-    result = await session.execute(_SELECT_RESPONSE_ROWS.where(Notification.id == notification.id))
+    result = await session.execute(_SELECT_RESPONSE_ROW, {"notification_id": notification.id})
     responses = await _build_responses(session, integrations, result.all())
     unread_count = await _count_unread(session, notification.user_id)
     await release_connection(session)
@@ -75,8 +82,7 @@ async def publish_notification(
 async def list_notifications(
     session: AsyncSession, integrations: Integrations, user: User, cursor: str | None
 ) -> NotificationPage:
-    statement = _SELECT_RESPONSE_ROWS.where(_is_visible_to(user.id))
-    rows, next_cursor = await fetch_row_page(session, statement, (Notification.created_at, Notification.id), cursor)
+    rows, next_cursor = await _VISIBLE_NOTIFICATIONS.fetch_page(session, cursor, viewer_id=user.id)
     return NotificationPage(items=await _build_responses(session, integrations, rows), next_cursor=next_cursor)
 
 
@@ -107,15 +113,8 @@ async def _is_accepted_by_recipient(session: AsyncSession, notification: Notific
     return bool(await session.scalar(select(is_accepted)))
 
 
-def _is_visible_to(user_id: UUID) -> ColumnElement[bool]:
-    return and_(
-        Notification.user_id == user_id,
-        or_(Notification.actor_user_id.is_(None), is_user_visible(Notification.actor_user_id, user_id)),
-    )
-
-
 async def _count_unread(session: AsyncSession, user_id: UUID) -> int:
-    result = await session.execute(select(func.count()).where(_is_visible_to(user_id), Notification.read_at.is_(None)))
+    result = await session.execute(_COUNT_UNREAD, {"viewer_id": user_id})
     return result.scalar_one()
 
 

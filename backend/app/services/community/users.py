@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, ScalarSelect, delete, exists, func, select
+from sqlalchemy import ColumnElement, ScalarSelect, Uuid, bindparam, delete, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -19,11 +19,26 @@ from app.services.community.post_access import IS_POST_PUBLIC
 from app.services.media.media_access import load_media_responses
 from app.services.notification_builders import build_follow_notification
 from app.services.notifications import add_notification, publish_notification
-from app.services.visibility import is_user_active, is_user_visible
+from app.services.visibility import VIEWER_ID, is_user_active, is_user_visible
+
+
+def _count_rows(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
+    return select(func.count()).where(*conditions).scalar_subquery()
+
+
+_USER_ID = bindparam("user_id", type_=Uuid())
+_SELECT_VISIBLE_USER = select(User).where(User.id == _USER_ID, is_user_visible(User.id, VIEWER_ID))
+_SELECT_PROFILE_STATISTICS = select(
+    _count_rows(Post.publisher_id == _USER_ID, IS_POST_PUBLIC),
+    _count_rows(UserFollow.followee_id == _USER_ID, is_user_active(UserFollow.follower_id)),
+    _count_rows(UserFollow.follower_id == _USER_ID, is_user_active(UserFollow.followee_id)),
+    _count_rows(IdolFollow.user_id == _USER_ID),
+    exists().where(UserFollow.follower_id == VIEWER_ID, UserFollow.followee_id == _USER_ID),
+)
 
 
 async def get_visible_user(session: AsyncSession, viewer: User, user_id: UUID) -> User:
-    user = await session.scalar(select(User).where(User.id == user_id, is_user_visible(User.id, viewer.id)))
+    user = await session.scalar(_SELECT_VISIBLE_USER, {"viewer_id": viewer.id, "user_id": user_id})
     if user is None:
         raise NotFoundError("User", user_id)
     return user
@@ -78,22 +93,10 @@ async def _add_follow_notification(
     return await add_notification(session, integrations, build_follow_notification(followee.id, follower.id))
 
 
-def _count_rows(*conditions: ColumnElement[bool]) -> ScalarSelect[int]:
-    return select(func.count()).where(*conditions).scalar_subquery()
-
-
 async def _build_profile(
     session: AsyncSession, integrations: Integrations, viewer: User, user: User
 ) -> UserProfileResponse:
-    result = await session.execute(
-        select(
-            _count_rows(Post.publisher_id == user.id, IS_POST_PUBLIC),
-            _count_rows(UserFollow.followee_id == user.id, is_user_active(UserFollow.follower_id)),
-            _count_rows(UserFollow.follower_id == user.id, is_user_active(UserFollow.followee_id)),
-            _count_rows(IdolFollow.user_id == user.id),
-            exists().where(UserFollow.follower_id == viewer.id, UserFollow.followee_id == user.id),
-        )
-    )
+    result = await session.execute(_SELECT_PROFILE_STATISTICS, {"viewer_id": viewer.id, "user_id": user.id})
     post_count, follower_count, followed_user_count, followed_idol_count, is_followed = result.one()
     media_by_id = await load_media_responses(session, integrations, [user.avatar_media_id])
     return UserProfileResponse(
