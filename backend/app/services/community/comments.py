@@ -12,13 +12,13 @@ from app.models.posts import Comment, Post
 from app.models.users import User
 from app.schemas.comments import CommentPage, CommentRequest, CommentResponse
 from app.services.accounts.user_summaries import build_user_summary
+from app.services.community.comment_access import is_comment_visible
 from app.services.community.post_access import get_visible_post
 from app.services.community.post_responses import load_post_response
 from app.services.media.media_access import load_media_responses
 from app.services.notification_builders import build_comment_notification
 from app.services.notifications import add_notification, publish_notification
 from app.services.safety import require_safe_public_content
-from app.services.visibility import is_user_visible
 
 COMMENT_RATE_LIMIT = RateLimitItemPerMinute(30)
 
@@ -30,7 +30,7 @@ async def list_comments(
     statement = (
         select(Comment, User)
         .join(User, User.id == Comment.user_id)
-        .where(Comment.post_id == post_id, Comment.hidden_at.is_(None), is_user_visible(Comment.user_id, user.id))
+        .where(Comment.post_id == post_id, is_comment_visible(user.id))
     )
     rows, next_cursor = await fetch_row_page(session, statement, (Comment.created_at, Comment.id), cursor)
     return CommentPage(items=await _build_responses(session, integrations, rows), next_cursor=next_cursor)

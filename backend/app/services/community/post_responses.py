@@ -4,38 +4,48 @@ from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, exists, select
+from sqlalchemy import ColumnElement, bindparam, case, exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer, load_only
 
 from app.core.errors import NotFoundError
-from app.db.pagination import PageQuery
+from app.db.pagination import DEFAULT_PAGE_SIZE, PageQuery
 from app.integrations.container import Integrations
 from app.models.cards import Card
 from app.models.fanfics import FanficSnapshot
 from app.models.idols import Idol
 from app.models.ocs import Oc
-from app.models.posts import Like, Post
+from app.models.posts import Comment, Like, Post
 from app.models.users import User
 from app.schemas.cards import CardSummary
 from app.schemas.fanfic_snapshots import FanficSummary
 from app.schemas.posts import PostOcSummary, PostPage, PostResponse
 from app.services.accounts.user_summaries import build_user_summary
+from app.services.community.comment_access import is_comment_visible
 from app.services.community.idols import build_idol_summary
-from app.services.community.post_access import is_post_visible
+from app.services.community.post_access import IS_POST_VISIBLE
 from app.services.media.media_access import MediaResponsesById, load_media_responses, select_media_responses
 from app.services.visibility import VIEWER_ID
 
 _IS_POST_LIKED = exists().where(Like.post_id == Post.id, Like.user_id == VIEWER_ID)
+# Post.comment_count includes the comments of blocked and inactive users. A viewer notices that only if the list fits
+# on one page, so only such a list is counted, and the cost per post does not grow with its comments.
+_COMMENT_COUNT = case(
+    (
+        Post.comment_count.between(1, DEFAULT_PAGE_SIZE),
+        select(func.count()).where(Comment.post_id == Post.id, is_comment_visible(VIEWER_ID)).scalar_subquery(),
+    ),
+    else_=Post.comment_count,
+)
 _SELECT_VISIBLE_POST_ROWS = (
-    select(Post, User, Idol, Oc, Card, FanficSnapshot, _IS_POST_LIKED)
+    select(Post, User, Idol, Oc, Card, FanficSnapshot, _IS_POST_LIKED, _COMMENT_COUNT)
     .select_from(Post)
     .outerjoin(User, User.id == Post.author_user_id)
     .outerjoin(Idol, Idol.id == Post.idol_id)
     .outerjoin(Oc, Oc.id == Post.ref_id)
     .outerjoin(Card, Card.id == Post.ref_id)
     .outerjoin(FanficSnapshot, FanficSnapshot.id == Post.ref_id)
-    .where(is_post_visible(VIEWER_ID))
+    .where(IS_POST_VISIBLE)
     .options(
         load_only(User.handle, User.display_name, User.avatar_media_id),
         load_only(Oc.name, Oc.traits, Oc.backstory, Oc.main_media_id, Oc.reference_media_ids),
@@ -43,7 +53,7 @@ _SELECT_VISIBLE_POST_ROWS = (
     )
 )
 
-PostQuery = PageQuery[Post, User, Idol, Oc, Card, FanficSnapshot, bool]
+PostQuery = PageQuery[Post, User, Idol, Oc, Card, FanficSnapshot, bool, int]
 
 
 class PostRow(NamedTuple):
@@ -54,6 +64,7 @@ class PostRow(NamedTuple):
     card: Card | None
     snapshot: FanficSnapshot | None
     is_liked: bool
+    comment_count: int
 
 
 def build_post_query(*conditions: ColumnElement[bool]) -> PostQuery:
@@ -118,7 +129,7 @@ def _build_response(row: PostRow, media_by_id: MediaResponsesById) -> PostRespon
         fanfic=FanficSummary.model_validate(row.snapshot) if row.snapshot else None,
         is_ai_generated=any(item.is_ai_generated for item in media),
         like_count=row.post.like_count,
-        comment_count=row.post.comment_count,
+        comment_count=row.comment_count,
         is_liked=row.is_liked,
         created_at=row.post.created_at,
     )

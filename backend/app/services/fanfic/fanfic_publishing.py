@@ -15,7 +15,7 @@ from app.schemas.fanfic_snapshots import FanficSnapshotResponse, FanficTag
 from app.schemas.fanfics import FanficPublication, FanficPublishRequest
 from app.schemas.story_documents import extract_story_text
 from app.services.accounts.user_locks import lock_user
-from app.services.community.post_access import is_post_visible
+from app.services.community.post_access import IS_POST_VISIBLE
 from app.services.community.post_publishing import publish_post, withdraw_post
 from app.services.fanfic.fanfic_access import build_publication, find_snapshot_id, get_owned_fanfic
 from app.services.fanfic.fanfic_tags import load_tags
@@ -80,7 +80,8 @@ async def get_fanfic_snapshot(
         select(FanficSnapshot, Fanfic.owner_id)
         .join(Fanfic, Fanfic.id == FanficSnapshot.fanfic_id)
         .join(Post, Post.ref_id == FanficSnapshot.id)
-        .where(FanficSnapshot.id == snapshot_id, is_post_visible(user.id))
+        .where(FanficSnapshot.id == snapshot_id, IS_POST_VISIBLE),
+        {"viewer_id": user.id},
     )
     row = result.one_or_none()
     if row is None:
