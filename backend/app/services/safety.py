@@ -13,8 +13,7 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.integrations.safety_filter import SafetyVerdict
 from app.models.media import Media
-from app.services.media.image_processing import encode_safety_frame
-from app.services.media.video_processing import sample_video_frames
+from app.services.media.media_decoding import extract_safety_frames
 
 TEXT_CHUNK_LENGTH = 4_000
 # The overlap keeps a phrase that spans a chunk boundary whole in one chunk.
@@ -66,9 +65,7 @@ async def require_safe_public_content(
 
 async def _sample_frames(integrations: Integrations, media: Media) -> list[bytes]:
     path = integrations.media_storage.get_object_path(media.object_key)
-    if media.is_video:
-        return await asyncio.to_thread(sample_video_frames, path)
-    return [await asyncio.to_thread(encode_safety_frame, path)]
+    return await extract_safety_frames(path, is_video=media.is_video)
 
 
 def _combine_verdicts(verdicts: Iterable[SafetyVerdict]) -> SafetyVerdict:

@@ -41,6 +41,12 @@ async def test_upload_media_converts_a_mov_video_to_mp4(client):
     assert response.json().items() >= {"mime": "video/mp4", "durationSec": 2}.items()
 
 
+async def test_upload_media_serves_the_processed_content(client):
+    response = await upload_file(client, build_image_bytes() + b"trailing data")
+
+    assert (await client.get(response.json()["url"])).content == build_image_bytes()
+
+
 async def test_upload_media_detects_the_type_from_the_bytes(client):
     response = await upload_file(client, build_image_bytes(image_format="JPEG"), "clip.mp4", "video/mp4")
 

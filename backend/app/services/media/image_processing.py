@@ -1,21 +1,33 @@
 """Decodes, validates and re-encodes images. The functions are CPU-bound; call them in a thread."""
 
+import math
+import struct
 from contextlib import closing
 from io import BytesIO
 from pathlib import Path
 from typing import BinaryIO
 
-from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, ImageOps, JpegImagePlugin, UnidentifiedImageError
 
 from app.core.errors import ErrorCode, UnprocessableError
 from app.services.media.processed_media import ProcessedMedia
 
-MAX_IMAGE_PIXELS = 50_000_000
-MAX_STORED_DIMENSION = 2560
+# The output of a "50-megapixel" phone camera is up to 50.3 megapixels.
+MAX_IMAGE_PIXELS = 8192 * 6144
+# The limit for the encodings that take 10 to 13 bytes per pixel to decode; the others take at most 4.
+MAX_BUFFERED_IMAGE_PIXELS = 4096 * 4096
+# The memory of the scaling filter grows with the length of a side.
+MAX_IMAGE_DIMENSION = 32_768
+MAX_STORED_SIZE = (2560, 2560)
 THUMBNAIL_SIZE = (720, 900)
 SAFETY_FRAME_SIZE = (1024, 1024)
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP")
-OUTPUT_ROWS_PER_STRIP = 128
+STRIP_COUNT = 32
+# The bicubic filter reads the input under this many output pixels on each side.
+FILTER_RADIUS = 2
+# The value of JpegImagePlugin.get_sampling for 4:2:0.
+SAMPLING_420 = 2
+DEFAULT_ORIENTATION = 1
 
 
 def process_image(source: BinaryIO) -> ProcessedMedia:
@@ -41,9 +53,7 @@ def process_image(source: BinaryIO) -> ProcessedMedia:
 
 
 def encode_thumbnail(image: Image.Image) -> bytes:
-    thumbnail = image.copy()
-    thumbnail.thumbnail(THUMBNAIL_SIZE)
-    return _encode_image(thumbnail, "WEBP", quality=80)
+    return _encode_image(_scale_down_image(image, THUMBNAIL_SIZE), "WEBP", quality=80)
 
 
 def encode_safety_frame(source: BinaryIO | Path) -> bytes:
@@ -52,68 +62,92 @@ def encode_safety_frame(source: BinaryIO | Path) -> bytes:
 
 
 def encode_safety_image(image: Image.Image) -> bytes:
-    foreground = image.convert("RGBA")
-    foreground.thumbnail(SAFETY_FRAME_SIZE)
+    foreground = _scale_down_image(image, SAFETY_FRAME_SIZE).convert("RGBA")
     # Line art can exist in the alpha channel alone. Both black and white lines are visible on gray.
     frame = Image.new("RGB", foreground.size, "gray")
     frame.paste(foreground, mask=foreground)
     return _encode_image(frame, "JPEG", quality=85)
 
 
+def fit_size(size: tuple[int, int], max_size: tuple[int, int]) -> tuple[int, int]:
+    """Return size scaled down, at the same aspect ratio, until it is within max_size."""
+    width, height = size
+    scale = min(1, max_size[0] / width, max_size[1] / height)
+    return max(1, round(width * scale)), max(1, round(height * scale))
+
+
 def _decode_image(source: BinaryIO) -> tuple[Image.Image, str]:
     # Unlike Image's own context manager, close() frees the full-resolution pixels.
     with closing(Image.open(source, formats=SUPPORTED_FORMATS)) as file:
-        if file.width * file.height > MAX_IMAGE_PIXELS:
-            raise Image.DecompressionBombError
+        _validate_resolution(file)
         # Pillow reports a camera JPEG with embedded previews as MPO.
         image_format = file.format if file.format in SUPPORTED_FORMATS else "JPEG"
-        image = _load_reduced_pixels(file)
-        orientation = file.getexif().get(ExifTags.Base.Orientation, 1)
+        image = _scale_down_image(file, MAX_STORED_SIZE)
+        orientation = _read_orientation(file)
         icc_profile = file.info.get("icc_profile")
-    image.thumbnail((MAX_STORED_DIMENSION, MAX_STORED_DIMENSION))
     image = _convert_to_srgb(image, icc_profile)
     image.getexif()[ExifTags.Base.Orientation] = orientation
     ImageOps.exif_transpose(image, in_place=True)
     return image, image_format
 
 
-def _load_reduced_pixels(file: Image.Image) -> Image.Image:
-    """Return file with 8 bits per channel, reduced by an integer factor. Strips avoid a full-resolution copy."""
-    # draft() makes the JPEG decoder reduce while it decodes, and updates file.size.
-    file.draft(None, _get_reduced_size(file))
-    factor = _get_reduction_factor(file)
-    mode = "RGBA" if file.has_transparency_data else "CMYK" if file.mode == "CMYK" else "RGB"
-    image = Image.new(mode, _get_reduced_size(file))
-    strip_height = OUTPUT_ROWS_PER_STRIP * factor
-    for top in range(0, file.height, strip_height):
-        strip = file.crop((0, top, file.width, min(top + strip_height, file.height)))
-        if strip.mode == "I;16":
-            # convert() clips 16-bit grayscale values instead of scaling them.
-            strip = strip.point(lambda value: value / 257)
-        image.paste(strip.convert(mode).reduce(factor), (0, top // factor))
+def _validate_resolution(file: Image.Image) -> None:
+    # The WebP decoder holds several copies of the image, and a progressive JPEG needs all its coefficients at once.
+    is_buffered_jpeg = file.info.get("progressive") and JpegImagePlugin.get_sampling(file) != SAMPLING_420
+    max_pixels = MAX_BUFFERED_IMAGE_PIXELS if file.format == "WEBP" or is_buffered_jpeg else MAX_IMAGE_PIXELS
+    if file.width * file.height > max_pixels or max(file.size) > MAX_IMAGE_DIMENSION:
+        raise UnprocessableError(
+            ErrorCode.MEDIA_RESOLUTION_TOO_HIGH,
+            f"file exceeds {max_pixels:,} pixels in all, or {MAX_IMAGE_DIMENSION:,} on a side",
+        )
+
+
+def _scale_down_image(source: Image.Image, max_size: tuple[int, int]) -> Image.Image:
+    """Return source within max_size, with 8 bits per channel. Working in strips avoids a full-resolution copy."""
+    width, height = fit_size(source.size, max_size)
+    # draft() makes the JPEG decoder reduce while it decodes, and updates source.size.
+    source.draft(None, (width, height))
+    mode = "RGBA" if source.has_transparency_data else "CMYK" if source.mode == "CMYK" else "RGB"
+    image = Image.new(mode, (width, height))
+    strip_height = math.ceil(height / STRIP_COUNT)
+    for top in range(0, height, strip_height):
+        bottom = min(top + strip_height, height)
+        source_top, source_bottom = top * source.height / height, bottom * source.height / height
+        # Without the margin, the filter would leave a seam between strips.
+        margin = FILTER_RADIUS * source.height / height
+        crop_top = max(0, math.floor(source_top - margin))
+        strip = source.crop((0, crop_top, source.width, min(math.ceil(source_bottom + margin), source.height)))
+        box = (0, source_top - crop_top, source.width, source_bottom - crop_top)
+        image.paste(_convert_mode(strip, mode).resize((width, bottom - top), Image.Resampling.BICUBIC, box), (0, top))
     return image
 
 
-def _get_reduction_factor(image: Image.Image) -> int:
-    return max(1, max(image.size) // MAX_STORED_DIMENSION)
+def _convert_mode(image: Image.Image, mode: str) -> Image.Image:
+    if image.mode == "I;16":
+        # convert() clips 16-bit grayscale values instead of scaling them.
+        image = image.point(lambda value: value / 257)
+    return image if image.mode == mode else image.convert(mode)
 
 
-def _get_reduced_size(image: Image.Image) -> tuple[int, int]:
-    factor = _get_reduction_factor(image)
-    return max(1, image.width // factor), max(1, image.height // factor)
+def _read_orientation(file: Image.Image) -> object:
+    """Invalid EXIF data is ignored, as image viewers do."""
+    try:
+        return file.getexif().get(ExifTags.Base.Orientation, DEFAULT_ORIENTATION)
+    except (SyntaxError, ValueError, struct.error):
+        return DEFAULT_ORIENTATION
 
 
 def _convert_to_srgb(image: Image.Image, icc_profile: bytes | None) -> Image.Image:
     """Apply icc_profile. An invalid profile is ignored, as image viewers do."""
     output_mode = "RGBA" if image.mode == "RGBA" else "RGB"
     if not icc_profile:
-        return image.convert(output_mode)
+        return _convert_mode(image, output_mode)
     try:
         transform = ImageCms.buildTransform(
             BytesIO(icc_profile), ImageCms.createProfile("sRGB"), image.mode, output_mode
         )
     except ImageCms.PyCMSError:
-        return image.convert(output_mode)
+        return _convert_mode(image, output_mode)
     return transform.apply(image)
 
 

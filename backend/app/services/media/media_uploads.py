@@ -1,5 +1,3 @@
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import AbstractAsyncContextManager
 from typing import BinaryIO
 
@@ -11,10 +9,10 @@ from app.db.session import release_connection
 from app.integrations.container import Integrations
 from app.models.users import User
 from app.schemas.media import MediaResponse
-from app.services.media.image_subprocess import process_image_in_subprocess
+from app.services.media.image_processing import process_image
 from app.services.media.media_access import build_media_response
+from app.services.media.media_decoding import process_upload
 from app.services.media.media_store import store_media
-from app.services.media.processed_media import ProcessedMedia
 from app.services.media.video_processing import process_video
 
 MAX_IMAGE_BYTES = 10 * 1024 * 1024
@@ -27,9 +25,6 @@ _FIRST_BOX_TYPES = (b"ftyp", b"moov", b"mdat", b"wide", b"free")
 # HEIC and AVIF images use the same container format as MP4.
 _STILL_IMAGE_BRANDS = (b"heic", b"heix", b"hevc", b"mif1", b"msf1", b"avif", b"avis")
 
-# The worker count bounds the number of decoded images in memory.
-_processing_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="media-processing")
-
 
 async def upload_media(
     session: AsyncSession, integrations: Integrations, user: User, upload: AbstractAsyncContextManager[BinaryIO]
@@ -38,7 +33,9 @@ async def upload_media(
     await release_connection(session)
     await integrations.rate_limiter.enforce_limit(UPLOAD_RATE_LIMIT, "upload_media", user.id)
     async with upload as file:
-        processed = await asyncio.wrap_future(_processing_executor.submit(_process_file, file))
+        is_video = _is_video(file.read(FILE_SIGNATURE_LENGTH))
+        file.seek(0)
+        processed = await process_upload(process_video if is_video else process_image, file)
     media = await store_media(session, integrations, user.id, processed)
     await session.commit()
     return build_media_response(integrations, media)
@@ -54,12 +51,6 @@ def require_size_within_limit(byte_count: int, max_bytes: int) -> None:
             ErrorCode.MEDIA_TOO_LARGE,
             f"file exceeds the limit of {MAX_IMAGE_BYTES:,} bytes for an image or {MAX_VIDEO_BYTES:,} for a video",
         )
-
-
-def _process_file(file: BinaryIO) -> ProcessedMedia:
-    file_signature = file.read(FILE_SIGNATURE_LENGTH)
-    file.seek(0)
-    return process_video(file) if _is_video(file_signature) else process_image_in_subprocess(file)
 
 
 def _is_video(file_signature: bytes) -> bool:

@@ -9,7 +9,7 @@ from av.container import InputContainer
 from PIL import Image
 
 from app.core.errors import ErrorCode, UnprocessableError
-from app.services.media.image_processing import encode_safety_image, encode_thumbnail
+from app.services.media.image_processing import SAFETY_FRAME_SIZE, encode_safety_image, encode_thumbnail, fit_size
 from app.services.media.processed_media import ProcessedMedia
 
 MAX_VIDEO_PIXELS = 4096 * 2304
@@ -29,17 +29,18 @@ def process_video(source: BinaryIO) -> ProcessedMedia:
                 _validate_video_stream(container)
                 _remux_streams(container, output_path)
             with av.open(output_path, "r", DEMUXER_NAME) as container:
-                poster = _convert_to_upright_image(next(container.decode(video=0)))
+                first_frame = next(container.decode(video=0))
                 duration_sec = _get_duration_sec(container)
         except (av.FFmpegError, ValueError, StopIteration) as error:
             raise UnprocessableError(ErrorCode.MEDIA_CORRUPT, "file is truncated or corrupt") from error
+        is_sideways = first_frame.rotation % 180 == 90
         return ProcessedMedia(
             # The open handle keeps the content readable after output_file is unlinked.
             content=output_path.open("rb"),
             mime="video/mp4",
-            width=poster.width,
-            height=poster.height,
-            thumbnail=encode_thumbnail(poster),
+            width=first_frame.height if is_sideways else first_frame.width,
+            height=first_frame.width if is_sideways else first_frame.height,
+            thumbnail=encode_thumbnail(_convert_to_upright_image(first_frame)),
             duration_sec=duration_sec,
         )
 
@@ -91,7 +92,9 @@ def _decode_frame_at(container: InputContainer, time_sec: float) -> av.VideoFram
 
 
 def _convert_to_upright_image(frame: av.VideoFrame) -> Image.Image:
-    return frame.to_image().rotate(frame.rotation, expand=True)
+    """Scales frame down to SAFETY_FRAME_SIZE, which also covers a thumbnail, before it is expanded to RGB."""
+    width, height = fit_size((frame.width, frame.height), SAFETY_FRAME_SIZE)
+    return frame.to_image(width=width, height=height).rotate(frame.rotation, expand=True)
 
 
 def _get_duration_sec(container: InputContainer) -> float:

@@ -1,7 +1,7 @@
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image, ImageChops, ImageCms
 
 from app.core.errors import UnprocessableError
 from app.services.media.image_processing import encode_safety_image, process_image
@@ -103,8 +103,47 @@ def test_process_image_makes_a_thumbnail_with_the_same_aspect_ratio():
     assert Image.open(BytesIO(processed.thumbnail)).size == (720, 360)
 
 
-def test_process_image_rejects_more_than_50_megapixels():
-    assert get_error_code(build_image_bytes((10_000, 5_001), mode="1", color=0)) == "media_resolution_too_high"
+def test_process_image_leaves_no_seam_between_strips():
+    source = Image.effect_noise((200, 5000), sigma=24).convert("RGB")
+    content = BytesIO()
+    source.save(content, "PNG", compress_level=1)
+
+    image = open_processed_image(content.getvalue())
+
+    difference = ImageChops.difference(image, source.resize(image.size, Image.Resampling.BICUBIC))
+    assert max(difference.tobytes()) <= 1
+
+
+@pytest.mark.parametrize(("size", "expected_size"), [((30_000, 2), (2560, 1)), ((1, 30_000), (1, 2560))])
+def test_process_image_keeps_one_pixel_of_a_thin_image(size, expected_size):
+    assert open_processed_image(build_image_bytes(size)).size == expected_size
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+@pytest.mark.parametrize("exif", [b"Exif\0\0not a TIFF header", b"Exif\0\0MM\0*\0\0"], ids=["malformed", "truncated"])
+def test_process_image_ignores_invalid_exif_data(image_format, exif):
+    assert open_processed_image(build_image_bytes((40, 50), image_format, exif=exif)).size == (40, 50)
+
+
+@pytest.mark.parametrize("progressive", [False, True])
+def test_process_image_accepts_the_photo_of_a_50_megapixel_camera(progressive):
+    content = build_image_bytes((8192, 6144), "JPEG", progressive=progressive)
+
+    assert open_processed_image(content).size == (2560, 1920)
+
+
+@pytest.mark.parametrize("size", [(8192, 6145), (32_769, 1)], ids=["area", "side"])
+def test_process_image_rejects_an_excessive_resolution(size):
+    assert get_error_code(build_image_bytes(size, mode="1", color=0)) == "media_resolution_too_high"
+
+
+@pytest.mark.parametrize(
+    "options",
+    [{"image_format": "WEBP", "method": 0}, {"image_format": "JPEG", "progressive": True, "subsampling": "4:4:4"}],
+    ids=["webp", "progressive_jpeg"],
+)
+def test_process_image_rejects_a_buffered_encoding_over_4096_by_4096_pixels(options):
+    assert get_error_code(build_image_bytes((4096, 4097), **options)) == "media_resolution_too_high"
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])

@@ -40,6 +40,13 @@ def test_process_video_makes_an_upright_poster():
     assert Image.open(BytesIO(processed.thumbnail)).size == (processed.width, processed.height) == (48, 64)
 
 
+def test_process_video_reports_the_full_size_of_a_video_larger_than_its_poster():
+    processed = process_built_video(size=(1920, 1080), duration_sec=0.2, codec="mpeg4", rotation=-90)
+
+    assert (processed.width, processed.height) == (1080, 1920)
+    assert Image.open(BytesIO(processed.thumbnail)).size == (506, 900)
+
+
 def test_process_video_removes_the_location():
     content = build_video_bytes(container_format="mov", metadata={"location": "+35.6586+139.7454/"})
     assert "location" in av.open(BytesIO(content)).metadata
