@@ -21,6 +21,7 @@ from tests.system.polling import TIMEOUT_SECONDS
 
 @pytest.fixture(scope="package")
 async def shared_deployment(base_settings, engine, tmp_path_factory, unused_tcp_port_factory):
+    """Mark each test module with xdist_group("system"), so that one pytest process runs the only deployment."""
     # With its own Redis database number, the deployment has its own event channel.
     settings = base_settings.model_copy(
         update={"redis_url": RedisDsn(replace_url_path(base_settings.redis_url, "/13"))}

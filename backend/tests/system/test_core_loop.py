@@ -5,6 +5,8 @@ import pytest
 from tests.gen_job_requests import submit_gen_job
 from tests.system.model_server import FIRST_SENTENCE, FULL_TEXT
 
+pytestmark = pytest.mark.xdist_group("system")
+
 
 async def test_mailed_code_signs_in_its_recipient(deployment, device):
     user = await device.get_json("/me")

@@ -1,5 +1,9 @@
+import pytest
+
 from tests.system.model_server import FULL_TEXT
 from tests.system.polling import poll_until
+
+pytestmark = pytest.mark.xdist_group("system")
 
 
 async def test_job_of_killed_worker_succeeds_and_is_charged_once(deployment, device, blocked_job_id):

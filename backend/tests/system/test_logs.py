@@ -1,8 +1,12 @@
 import re
 
+import pytest
+
 from tests.gen_job_requests import submit_gen_job
 from tests.system.device import build_message_request, get_sign_in_code
 from tests.system.model_server import FIRST_SENTENCE
+
+pytestmark = pytest.mark.xdist_group("system")
 
 PRIVATE_TEXT = "I never told anyone about the audition"
 

@@ -10,6 +10,8 @@ from tests.system.device import build_message_request
 from tests.system.model_server import FULL_TEXT
 from tests.system.polling import TIMEOUT_SECONDS
 
+pytestmark = pytest.mark.xdist_group("system")
+
 
 @pytest.fixture(params=["postgresql", "redis"])
 def interrupt_service(request, deployment):

@@ -1,6 +1,10 @@
+import pytest
+
 from tests.gen_job_requests import submit_gen_job
 from tests.system.device import build_message_request
 from tests.system.model_server import FIRST_SENTENCE, FULL_TEXT
+
+pytestmark = pytest.mark.xdist_group("system")
 
 
 async def test_reply_progress_reaches_other_process(device, second_device):
