@@ -191,6 +191,21 @@ describe('the pending state', () => {
   });
 });
 
+describe('the next continuation, after an edit elsewhere,', () => {
+  test.each([
+    ['follows the accepted text', acceptContinuation, 'She left. It rained. It snowed.'],
+    ['replaces the undone text', undoContinuation, 'She left. It snowed.'],
+  ])('%s', (_, resolveContinuation, expectedText) => {
+    const page = mountPendingStory();
+    page.moveCursor(2);
+    resolveContinuation(page.view);
+
+    page.continueStory('It snowed.');
+
+    expect(page.getText()).toBe(expectedText);
+  });
+});
+
 describe('Regenerate', () => {
   test('replaces the pending text', () => {
     const page = mountPendingStory();

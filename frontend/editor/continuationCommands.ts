@@ -50,15 +50,26 @@ export function cancelContinuation(view: EditorView): void {
 export function undoContinuation(view: EditorView): void {
   commitComposition(view);
   const continuation = getContinuation(view.state);
-  if (continuation) view.dispatch(setContinuation(view.state.tr.delete(continuation.from, continuation.to), null));
+  if (!continuation) return;
+  view.dispatch(setContinuation(view.state.tr.delete(continuation.from, continuation.to), null));
+  moveHiddenCursor(view, continuation.from);
 }
 
 /** Removes the pending text and inserts it again as an ordinary edit, which the toolbar's undo can revert. */
 export function acceptContinuation(view: EditorView): void {
   commitComposition(view);
   const acceptedState = view.state;
+  const continuation = getContinuation(acceptedState);
+  if (!continuation) return;
   undoContinuation(view);
   view.dispatch(restoreState(view.state.tr, acceptedState));
+  moveHiddenCursor(view, continuation.to);
+}
+
+/** Without the focus the cursor is invisible, and the next continuation would start wherever the last edit was. */
+function moveHiddenCursor(view: EditorView, position: number): void {
+  if (view.hasFocus()) return;
+  view.dispatch(view.state.tr.setSelection(Selection.near(view.state.doc.resolve(position))));
 }
 
 /** A document change beside an active IME composition duplicates the composed text. Losing the focus commits it. */
