@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UserFollowButton } from '@/components/follows/UserFollowButton';
 import { IconButton } from '@/components/IconButton';
 import { buildBlockAction, buildReportAction } from '@/components/moderation/menuActions';
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -13,9 +12,8 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useGetUserProfileQuery } from '@/services/users';
 
-import { EditProfileButton } from './components/EditProfileButton';
+import { CreatorSummary } from './components/CreatorSummary';
 import { ProfileSkeleton } from './components/ProfileSkeleton';
-import { ProfileSummary } from './components/ProfileSummary';
 import { PublishedWorkGrid } from './components/PublishedWorkGrid';
 
 // The scroll offset at which the display name passes under the header.
@@ -58,11 +56,7 @@ export function CreatorProfileScreen() {
             onRefresh={profileQuery.refetch}
             onScroll={({ nativeEvent }) => setIsNameVisible(nativeEvent.contentOffset.y < NAME_SCROLL_RANGE)}
           >
-            <ProfileSummary
-              user={profile}
-              counts={profile}
-              action={isOwnProfile ? <EditProfileButton /> : <UserFollowButton userId={userId} size="large" />}
-            />
+            <CreatorSummary profile={profile} isOwnProfile={isOwnProfile} />
           </PublishedWorkGrid>
         )}
       </QueryBoundary>

@@ -10,37 +10,44 @@ import { useCurrentUser } from '@/hooks/useCurrentUser';
 import type { PostResponse } from '@/services/generated/schema';
 import { useGetUserProfileQuery } from '@/services/users';
 
-import { EditProfileButton } from './components/EditProfileButton';
 import { LibraryLinks } from './components/LibraryLinks';
-import { ProfileSummary } from './components/ProfileSummary';
+import { OwnProfileSummary } from './components/OwnProfileSummary';
 import { PublishedWorkGrid } from './components/PublishedWorkGrid';
 import { StaffLink } from './components/StaffLink';
 
 export function OwnProfileScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { currentData: counts, refetch: refetchCounts } = useGetUserProfileQuery(user.id);
+  const { currentData: profile, refetch: refetchProfile } = useGetUserProfileQuery(user.id);
   const listRef = useRef<FlashListRef<PostResponse>>(null);
   useScrollToTop(listRef);
 
   // The tab stays mounted while other users change its follower count.
-  useFocusEffect(useCallback(() => void refetchCounts(), [refetchCounts]));
+  useFocusEffect(useCallback(() => void refetchProfile(), [refetchProfile]));
 
   return (
     <Screen>
       <TabHeader
         title={t('profiles.title')}
         actions={
-          <IconButton
-            icon="settings-outline"
-            variant="filled"
-            accessibilityLabel={t('profiles.settings')}
-            onPress={() => router.navigate('/settings')}
-          />
+          <>
+            <IconButton
+              icon="pencil-outline"
+              variant="filled"
+              accessibilityLabel={t('profiles.editProfile')}
+              onPress={() => router.navigate('/edit-profile')}
+            />
+            <IconButton
+              icon="settings-outline"
+              variant="filled"
+              accessibilityLabel={t('profiles.settings')}
+              onPress={() => router.navigate('/settings')}
+            />
+          </>
         }
       />
-      <PublishedWorkGrid ref={listRef} author={user} isOwnProfile onRefresh={refetchCounts}>
-        <ProfileSummary user={user} counts={counts} action={<EditProfileButton />} />
+      <PublishedWorkGrid ref={listRef} author={user} isOwnProfile onRefresh={refetchProfile}>
+        <OwnProfileSummary profile={profile} />
         <LibraryLinks />
         {user.role !== 'user' && <StaffLink role={user.role} />}
       </PublishedWorkGrid>

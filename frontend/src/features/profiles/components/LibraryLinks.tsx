@@ -15,7 +15,7 @@ export function LibraryLinks() {
   const { t } = useTranslation();
 
   return (
-    <View className="flex-row gap-2.5 px-4 pb-2.5 pt-1">
+    <View className="flex-row gap-2 px-4 pb-2.5 pt-1">
       {LIBRARIES.map(({ key, icon, color, href }) => (
         <Pressable
           key={key}

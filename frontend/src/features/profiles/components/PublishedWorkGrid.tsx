@@ -45,8 +45,7 @@ export function PublishedWorkGrid({ author, isOwnProfile, children, ...listProps
       }
       emptyState={
         <EmptyState
-          // On the own profile, the library links leave no room for an icon above the tab bar.
-          icon={isOwnProfile ? undefined : 'albums-outline'}
+          icon="albums-outline"
           title={t('profiles.emptyTitle')}
           description={
             isOwnProfile
