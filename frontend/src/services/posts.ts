@@ -14,7 +14,7 @@ import type {
 } from './generated/schema';
 import { CURSOR_PAGINATION, type Cursor } from './pagination';
 
-export type PostListSource = {
+type PostListSource = {
   path: '/feed' | `/idols/${string}/posts` | `/users/${string}/posts`;
   tab?: FeedTab;
   kind?: PostKind;

@@ -22,7 +22,8 @@ import { usePostMenu } from './usePostMenu';
 
 // The gutter, the panel's border and its padding.
 const COVER_INSET = GUTTER + 1 + 12;
-const MIN_ASPECT_RATIO = 0.95;
+// With a taller cover, the tab bar would hide the actions of the first post.
+const MIN_ASPECT_RATIO = 1.05;
 const CARD_WIDTH_RATIO = 0.68;
 
 export const PostCard = memo(function PostCard({ post }: { post: PostResponse }) {

@@ -82,6 +82,17 @@ test('lists followed idols first in the rail', async () => {
   expect(screen.getAllByRole('link', { name: /Aria|Ren/ })[0]).toHaveTextContent(/Ren/);
 });
 
+test('omits the rail when the idols fail to load', async () => {
+  const integrations = createFakeIntegrations();
+  integrations.httpClient.stubResponse('GET /feed', buildPage([buildPost()]));
+  integrations.httpClient.stubError('GET /idols', 503, 'service_unavailable');
+
+  await renderScreen(HomeScreen, { integrations });
+
+  expect(screen.getByText('Tiny encore')).toBeOnTheScreen();
+  expect(screen.queryByText('All idols')).toBeNull();
+});
+
 test('requests the kind of the selected Discover filter', async () => {
   const { httpClient, user } = await renderHome();
   await user.press(screen.getByRole('tab', { name: 'Discover' }));

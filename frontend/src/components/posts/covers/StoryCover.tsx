@@ -6,6 +6,7 @@ import type { GradientColors } from '@/constants/theme';
 import type { FanficSummary } from '@/services/generated/schema';
 
 import { AppText } from '../../AppText';
+import { formatStoryLength } from '../../fanfic/formatStoryLength';
 import { GradientFill } from '../../GradientFill';
 import { Icon } from '../../Icon';
 
@@ -15,7 +16,7 @@ type Props = { story: FanficSummary; isCompact?: boolean };
 
 export function StoryCover({ story, isCompact = false }: Props) {
   const { t } = useTranslation();
-  const details = [t('fanfic.wordCount', { count: story.wordCount }), ...story.tags.map((tag) => tag.name)];
+  const details = [formatStoryLength(t, story), ...story.tags.map((tag) => tag.name)];
 
   return (
     <View className={clsx('gap-2', isCompact ? 'p-3.5' : 'p-5')}>

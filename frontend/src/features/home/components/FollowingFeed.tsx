@@ -10,6 +10,7 @@ export function FollowingFeed({ ref }: Pick<PostListLayout, 'ref'>) {
   const postsQuery = useListPostsInfiniteQuery({ path: '/feed', tab: 'following' });
   const idolsQuery = useListIdolsQuery();
   const isEmpty = postsQuery.currentData?.pages.every((page) => page.items.length === 0);
+  const showsIdolRail = !isEmpty && (idolsQuery.data !== undefined || idolsQuery.isLoading);
 
   return (
     <PaginatedList
@@ -17,7 +18,7 @@ export function FollowingFeed({ ref }: Pick<PostListLayout, 'ref'>) {
       ref={ref}
       query={postsQuery}
       onRefresh={idolsQuery.refetch}
-      ListHeaderComponent={isEmpty ? null : <IdolRail idols={idolsQuery.data ?? []} isLoading={idolsQuery.isLoading} />}
+      ListHeaderComponent={showsIdolRail ? <IdolRail idols={idolsQuery.data} /> : null}
       emptyState={<FollowingEmptyState />}
     />
   );

@@ -38,15 +38,15 @@ function RailSkeleton() {
   );
 }
 
-/** Followed idols come first, ringed in their signature colors. */
-export function IdolRail({ idols, isLoading }: { idols: IdolResponse[]; isLoading: boolean }) {
+/** Followed idols come first, ringed in their signature colors. `idols` is undefined while it loads. */
+export function IdolRail({ idols }: { idols: IdolResponse[] | undefined }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
 
   return (
     <FlatList
       horizontal
-      data={[...idols].sort((left, right) => Number(right.isFollowed) - Number(left.isFollowed))}
+      data={[...(idols ?? [])].sort((left, right) => Number(right.isFollowed) - Number(left.isFollowed))}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: 12, paddingTop: 12 }}
       ListHeaderComponent={
@@ -56,7 +56,7 @@ export function IdolRail({ idols, isLoading }: { idols: IdolResponse[]; isLoadin
           </View>
         </RailLink>
       }
-      ListEmptyComponent={isLoading ? RailSkeleton : null}
+      ListEmptyComponent={idols ? null : RailSkeleton}
       renderItem={({ item: idol }) => (
         <RailLink label={idol.name} href={`/idols/${idol.id}`} isMuted={!idol.isFollowed}>
           <Avatar

@@ -23,7 +23,7 @@ export const IdolRow = memo(function IdolRow({ idol }: { idol: IdolResponse }) {
           <FollowerCount count={idol.followerCount} />
         </View>
       </Pressable>
-      <IdolFollowButton idol={idol} className="min-w-20" />
+      <IdolFollowButton idol={idol} className="min-w-[100px]" />
     </View>
   );
 });
