@@ -28,6 +28,14 @@ test('the host removes a member after confirmation', async () => {
   expect(await screen.findByText('Rue was removed')).toBeOnTheScreen();
 });
 
+test("a member's row opens their profile", async () => {
+  const { user, getPathname } = await renderMembers();
+
+  await user.press(await screen.findByRole('link', { name: /@rue/ }));
+
+  expect(getPathname()).toBe('/users/user-rue');
+});
+
 test('another member has none of the host actions', async () => {
   const { user } = await renderMembers();
 

@@ -37,9 +37,8 @@ function RoomInvite({ room }: { room: PartyRoomResponse }) {
     shareSheet.shareText(message).catch(showErrorToast);
   }
 
-  async function copyCode(code: string): Promise<void> {
-    await setStringAsync(code);
-    showToast(t('party.invite.copied'));
+  function copyCode(code: string): void {
+    setStringAsync(code).then(() => showToast(t('party.invite.copied')), showErrorToast);
   }
 
   async function confirmReset(): Promise<void> {

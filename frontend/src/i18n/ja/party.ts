@@ -120,13 +120,13 @@ export const party = {
     yourself: '自分',
     hint: 'ルームに表示されるのは、キャラクターの名前と画像、あなたのユーザー名だけです。',
     createOc: 'キャラクターを作る',
-    unavailable: '{{name}}としては発言できません',
+    unavailable: '{{name}}では話せません',
     unavailableReasons: {
       notAllowed: 'ホストがなりきりをオフにしました。',
-      hidden: 'モデレーターがこのキャラクターを非表示にしました。',
-      deleted: 'このキャラクターは削除されました。',
+      hidden: 'モデレーターが非表示にしました。',
+      deleted: 'このキャラは削除済みです。',
     },
     selectSelf: '自分として話す',
-    selectOther: 'キャラクターを変更',
+    selectOther: 'キャラを変更',
   },
 };

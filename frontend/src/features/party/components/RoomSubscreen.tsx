@@ -21,7 +21,12 @@ export function RoomSubscreen({ children, ...headerProps }: Props) {
   return (
     <Screen>
       <ScreenHeader {...headerProps} />
-      <QueryBoundary query={roomQuery} skeleton={<RoomOverviewSkeleton />} notFoundTitle={t('party.unavailable')}>
+      <QueryBoundary
+        query={roomQuery}
+        skeleton={<RoomOverviewSkeleton />}
+        notFoundTitle={t('party.unavailable')}
+        notFoundDescription={t('party.departure.unknownReason')}
+      >
         {children}
       </QueryBoundary>
     </Screen>

@@ -21,11 +21,12 @@ export function ArtworkPrompt({ uploads: { maxCount, isPicking, pickFiles } }: {
           {t('composers.mediaHint', { maxCount })}
         </AppText>
       </View>
-      <View className="flex-row flex-wrap justify-center gap-2">
+      <View className="flex-row flex-wrap gap-2 self-stretch px-1">
         <Button
           label={t('media.addPictures')}
           icon="images"
           size="small"
+          className="grow"
           isBusy={isPicking}
           onPress={() => pickFiles('image')}
         />
@@ -34,6 +35,7 @@ export function ArtworkPrompt({ uploads: { maxCount, isPicking, pickFiles } }: {
           icon="videocam"
           variant="secondary"
           size="small"
+          className="grow"
           isBusy={isPicking}
           onPress={() => pickFiles('video')}
         />

@@ -7,6 +7,7 @@ import { ComposerInput } from '@/components/forms/ComposerInput';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
+import { Sheet } from '@/components/overlays/Sheet';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
@@ -53,7 +54,6 @@ export function CommentComposer({ postId, onSent }: Props) {
   return (
     <ScreenFooter>
       <OfflineNotice message={t('posts.comments.offline')} />
-      {showsSupportCard && <SupportCard onDismiss={clearError} />}
       {isOnline && error && !showsSupportCard && <ErrorNotice error={error} />}
       {isTooLong && <Notice message={t('common.tooLong', { maxLength })} />}
       <View className="flex-row items-end gap-2">
@@ -72,6 +72,9 @@ export function CommentComposer({ postId, onSent }: Props) {
           onPress={sendComment}
         />
       </View>
+      <Sheet isOpen={showsSupportCard} onClose={clearError}>
+        <SupportCard onDismiss={clearError} />
+      </Sheet>
     </ScreenFooter>
   );
 }
