@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { selectIsAccountActive } from '@/store/account/currentUser';
+import { setOnline } from '@test/createFakeIntegrations';
 import { createIntegrationsWithPolicy, POLICY } from '@test/factories/policy';
 import { buildMe } from '@test/factories/users';
 import { renderScreen } from '@test/renderScreen';
@@ -38,6 +39,22 @@ test('reports a cancellation after the grace period', async () => {
   await user.press(screen.getByRole('button', { name: 'Cancel deletion' }));
 
   expect(await screen.findByText(/already being erased/)).toBeOnTheScreen();
+});
+
+test('disables Cancel deletion offline', async () => {
+  const context = await renderAccountStatus({ deletionRequestedAt: TIMESTAMP });
+
+  await act(async () => setOnline(context, false));
+
+  expect(screen.getByRole('button', { name: 'Cancel deletion' })).toBeDisabled();
+});
+
+test('lets a suspended user read the rules', async () => {
+  const { user, getPathname } = await renderAccountStatus({ suspendedAt: TIMESTAMP });
+
+  await user.press(screen.getByRole('button', { name: 'Community rules and safety' }));
+
+  expect(getPathname()).toBe('/rules');
 });
 
 test('gives a suspended user the contact address', async () => {

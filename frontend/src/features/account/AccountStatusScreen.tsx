@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ContactRow } from '@/components/account/ContactRow';
 import { useSignOut } from '@/components/account/useSignOut';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { MenuRow } from '@/components/MenuRow';
 import { Panel } from '@/components/Panel';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
 import { Screen } from '@/components/screen/Screen';
@@ -30,7 +32,7 @@ export function AccountStatusScreen() {
     <Screen>
       <OfflineBanner />
       <ScreenScrollView
-        contentClassName="gap-3 px-4 pt-6"
+        contentClassName="gap-3 px-4"
         footer={
           <>
             {status === 'deletionPending' && <CancelDeletionButton />}
@@ -47,6 +49,14 @@ export function AccountStatusScreen() {
         {policy && deletionRequestedAt ? <DeletionSchedule policy={policy} requestedAt={deletionRequestedAt} /> : null}
         <Panel>
           <ContactRow />
+          {status === 'suspended' && (
+            <MenuRow
+              icon="shield-checkmark-outline"
+              label={t('auth.rules')}
+              trailingIcon="chevron-forward"
+              onPress={() => router.navigate('/rules')}
+            />
+          )}
         </Panel>
         <AppText variant="caption" color="muted" className="text-center">
           {t('account.signedInAs', { email: authSubject })}

@@ -8,10 +8,10 @@ import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
-import { RowListSkeleton } from '@/components/states/Skeleton';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { useGetPolicyQuery } from '@/services/policy';
 
+import { DataDeletionSkeleton } from './components/DataDeletionSkeleton';
 import { DeleteDataButton } from './components/DeleteDataButton';
 import { formatPurgeDate } from './formatPurgeDate';
 
@@ -24,7 +24,7 @@ export function DataDeletionScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('account.deletionTitle')} />
-      <QueryBoundary query={policyQuery} skeleton={<RowListSkeleton rowCount={4} />}>
+      <QueryBoundary query={policyQuery} skeleton={<DataDeletionSkeleton />}>
         {(policy) => (
           <ScreenScrollView footer={<DeleteDataButton policy={policy} />}>
             <View className="gap-1.5">

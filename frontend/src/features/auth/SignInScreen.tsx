@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
+import { AppLogo } from '@/components/AppLogo';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -57,7 +58,7 @@ export function SignInScreen() {
           <ScrollView bounces={false} keyboardShouldPersistTaps="handled" contentContainerClassName="grow justify-end">
             <View className="gap-3 px-6 pt-16" style={{ paddingBottom: bottomInset }}>
               <GradientFill colors={[`${background}00`, background]} locations={[0, 0.3]} />
-              <Image source={require('@assets/brand/logo.webp')} style={styles.logo} />
+              <AppLogo />
               <View className="mb-3">
                 <AppText role="heading" variant="display">
                   {t('common.appName')}
@@ -98,5 +99,4 @@ export function SignInScreen() {
 const styles = StyleSheet.create({
   hero: { position: 'absolute', top: 0, width: '100%', aspectRatio: 1170 / 1500 },
   body: { flex: 1 },
-  logo: { width: 64, height: 64, borderRadius: 18, borderWidth: 1, borderColor: THEME_COLORS.dark.border },
 });

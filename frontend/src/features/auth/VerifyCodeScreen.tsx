@@ -10,6 +10,7 @@ import { Notice } from '@/components/Notice';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
+import { hasErrorCode } from '@/integrations/apiResult';
 import { useVerifySignInCodeMutation } from '@/services/auth';
 import { getErrorMessage } from '@/services/errorMessages';
 
@@ -40,7 +41,7 @@ function VerifyCodeForm({ email }: { email: string }) {
     <Screen>
       <ScreenHeader />
       <ScreenScrollView
-        contentClassName="gap-4 px-6"
+        contentClassName="gap-4 px-4"
         footer={
           <Button
             label={t('auth.signIn')}
@@ -53,13 +54,16 @@ function VerifyCodeForm({ email }: { email: string }) {
         <View className="gap-3">
           <View className="flex-row items-center gap-3">
             <IconTile icon="mail-unread" color="brand" />
-            <AppText role="heading" variant="title" className="flex-1">
+            <AppText role="heading" variant="heading" className="flex-1">
               {t('auth.verifyTitle')}
             </AppText>
           </View>
-          <AppText color="muted">{t('auth.verifyDescription', { email })}</AppText>
+          <View>
+            <AppText color="muted">{t('auth.verifyDescription')}</AppText>
+            <AppText font="semibold">{email}</AppText>
+          </View>
         </View>
-        <CodeInput code={code} onChange={changeCode} hasError={Boolean(error)} />
+        <CodeInput code={code} onChange={changeCode} hasError={hasErrorCode(error, 'invalid_sign_in_code')} />
         {error && <Notice message={getErrorMessage(error)} />}
         <ResendCodeButton email={email} onResent={() => changeCode('')} />
       </ScreenScrollView>

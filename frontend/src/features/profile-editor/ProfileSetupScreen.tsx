@@ -15,24 +15,24 @@ export function ProfileSetupScreen() {
 
   return (
     <Screen>
+      <Button
+        label={t('profileEditor.useAnotherEmail')}
+        icon="chevron-back"
+        variant="text"
+        size="small"
+        className="-ml-1 self-start"
+        onPress={() => dispatch(signedOut())}
+      />
       <ProfileForm
         defaultValues={{ displayName: '', handle: '', bio: '' }}
         submitLabel={t('profileEditor.finishSetup')}
         header={
-          <View className="gap-2 pt-6">
+          <View className="gap-2">
             <AppText role="heading" variant="title">
               {t('profileEditor.setupTitle')}
             </AppText>
             <AppText color="muted">{t('profileEditor.setupDescription')}</AppText>
           </View>
-        }
-        secondaryAction={
-          <Button
-            label={t('profileEditor.useAnotherEmail')}
-            variant="text"
-            size="small"
-            onPress={() => dispatch(signedOut())}
-          />
         }
       />
     </Screen>

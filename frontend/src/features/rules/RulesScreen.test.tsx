@@ -20,7 +20,7 @@ test("dials the helpline of the device's time zone", async () => {
   jest.mocked(Linking.openURL).mockResolvedValue(true);
   const { user } = await renderScreen(RulesScreen);
 
-  await user.press(screen.getByText('Call the Yorisoi Hotline (Japan)'));
+  await user.press(screen.getByText('Yorisoi Hotline (Japan)'));
 
   expect(Linking.openURL).toHaveBeenCalledWith('tel:0120-279-338');
 });

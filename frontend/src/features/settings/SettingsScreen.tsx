@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
@@ -84,6 +85,8 @@ export function SettingsScreen() {
         </PanelSection>
         <AppText variant="caption" color="muted" className="text-center">
           {t('account.signedInAs', { email: user.authSubject })}
+          {'\n'}
+          {t('settings.version', { version: Constants.expoConfig?.version })}
         </AppText>
       </ScreenScrollView>
     </Screen>

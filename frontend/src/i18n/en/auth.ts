@@ -6,7 +6,7 @@ export const auth = {
   footnote: 'No password needed. For ages 13 and up.',
   rules: 'Community rules and safety',
   verifyTitle: 'Check your email',
-  verifyDescription: 'We sent a six-digit code to {{email}}. It works for 10 minutes.',
+  verifyDescription: 'Your six-digit code works for 10 minutes. We sent it to:',
   code: 'Six-digit code',
   signIn: 'Sign in',
   resend: 'Resend code',

@@ -29,8 +29,8 @@ export const rules = {
   },
   supportSection: 'Need someone to talk to?',
   helplines: {
-    japan: 'Call the Yorisoi Hotline (Japan)',
-    northAmerica: 'Call or text the crisis line (US and Canada)',
+    japan: 'Yorisoi Hotline (Japan)',
+    northAmerica: 'Crisis line (US and Canada)',
   },
   helplineDirectory: 'Find a helpline near you',
   contactSection: 'Questions and appeals',

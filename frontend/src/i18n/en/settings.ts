@@ -19,5 +19,6 @@ export const settings = {
   appearances: { system: 'System', light: 'Light', dark: 'Dark' },
   appearanceHint: 'System switches between light and dark along with your phone.',
   credits: 'Credits',
+  version: 'Version {{version}}',
   syncing: 'Saving…',
 };

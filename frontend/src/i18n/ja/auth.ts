@@ -6,7 +6,7 @@ export const auth = {
   footnote: 'パスワードは不要です。13歳以上が対象です。',
   rules: 'コミュニティルールと安全',
   verifyTitle: 'メールを確認',
-  verifyDescription: '{{email}} に6桁のコードを送りました。有効期限は10分です。',
+  verifyDescription: '次のアドレスに6桁のコードを送りました。有効期限は10分です。',
   code: '6桁のコード',
   signIn: 'ログイン',
   resend: 'コードを再送信',

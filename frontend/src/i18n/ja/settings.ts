@@ -19,5 +19,6 @@ export const settings = {
   appearances: { system: '自動', light: 'ライト', dark: 'ダーク' },
   appearanceHint: '「自動」では、端末の設定に合わせてライトとダークが切り替わります。',
   credits: 'クレジット',
+  version: 'バージョン {{version}}',
   syncing: '保存中…',
 };

@@ -2,7 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
 import { useToast } from '@/components/overlays/useToast';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useCancelAccountDeletionMutation } from '@/services/accountDeletion';
 import { currentUserReceived } from '@/store/account/currentUser';
@@ -10,6 +12,7 @@ import { currentUserReceived } from '@/store/account/currentUser';
 export function CancelDeletionButton() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
   const { showToast, showErrorToast } = useToast();
   const [cancelAccountDeletion, { isLoading }] = useCancelAccountDeletionMutation();
 
@@ -21,5 +24,10 @@ export function CancelDeletionButton() {
     dispatch(currentUserReceived(user));
   }
 
-  return <Button label={t('account.cancelDeletion')} isBusy={isLoading} onPress={cancelDeletion} />;
+  return (
+    <>
+      <OfflineNotice message={t('account.offline')} />
+      <Button label={t('account.cancelDeletion')} isBusy={isLoading} isDisabled={!isOnline} onPress={cancelDeletion} />
+    </>
+  );
 }

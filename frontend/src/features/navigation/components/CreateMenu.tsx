@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
@@ -5,6 +6,10 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { IconTile } from '@/components/IconTile';
 import { Sheet } from '@/components/overlays/Sheet';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
+
+// Below this window width, the titles would wrap in two columns.
+const TWO_COLUMN_MIN_WIDTH = 360;
 
 const ENTRIES = [
   { key: 'oc', icon: 'person-add', color: 'brand', href: '/oc/new' },
@@ -19,6 +24,7 @@ type Props = { isOpen: boolean; onClose: () => void };
 
 export function CreateMenu({ isOpen, onClose }: Props) {
   const { t } = useTranslation();
+  const isSingleColumn = useIsCompactWidth(TWO_COLUMN_MIN_WIDTH);
 
   function openEntry(href: string): void {
     onClose();
@@ -37,10 +43,13 @@ export function CreateMenu({ isOpen, onClose }: Props) {
           key={key}
           role="button"
           onPress={() => openEntry(href)}
-          className="grow basis-2/5 gap-2.5 rounded-tile bg-control-background p-3.5 active:opacity-70"
+          className={clsx(
+            'rounded-tile bg-control-background active:opacity-70',
+            isSingleColumn ? 'w-full flex-row items-center gap-3 p-2.5' : 'grow basis-2/5 gap-2.5 p-3.5',
+          )}
         >
           <IconTile icon={icon} color={color} />
-          <View>
+          <View className="shrink">
             <AppText font="semibold">{t(`navigation.createMenu.${key}.title`)}</AppText>
             <AppText variant="caption" color="muted">
               {t(`navigation.createMenu.${key}.description`)}

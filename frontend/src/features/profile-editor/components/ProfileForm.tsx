@@ -24,10 +24,9 @@ type Props = {
   submitLabel: string;
   onSaved?: () => void;
   header?: ReactNode;
-  secondaryAction?: ReactNode;
 };
 
-export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secondaryAction }: Props) {
+export function ProfileForm({ defaultValues, submitLabel, onSaved, header }: Props) {
   const { t } = useTranslation();
   const [updateMe, { error: updateError }] = useUpdateMeMutation();
   const form = useForm({ resolver: zodResolver(profileSchema), defaultValues });
@@ -100,7 +99,6 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header, secon
         multiline
         minLineCount={3}
       />
-      {secondaryAction}
     </ScreenScrollView>
   );
 }
