@@ -18,20 +18,21 @@ const { useListRowsInfiniteQuery } = api.injectEndpoints({
   }),
 });
 
-function RowList() {
+function RowList({ onRefresh }) {
   return (
     <PaginatedList
       query={useListRowsInfiniteQuery(undefined)}
       renderItem={({ item }) => <Text>{item.id}</Text>}
       emptyState={<Text>No rows</Text>}
+      onRefresh={onRefresh}
     />
   );
 }
 
-function renderRowList(arrangeResponses = (_httpClient) => {}) {
+function renderRowList(arrangeResponses = (_httpClient) => {}, onRefresh?: () => void) {
   const integrations = createFakeIntegrations();
   arrangeResponses(integrations.httpClient);
-  return renderScreen(RowList, { integrations });
+  return renderScreen(() => <RowList onRefresh={onRefresh} />, { integrations });
 }
 
 test('shows a skeleton while the first page loads', async () => {
@@ -55,6 +56,18 @@ test('Retry loads the list after an error', async () => {
   await user.press(await screen.findByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('row-1')).toBeOnTheScreen();
+});
+
+test('Retry also calls onRefresh', async () => {
+  const onRefresh = jest.fn();
+  const { user } = await renderRowList(
+    (httpClient) => httpClient.stubError('GET /rows/first', 503, 'service_unavailable'),
+    onRefresh,
+  );
+
+  await user.press(await screen.findByRole('button', { name: 'Retry' }));
+
+  expect(onRefresh).toHaveBeenCalledTimes(1);
 });
 
 test('loads the next page when the end of the list is visible', async () => {

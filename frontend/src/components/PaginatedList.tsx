@@ -43,10 +43,14 @@ export function PaginatedList<Item extends { id: string }>({
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(() => flattenPages(query.currentData), [query.currentData]);
 
-  async function refreshFirstPage(): Promise<void> {
-    setIsRefreshing(true);
+  function refetchFirstPage(): unknown {
     onRefresh?.();
-    await query.refetch({ refetchCachedPages: false });
+    return query.refetch({ refetchCachedPages: false });
+  }
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await refetchFirstPage();
     setIsRefreshing(false);
   }
 
@@ -68,7 +72,7 @@ export function PaginatedList<Item extends { id: string }>({
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refreshFirstPage}
+          onRefresh={refreshList}
           progressViewOffset={progressViewOffset}
           tintColor={colors.brand}
           colors={[colors.brand]}
@@ -76,7 +80,7 @@ export function PaginatedList<Item extends { id: string }>({
         />
       }
       ListEmptyComponent={
-        <QueryBoundary query={query} skeleton={skeleton}>
+        <QueryBoundary query={{ ...query, refetch: refetchFirstPage }} skeleton={skeleton}>
           {() => emptyState}
         </QueryBoundary>
       }
