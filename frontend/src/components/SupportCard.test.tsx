@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { getCalendars, type Calendar } from 'expo-localization';
-import { Linking } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 
 import { i18n } from '@/i18n';
 import { renderScreen } from '@test/renderScreen';
@@ -37,4 +37,12 @@ test('omits 988 in Japan', async () => {
   await renderSupportCard('Asia/Tokyo', 'en');
 
   expect(screen.queryByText(/988/)).not.toBeOnTheScreen();
+});
+
+test('dismisses the keyboard', async () => {
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await renderSupportCard('UTC', 'en');
+
+  expect(dismissKeyboard).toHaveBeenCalledTimes(1);
 });

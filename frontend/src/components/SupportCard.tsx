@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { Keyboard, Linking, View } from 'react-native';
 
 import { listHelplines, type Helpline } from '@/utils/helplines';
 
@@ -55,6 +56,11 @@ function HelplineSection({ helpline: { region, phoneNumber, acceptsSms } }: { he
 /** The response to self_harm_support. It speaks as Penlight, never as a character. */
 export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
   const { t } = useTranslation();
+
+  // The card does not fit above the keyboard.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
 
   return (
     <Panel role="alert" className="gap-3 p-4">
