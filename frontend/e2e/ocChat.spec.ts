@@ -1,8 +1,11 @@
 import { expect, test, type Page, type Route } from '@playwright/test';
 
-import { authenticateAccount, openApp } from './support/accounts';
+import { authenticateAccount, createAccount, openApp } from './support/accounts';
+import { uploadArtwork } from './support/artwork';
 import { API_URL } from './support/environment';
 import { listStoredMessages, openNewChat, sendMessage } from './support/ocChat';
+import { createOc } from './support/ocs';
+import { waitUntilPersisted } from './support/storage';
 
 const STREAMING_CURSOR = '●';
 
@@ -17,10 +20,6 @@ async function scrollToTop(page: Page) {
     await page.mouse.wheel(0, -1000);
     expect(await list.evaluate((element) => element.scrollTop)).toBe(0);
   }).toPass();
-}
-
-async function waitUntilPersisted(page: Page, body: string) {
-  await page.waitForFunction((json) => Object.values(localStorage).join().includes(json), `"body":"${body}"`);
 }
 
 test('a reply streams in and is stored', async ({ page }) => {
@@ -87,10 +86,10 @@ test('a cold start without the server shows the cached chat and its pending mess
   await openNewChat(page);
   await sendMessage(page, 'Hello');
   await page.getByRole('button', { name: 'Regenerate' }).waitFor();
-  await waitUntilPersisted(page, 'Hello');
+  await waitUntilPersisted(page, { body: 'Hello' });
   await page.route(`${API_URL}/**`, (route) => route.abort());
   await sendMessage(page, 'Are you there?');
-  await waitUntilPersisted(page, 'Are you there?');
+  await waitUntilPersisted(page, { body: 'Are you there?' });
 
   await page.reload();
 
@@ -117,6 +116,20 @@ test('a reply that arrives while the list is scrolled up moves nothing', async (
 
   await expect(page.getByRole('button', { name: 'Jump to latest' }).getByText('1')).toBeVisible();
   expect(await getBubble(page, longBody).boundingBox()).toEqual(expectedBox);
+});
+
+test('the greeting stays visible above the starter prompts on a small phone', async ({ page }) => {
+  const account = await createAccount();
+  const mainMediaId = await uploadArtwork(account, 'characters/mira-stage.webp');
+  const ocId = await createOc(account, { mainMediaId, greeting: 'You found my rooftop!' });
+  await page.setViewportSize({ width: 320, height: 640 });
+  await openApp(page, account, `/oc/${ocId}/chat`);
+  await expect(page.getByRole('button', { name: /adventure/ })).toBeInViewport();
+
+  // force prevents Playwright from scrolling, which would reveal a faded row.
+  await getBubble(page, 'You found my rooftop!').click({ delay: 1000, force: true });
+
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeVisible();
 });
 
 test.describe('a chat of more than one page', () => {

@@ -3,6 +3,7 @@ import { expect, test, type FileChooser, type Page } from '@playwright/test';
 import { createAccount, openApp } from './support/accounts';
 import { getArtworkPath } from './support/artwork';
 import { createOc } from './support/ocs';
+import { waitUntilPersisted } from './support/storage';
 
 async function addPictures(page: Page, files: Parameters<FileChooser['setFiles']>[0]) {
   const fileChooserPromise = page.waitForEvent('filechooser');
@@ -29,6 +30,16 @@ test('acceptance check 3: a new OC shows its traits and survives a restart', asy
   await page.getByRole('button', { name: "Open Mira's profile" }).click();
 
   await expect(page.getByText(/^(curious|gentle|night owl)$/)).toHaveCount(3);
+});
+
+test('an unsaved backstory survives a restart', async ({ page }) => {
+  await openApp(page, await createAccount(), '/oc/new');
+  await page.getByLabel('Backstory').fill('She hears the stars.');
+  await waitUntilPersisted(page, { backstory: 'She hears the stars.' });
+
+  await page.reload();
+
+  await expect(page.getByLabel('Backstory')).toHaveValue('She hears the stars.');
 });
 
 test('uploaded reference images appear in the gallery', async ({ page }) => {

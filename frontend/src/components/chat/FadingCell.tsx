@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { MessageAction } from './MessageAction';
+import { IconButton } from '../IconButton';
 import { useFadeStyle } from './useFadeStyle';
 
 /** `fadeBoundary` is a vertical offset in the list's content. */
@@ -11,7 +11,7 @@ export const FadeContext = createContext({ fadeBoundary: -Infinity, onShowHistor
 
 /**
  * A FlashList cell that is transparent while it is entirely above `fadeBoundary`.
- * The first visible cell displays the Show history button above itself.
+ * The first visible cell displays the Show history button above itself, at the edge, where it covers no face.
  */
 export function FadingCell({ children, onLayout, style, ...cellProps }: ComponentPropsWithRef<typeof View>) {
   const { t } = useTranslation();
@@ -38,8 +38,13 @@ export function FadingCell({ children, onLayout, style, ...cellProps }: Componen
       style={[style, { pointerEvents: isFaded ? 'none' : 'auto' }]}
     >
       {isFirstVisible && (
-        <View className="absolute inset-x-0 -top-11 items-center">
-          <MessageAction label={t('chat.showHistory')} icon="chevron-up" onPress={onShowHistory} />
+        <View className="absolute -top-12 right-4 rounded-full border border-border">
+          <IconButton
+            icon="chevron-up"
+            variant="filled"
+            accessibilityLabel={t('chat.showHistory')}
+            onPress={onShowHistory}
+          />
         </View>
       )}
       <Animated.View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={fadeStyle}>

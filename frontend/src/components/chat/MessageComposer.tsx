@@ -88,7 +88,12 @@ export function MessageComposer({ destination, placeholder, leading, onChangeTex
           isInvalid={isTooLong}
         />
         {onStop && (
-          <IconButton icon="stop" variant="primary" accessibilityLabel={t('chat.composer.stop')} onPress={onStop} />
+          <IconButton
+            icon="stop"
+            variant={canSend ? 'filled' : 'primary'}
+            accessibilityLabel={t('chat.composer.stop')}
+            onPress={onStop}
+          />
         )}
         {(!onStop || canSend) && (
           <IconButton

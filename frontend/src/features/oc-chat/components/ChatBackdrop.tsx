@@ -16,9 +16,7 @@ export const ChatBackdrop = memo(function ChatBackdrop({ oc, isDimmed }: { oc: O
   return (
     <View aria-hidden className="absolute inset-x-0 top-0" style={{ height: oc.image ? '70%' : '50%' }}>
       {oc.image ? (
-        <MediaImage media={oc.image} contentPosition="top" className="flex-1">
-          <MediaImage media={oc.image} variant="original" contentPosition="top" className="flex-1" />
-        </MediaImage>
+        <MediaImage media={oc.image} variant="original" contentPosition="top" className="flex-1" />
       ) : (
         <InitialFill name={oc.name} fontSize={110} />
       )}

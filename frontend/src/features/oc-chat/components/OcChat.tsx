@@ -39,6 +39,8 @@ export function OcChat({ oc }: { oc: OcSummary }) {
   const fadeDistance = oc.image ? windowHeight * LATEST_MESSAGES_HEIGHT_RATIO : undefined;
   // Rows fade only in a list that can scroll, so the spacer makes it scroll before they cover the OC's face.
   const spacer = useMemo(() => <View style={{ height: fadeDistance }} />, [fadeDistance]);
+  // On a small phone the starter prompts fill fadeDistance, and the greeting above them must stay visible.
+  const hasStarters = rows.at(-1)?.type === 'starters';
 
   const renderRow = useCallback(
     (row: ChatRow) => <TimelineRow ocId={oc.id} row={row} onRemember={rememberMessage} />,
@@ -56,7 +58,7 @@ export function OcChat({ oc }: { oc: OcSummary }) {
           rows={rows}
           renderRow={renderRow}
           header={spacer}
-          fadeDistance={fadeDistance}
+          fadeDistance={hasStarters ? undefined : fadeDistance}
           onFarFromEndChange={setIsReadingHistory}
           emptyState={<EmptyChat oc={oc} />}
         />
