@@ -37,6 +37,14 @@ test("replaces Chat with an explanation on another user's OC", async () => {
   expect(screen.queryByRole('button', { name: 'Chat' })).toBeNull();
 });
 
+test('opens the editor from an OC without a description', async () => {
+  const { user, getPathname } = await renderOcDetail({ appearance: '', speakingStyle: '', greeting: '' });
+
+  await pressButtons(user, /Bring them to life/);
+
+  expect(getPathname()).toBe('/oc/oc-1/edit');
+});
+
 test("reports another user's OC", async () => {
   const { user, getSearchParams } = await renderOcDetail({ isOwn: false });
 
@@ -69,6 +77,18 @@ test('disables Publish while offline', async () => {
   await act(async () => setOnline(integrations, false));
 
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
+test('shows no gallery error while offline', async () => {
+  const integrations = createFakeIntegrations();
+  integrations.httpClient.stubResponse('GET /oc/:id', buildOc());
+  integrations.httpClient.stubError('GET /oc/:id/gallery', 503, 'service_unavailable');
+  await renderScreen(OcDetailScreen, { integrations, params: { ocId: 'oc-1' } });
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await act(async () => setOnline(integrations, false));
+
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 test('tells the owner that a moderator hid the OC', async () => {

@@ -26,6 +26,11 @@ function OcDetailSkeleton() {
       <SkeletonBlock className="mx-4 h-9 w-2/5 rounded-full" />
       <SkeletonBlock className="mx-4 h-4 rounded-full" />
       <SkeletonBlock className="mx-4 h-4 w-3/5 rounded-full" />
+      <View className="mx-4 mt-4 h-36 flex-row gap-2">
+        <SkeletonBlock className="flex-1 rounded-thumbnail" />
+        <SkeletonBlock className="flex-1 rounded-thumbnail" />
+        <SkeletonBlock className="flex-1 rounded-thumbnail" />
+      </View>
     </Skeleton>
   );
 }

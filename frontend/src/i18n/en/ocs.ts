@@ -34,6 +34,8 @@ export const ocs = {
     byline: '{{visibility}} · by @{{handle}}',
     more: 'More',
     less: 'Less',
+    completeTitle: 'Bring them to life',
+    completeDescription: 'Add a look, a voice and a greeting',
     creatorOnly: 'Only their creator can chat with {{name}}',
     hidden: 'A moderator hid this character. Only you can see them.',
     viewCreator: "View creator's profile",

@@ -34,6 +34,8 @@ export const ocs = {
     byline: '{{visibility}} · 作者 @{{handle}}',
     more: '続きを読む',
     less: '折りたたむ',
+    completeTitle: 'もっと個性を出そう',
+    completeDescription: '見た目、話し方、あいさつを追加',
     creatorOnly: '{{name}}とチャットできるのは作者だけです',
     hidden: 'モデレーターがこのキャラクターを非表示にしました。あなたにだけ表示されます。',
     viewCreator: '作者のプロフィールを見る',

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,12 +11,16 @@ import { InitialFill } from '@/components/InitialFill';
 import { MediaImage } from '@/components/MediaImage';
 import { AwayLabel } from '@/components/ocs/AwayLabel';
 import { Panel } from '@/components/Panel';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import type { OcListItem } from '@/services/generated/schema';
 
 import { formatMessagePreview } from '../formatMessagePreview';
 
+const WIDE_IMAGE_MIN_WIDTH = 360;
+
 export const FeaturedOcCard = memo(function FeaturedOcCard({ oc }: { oc: OcListItem }) {
   const { t } = useTranslation();
+  const isCompact = useIsCompactWidth(WIDE_IMAGE_MIN_WIDTH);
   const { id, name, image, lastMessage, unreadCount } = oc;
 
   return (
@@ -24,7 +29,7 @@ export const FeaturedOcCard = memo(function FeaturedOcCard({ oc }: { oc: OcListI
         role="button"
         aria-label={t('ocs.list.openProfile', { name })}
         onPress={() => router.navigate(`/oc/${id}`)}
-        className="w-[46%] active:opacity-70"
+        className={clsx('active:opacity-70', isCompact ? 'w-[40%]' : 'w-[46%]')}
       >
         {image ? (
           <MediaImage media={image} contentPosition="top" className="flex-1" />

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { SectionHeader } from '@/components/SectionHeader';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import type { OcResponse } from '@/services/generated/schema';
 import { useListOcGalleryInfiniteQuery } from '@/services/ocs';
 
@@ -16,10 +17,13 @@ import { SuggestionCard } from './SuggestionCard';
 /** The first row of the gallery. */
 export function GalleryPreview({ oc }: { oc: OcResponse }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const { currentData, error, refetch } = useListOcGalleryInfiniteQuery(oc.id);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
   const firstPage = currentData?.pages[0];
 
+  // The Offline banner explains the missing gallery, which loads on reconnection.
+  if (!firstPage && !isOnline) return null;
   if (!firstPage) return error ? <ErrorNotice error={error} onRetry={refetch} /> : <GallerySkeleton rowCount={1} />;
   if (firstPage.totalCount === 0) {
     return oc.isOwn ? (

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,8 @@ import { MessageText } from '@/components/chat/MessageText';
 import { IconTile } from '@/components/IconTile';
 import { Panel } from '@/components/Panel';
 import type { OcResponse } from '@/services/generated/schema';
+
+import { SuggestionCard } from './SuggestionCard';
 
 const FIELDS = [
   { name: 'appearance', icon: 'color-palette' },
@@ -16,8 +19,17 @@ const FIELDS = [
 export function OcAboutPanel({ oc }: { oc: OcResponse }) {
   const { t } = useTranslation();
   const filledFields = FIELDS.filter(({ name }) => oc[name]);
-  if (filledFields.length === 0) return null;
 
+  if (filledFields.length === 0) {
+    return oc.isOwn ? (
+      <SuggestionCard
+        icon="create"
+        title={t('ocs.detail.completeTitle')}
+        description={t('ocs.detail.completeDescription')}
+        onPress={() => router.navigate(`/oc/${oc.id}/edit`)}
+      />
+    ) : null;
+  }
   return (
     <Panel className="gap-4 p-4">
       {filledFields.map(({ name, icon }) => (

@@ -12,10 +12,7 @@ export function OcHero({ oc }: { oc: OcResponse }) {
   return (
     <View style={{ aspectRatio: 8 / 9 }}>
       {oc.image ? (
-        // Lists have cached the thumbnail, so it is visible while the original loads and while offline.
-        <MediaImage media={oc.image} contentPosition="top" className="flex-1">
-          <MediaImage media={oc.image} variant="original" contentPosition="top" className="flex-1" />
-        </MediaImage>
+        <MediaImage media={oc.image} variant="original" contentPosition="top" className="flex-1" />
       ) : (
         <InitialFill name={oc.name} fontSize={140} />
       )}

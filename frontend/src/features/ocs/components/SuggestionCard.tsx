@@ -1,17 +1,17 @@
 import { Pressable, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { Icon } from '@/components/Icon';
+import { Icon, type IconName } from '@/components/Icon';
 import { IconTile } from '@/components/IconTile';
 import { Panel } from '@/components/Panel';
 
-type Props = { title: string; description: string; onPress: () => void };
+type Props = { icon?: IconName; title: string; description: string; onPress: () => void };
 
-export function SuggestionCard({ title, description, onPress }: Props) {
+export function SuggestionCard({ icon = 'sparkles', title, description, onPress }: Props) {
   return (
     <Pressable role="button" onPress={() => onPress()} className="active:opacity-70">
       <Panel className="flex-row items-center gap-3 p-3.5">
-        <IconTile icon="sparkles" />
+        <IconTile icon={icon} />
         <View className="flex-1">
           <AppText font="semibold">{title}</AppText>
           <AppText variant="caption" color="muted">
