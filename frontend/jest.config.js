@@ -27,4 +27,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
   // React Native transforms its modules on first use, which is inside the first test of a file.
   testTimeout: 120_000,
+  // A worker with a heap near 1 GB takes longer to exit than the 500 ms that Jest allows, which is reported as a leak.
+  workerIdleMemoryLimit: '400MB',
 };
