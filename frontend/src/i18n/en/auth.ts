@@ -6,7 +6,7 @@ export const auth = {
   footnote: 'No password needed. For ages 13 and up.',
   rules: 'Community rules and safety',
   verifyTitle: 'Check your email',
-  verifyDescription: 'Your six-digit code works for 10 minutes. We sent it to:',
+  verifyDescription: 'Your code works for 10 minutes. We sent it to:',
   code: 'Six-digit code',
   signIn: 'Sign in',
   resend: 'Resend code',

@@ -97,7 +97,6 @@ export function ProfileForm({ defaultValues, submitLabel, onSaved, header }: Pro
         hint={t('profileEditor.bioHint')}
         characterLimit={PROFILE_CONSTRAINTS.bio.maxLength}
         multiline
-        minLineCount={3}
       />
     </ScreenScrollView>
   );
