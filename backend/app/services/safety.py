@@ -65,7 +65,7 @@ async def require_safe_public_content(
 
 async def _sample_frames(integrations: Integrations, media: Media) -> list[bytes]:
     path = integrations.media_storage.get_object_path(media.object_key)
-    return await extract_safety_frames(path, is_video=media.is_video)
+    return await extract_safety_frames(path, media.mime)
 
 
 def _combine_verdicts(verdicts: Iterable[SafetyVerdict]) -> SafetyVerdict:

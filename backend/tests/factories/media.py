@@ -44,8 +44,8 @@ def _mux_silence(container):
     container.mux([*audio_stream.encode(frame), *audio_stream.encode()])
 
 
-async def create_image_media(session, integrations, owner, is_ai_generated=False):
-    processed = process_image(BytesIO(build_image_bytes()))
+async def create_image_media(session, integrations, owner, is_ai_generated=False, image_format="PNG"):
+    processed = process_image(BytesIO(build_image_bytes(image_format=image_format)))
     return await _create_media(session, integrations, owner, processed, is_ai_generated)
 
 

@@ -1,4 +1,7 @@
+from io import BytesIO
+
 import pytest
+from PIL import Image
 
 from app.core.errors import UnprocessableError
 from app.integrations.safety_filter import SafetyVerdict
@@ -20,6 +23,16 @@ async def test_require_safe_public_content_samples_video_frames(session, integra
     await require_safe_public_content(session, integrations, media=[video])
 
     assert len(set(integrations.image_safety_filter.classified_images)) == SAFETY_FRAME_COUNT
+
+
+@pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP"])
+async def test_require_safe_public_content_sends_an_image_as_jpeg(session, integrations, user, image_format):
+    image = await create_image_media(session, integrations, user, image_format=image_format)
+
+    await require_safe_public_content(session, integrations, media=[image])
+
+    [frame] = integrations.image_safety_filter.classified_images
+    assert Image.open(BytesIO(frame), formats=["JPEG"]).size == (image.width, image.height)
 
 
 async def test_require_safe_public_content_classifies_an_image_once(session, integrations, user):

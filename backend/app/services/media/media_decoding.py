@@ -31,15 +31,17 @@ _process_context.set_forkserver_preload([__name__])
 
 async def process_upload(process_function: ProcessFunction, source: BinaryIO) -> ProcessedMedia:
     """Return process_function(source), where process_function is process_image or process_video."""
-    return await asyncio.wrap_future(_decode_executor.submit(_process_in_subprocess, process_function, source))
+    return await _call_in_thread(_process_in_subprocess, process_function, source)
 
 
-async def extract_safety_frames(path: Path, *, is_video: bool) -> list[bytes]:
+async def extract_safety_frames(path: Path, mime: str) -> list[bytes]:
     """Return the JPEG frames of the stored file at path, for the safety filter."""
-    if is_video:
-        return await asyncio.wrap_future(_decode_executor.submit(_call_in_subprocess, sample_video_frames, path))
-    # A stored image is already scaled down, so it needs no child process.
-    return [await asyncio.wrap_future(_decode_executor.submit(encode_safety_frame, path))]
+    if mime.startswith("video/"):
+        return await _call_in_thread(_call_in_subprocess, sample_video_frames, path)
+    # At the stored size, WebP takes about 90 MB to decode, and the other formats a third of that.
+    if mime == "image/webp":
+        return [await _call_in_thread(_call_in_subprocess, encode_safety_frame, path)]
+    return [await _call_in_thread(encode_safety_frame, path)]
 
 
 def _process_in_subprocess(process_function: ProcessFunction, source: BinaryIO) -> ProcessedMedia:
@@ -60,6 +62,10 @@ def _process_in_place(process_function: ProcessFunction, path: Path) -> Processe
     with processed.content as content, path.open("wb") as output:
         shutil.copyfileobj(content, output)
     return replace(processed, content=BytesIO())
+
+
+async def _call_in_thread(function: Callable[..., ResultT], *arguments: object) -> ResultT:
+    return await asyncio.wrap_future(_decode_executor.submit(function, *arguments))
 
 
 def _call_in_subprocess(function: Callable[..., ResultT], *arguments: object) -> ResultT:
