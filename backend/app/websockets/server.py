@@ -52,10 +52,13 @@ class UserNamespace(socketio.AsyncNamespace):  # type: ignore[misc]  # python-so
         if expiry_task := self._expiry_tasks_by_sid.pop(sid, None):
             expiry_task.cancel()
 
-    async def trigger_event(self, event: str, *args: Any) -> Any:
+    async def trigger_event(self, event: str, sid: str, *args: Any) -> Any:
         if event in EVENT_HANDLERS:
-            return await self._acknowledge_event(event, *args[:2])
-        return await super().trigger_event(event, *args)
+            return await self._acknowledge_event(event, sid, *args[:1])
+        # A client can emit an event named "disconnect", which must not cancel the expiry of its open socket.
+        if sid in self._claims_by_sid and self.server.manager.is_connected(sid, self.namespace):
+            return None
+        return await super().trigger_event(event, sid, *args)
 
     async def _authenticate_handshake(self, auth: object) -> AccessTokenClaims:
         try:

@@ -42,6 +42,16 @@ async def test_socket_is_disconnected_when_its_token_expires(connect_socket, int
     assert not socket.connected
 
 
+async def test_client_event_named_disconnect_does_not_cancel_the_expiry(connect_socket, integrations, user):
+    integrations.clock.advance_time(timedelta(hours=1, seconds=-2))
+    socket = await connect_socket(user)
+
+    await socket.emit("disconnect", "client disconnect")
+
+    await wait_until(lambda: not socket.connected)
+    assert not socket.connected
+
+
 async def test_event_reaches_only_its_recipient(connect_socket, integrations, user, other_user):
     socket = await connect_socket(user)
 
