@@ -32,7 +32,7 @@ export function OwnProfileScreen() {
         actions={
           <>
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               variant="filled"
               accessibilityLabel={t('profiles.editProfile')}
               onPress={() => router.navigate('/edit-profile')}

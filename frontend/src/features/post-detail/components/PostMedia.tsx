@@ -15,12 +15,11 @@ import { isVideoMime } from '@/utils/mediaTypes';
 
 const MIN_ASPECT_RATIO = 0.8;
 
-/** Shows the whole picture. The list's cached thumbnail fills in until the original has loaded. */
+/** Shows the whole picture on a blurred copy of itself. */
 function PostPicture({ media }: { media: MediaResponse }) {
   return (
     <View className="flex-1 bg-scrim">
       <MediaImage media={media} blurRadius={30} className="absolute inset-0 opacity-50" />
-      <MediaImage media={media} contentFit="contain" className="absolute inset-0" />
       <MediaImage media={media} variant="original" contentFit="contain" className="absolute inset-0" />
     </View>
   );

@@ -33,7 +33,7 @@ export function CreatorSummary({ profile, isOwnProfile }: Props) {
         {isOwnProfile ? (
           <Button
             label={t('profiles.editProfile')}
-            icon="pencil-outline"
+            icon="create-outline"
             variant="secondary"
             onPress={() => router.navigate('/edit-profile')}
           />

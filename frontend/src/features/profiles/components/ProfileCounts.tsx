@@ -19,7 +19,7 @@ export function ProfileCounts({ profile, isCentered = false }: Props) {
 
   return (
     <View
-      className={clsx('flex-row flex-wrap', isCentered ? 'justify-center gap-x-3' : 'max-w-56 justify-between gap-x-2')}
+      className={clsx('flex-row flex-wrap', isCentered ? 'justify-center gap-x-3' : 'max-w-60 justify-between gap-x-2')}
     >
       {COUNT_FIELDS.map((field) => (
         <View key={field} accessible className={clsx(isCentered && 'min-w-20 items-center')}>
