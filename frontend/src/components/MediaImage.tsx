@@ -8,6 +8,8 @@ import { useIntegrations } from '@/hooks/useIntegrations';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { MediaResponse } from '@/services/generated/schema';
 
+import { Icon } from './Icon';
+
 type ImageOptions = Pick<
   ImageProps,
   'contentFit' | 'contentPosition' | 'accessibilityLabel' | 'allowDownscaling' | 'blurRadius'
@@ -15,6 +17,14 @@ type ImageOptions = Pick<
 
 /** The thumbnail of a video is its poster frame. */
 export type MediaVariant = 'thumbnail' | 'original';
+
+function OfflinePlaceholder() {
+  return (
+    <View className="absolute inset-0 items-center justify-center opacity-50">
+      <Icon name="image-outline" color="muted" />
+    </View>
+  );
+}
 
 function ImageLayer({
   media,
@@ -27,7 +37,9 @@ function ImageLayer({
   const uri = apiUrl + (variant === 'thumbnail' ? media.thumbnailUrl : media.url);
 
   // expo-image does not repeat a failed request, so the image is remounted on reconnection.
-  if (uri === failedUri && !isOnline) return null;
+  if (uri === failedUri && !isOnline) {
+    return variant === 'thumbnail' && !imageOptions.blurRadius ? <OfflinePlaceholder /> : null;
+  }
   return (
     <Image
       // The signed URL changes daily; cacheKey does not.
