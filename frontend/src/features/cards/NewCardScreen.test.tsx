@@ -131,6 +131,17 @@ test('uses an uploaded picture', async () => {
   expect(httpClient.getRequests('POST /cards')).toMatchObject([{ body: { mediaId: 'media-uploaded' } }]);
 });
 
+test('enables publishing when another picture is selected after a failed upload', async () => {
+  const { httpClient, user } = await renderBuilder();
+  httpClient.stubError('POST /media', 422, 'media_corrupt');
+  await user.press(getButton('Add picture'));
+  await screen.findByText(/That file is damaged/);
+
+  await user.press(screen.getByRole('radio', { name: 'Picture 1' }));
+
+  expect(getButton('Publish')).toBeEnabled();
+});
+
 test('requires a picture', async () => {
   await renderBuilder({});
 

@@ -24,7 +24,7 @@ type Props = {
   form: UseFormReturn<CardValues>;
   values: CardValues;
   uploads: MediaUploads;
-  /** Puts the OC and the picture before the text fields. */
+  /** Puts the OC and the picture before the template and the text fields. */
   isPictureFirst: boolean;
 };
 
@@ -63,6 +63,7 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
 
   return (
     <>
+      {isPictureFirst && pictureFields}
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -80,7 +81,6 @@ export function CardFormFields({ form, values, uploads, isPictureFirst }: Props)
           />
         ))}
       </ScrollView>
-      {isPictureFirst && pictureFields}
       {TEXT_FIELD_NAMES.map((name) => (
         <FormTextField
           key={name}

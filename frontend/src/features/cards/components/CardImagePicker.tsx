@@ -33,10 +33,16 @@ export function CardImagePicker({ ocId, selectedImage, uploads, onChange }: Prop
   const unfinishedUpload = uploads.items.find((item) => item.status !== 'uploaded');
   const images = deduplicateImages([uploadedImage, initialImage, ...suggestedImages, selectedImage]);
 
-  const selectImage = useEffectEvent(onChange);
+  const selectUploadedImage = useEffectEvent(onChange);
   useEffect(() => {
-    if (uploadedImage) selectImage(uploadedImage);
+    if (uploadedImage) selectUploadedImage(uploadedImage);
   }, [uploadedImage]);
+
+  // An unfinished upload would block publishing, and would replace `image` when it completes.
+  function selectImage(image: MediaResponse): void {
+    if (unfinishedUpload) uploads.removeItem(unfinishedUpload.key);
+    onChange(image);
+  }
 
   return (
     <View className="gap-2">
@@ -45,7 +51,7 @@ export function CardImagePicker({ ocId, selectedImage, uploads, onChange }: Prop
         horizontal
         data={images}
         renderItem={({ item, index }) => (
-          <ImageOption image={item} index={index} isSelected={item.id === selectedImage?.id} onSelect={onChange} />
+          <ImageOption image={item} index={index} isSelected={item.id === selectedImage?.id} onSelect={selectImage} />
         )}
         ListHeaderComponent={
           <View style={TILE_SIZE}>

@@ -10,7 +10,6 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
 import { cacheCard } from '@/services/cards';
 import type { CardResponse } from '@/services/generated/schema';
-import { formatDay } from '@/utils/formatDates';
 
 import { getCardStatus } from '../getCardStatus';
 
@@ -46,9 +45,6 @@ export const CardTile = memo(function CardTile({ card, width }: { card: CardResp
         <Icon name={icon} size={14} color={color} />
         <AppText variant="caption" font="semibold" color={color}>
           {statusLabel}
-        </AppText>
-        <AppText variant="caption" color="muted" numberOfLines={1} className="flex-1 text-right">
-          {formatDay(card.createdAt)}
         </AppText>
       </View>
     </Pressable>
