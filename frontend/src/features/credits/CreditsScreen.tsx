@@ -62,7 +62,7 @@ export function CreditsScreen() {
             }
             skeleton={<RowListSkeleton rowCount={2} />}
             emptyState={
-              <AppText color="muted" className="px-4 py-1">
+              <AppText variant="caption" color="muted" className="px-4 py-1">
                 {t('credits.emptyHistory')}
               </AppText>
             }

@@ -1,3 +1,5 @@
+import { joinPhrases } from '../joinPhrases';
+
 export const generation = {
   kinds: { image: '画像', video: '動画' },
   styles: { anime: 'アニメ', pastel: 'パステル', manga: 'マンガ', retro: 'レトロ' },
@@ -74,7 +76,7 @@ export const generation = {
     queuedTitle: 'まもなく始まります',
     runningTitle: { image: 'シーンを描いています', video: '動画を作っています' },
     leaveHint: 'この画面を離れても生成は続きます。結果は生成履歴で見られます。',
-    failed: '生成できませんでした',
+    failed: joinPhrases('生成', 'できませんでした'),
     cancelled: 'キャンセル済み',
     refunded: '無料枠やクレジットは消費されていません。',
     partial: '{{resultCount}}枚中{{completedCount}}枚ができました。{{reason}}消費されたのは完成した分だけです。',

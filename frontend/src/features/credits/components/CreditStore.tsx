@@ -29,7 +29,7 @@ export function CreditStore({ billingService, products }: Props) {
   const isDisabled = !isOnline || pendingOperation !== null;
 
   return (
-    <View className="gap-2">
+    <View className="gap-2.5">
       <SectionHeader
         title={t('credits.getMore')}
         action={
@@ -37,7 +37,7 @@ export function CreditStore({ billingService, products }: Props) {
             label={t('credits.restore')}
             variant="text"
             size="small"
-            className="-mr-4"
+            className="-my-3 -mr-4"
             isBusy={pendingOperation === 'restore'}
             isDisabled={isDisabled}
             onPress={restorePurchases}
@@ -71,7 +71,7 @@ export function CreditStore({ billingService, products }: Props) {
         />
       )}
       {notice && <Notice {...notice} />}
-      <AppText variant="caption" color={isOnline ? 'muted' : 'warning'} className="px-1">
+      <AppText variant="caption" color={isOnline ? 'muted' : 'warning'}>
         {t(isOnline ? 'credits.purchaseHint' : 'credits.offline')}
       </AppText>
     </View>
