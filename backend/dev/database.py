@@ -28,8 +28,11 @@ def create_migrated_database(database_url: PostgresDsn, *, drop_existing: bool) 
     except asyncpg.InsufficientPrivilegeError as error:
         raise SystemExit(f"The role in DATABASE_URL needs the CREATEDB privilege: {error}") from error
 
-    config = Config(BACKEND_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
-    command.upgrade(config, "head")
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
+def build_alembic_config(database_url: PostgresDsn) -> Config:
+    return Config(BACKEND_DIRECTORY / "alembic.ini", attributes={"database_url": database_url})
 
 
 async def drop_database(database_url: PostgresDsn) -> None:
