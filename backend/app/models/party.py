@@ -27,6 +27,8 @@ class PartyRoom(Entity):
     __table_args__ = (Index(None, "last_activity_at", "id", postgresql_where=text("is_public")),)
 
     host_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    # It has no unique constraint with host_id, because the host can change.
+    client_request_id: Mapped[UUID | None]
     name: Mapped[str]
     topic: Mapped[str] = mapped_column(default="")
     cover: Mapped[PartyRoomCover] = mapped_column(default=PartyRoomCover.STAGE)

@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field, StringConstraints
 
 from app.models.users import UserRole
-from app.schemas.base import ApiModel, TrimmedText
+from app.schemas.base import ApiModel, RequireVisibleCharacter, TrimmedText
 from app.schemas.media import MediaResponse
 
 _TIME_ZONE_NAMES = zoneinfo.available_timezones()
@@ -44,7 +44,7 @@ class MeUpdateRequest(ApiModel):
         ]
         | None
     ) = None
-    display_name: Annotated[TrimmedText, Field(min_length=1, max_length=40)] | None = None
+    display_name: Annotated[TrimmedText, Field(min_length=1, max_length=40), RequireVisibleCharacter] | None = None
     bio: Annotated[TrimmedText, Field(max_length=300)] | None = None
     avatar_media_id: UUID | None = None
     time_zone: Annotated[str, Field(max_length=64), AfterValidator(_validate_time_zone)] | None = None

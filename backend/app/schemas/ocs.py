@@ -6,7 +6,7 @@ from pydantic import AfterValidator, Field
 
 from app.models.oc_messages import OcMessageSender
 from app.models.ocs import OcVisibility
-from app.schemas.base import ApiModel, Page, RemoveDuplicates, TrimmedText
+from app.schemas.base import ApiModel, Page, RemoveDuplicates, RequireVisibleCharacter, TrimmedText
 from app.schemas.media import MediaResponse
 from app.schemas.user_summaries import UserSummary
 
@@ -19,7 +19,7 @@ def _deduplicate_traits(traits: list[str]) -> list[str]:
     return list(traits_by_key.values())
 
 
-OcName = Annotated[TrimmedText, Field(min_length=1, max_length=40)]
+OcName = Annotated[TrimmedText, Field(min_length=1, max_length=40), RequireVisibleCharacter]
 OcProfileText = Annotated[TrimmedText, Field(max_length=1_000)]
 OcBackstory = Annotated[TrimmedText, Field(max_length=2_000)]
 OcTrait = Annotated[TrimmedText, Field(min_length=1, max_length=30)]

@@ -6,15 +6,16 @@ from uuid import UUID
 from pydantic import Field
 
 from app.models.party import PartyRoomCover
-from app.schemas.base import ApiModel, Page, TrimmedText
+from app.schemas.base import ApiModel, Page, RequireVisibleCharacter, TrimmedText
 from app.schemas.user_summaries import UserSummary
 
-RoomName = Annotated[TrimmedText, Field(min_length=1, max_length=50)]
+RoomName = Annotated[TrimmedText, Field(min_length=1, max_length=50), RequireVisibleCharacter]
 RoomTopic = Annotated[TrimmedText, Field(max_length=300)]
 MemberCap = Annotated[int, Field(ge=2, le=50)]
 
 
 class PartyRoomCreateRequest(ApiModel):
+    client_request_id: UUID | None = None
     name: RoomName
     topic: RoomTopic = ""
     cover: PartyRoomCover = PartyRoomCover.STAGE

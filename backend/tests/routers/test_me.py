@@ -31,6 +31,13 @@ async def test_length_counts_code_points_after_trimming(client):
     assert response.json()["displayName"] == "🎤" * 40
 
 
+@pytest.mark.parametrize("display_name", ["\u200b \u200d", "\u3164", "\u2800", "\ufe0f"], ids=ascii)
+async def test_display_name_requires_a_visible_character(client, display_name):
+    response = await client.patch("/me", json={"displayName": display_name})
+
+    assert response.json()["message"] == "displayName: must contain a visible character"
+
+
 async def test_length_error_names_the_field_and_its_limit(client):
     response = await client.patch("/me", json={"bio": "a" * 301})
 

@@ -54,8 +54,9 @@ async def test_create_oc_trims_and_deduplicates_traits(client):
         ("traits", list("abcdefghijk")),
         ("traits", ["a" * 31]),
         ("referenceMediaIds", [str(uuid4()) for _ in range(5)]),
+        ("name", "\u200b"),
     ],
-    ids=["blank_name", "long_name", "long_backstory", "eleven_traits", "long_trait", "five_references"],
+    ids=["blank_name", "long_name", "long_backstory", "eleven_traits", "long_trait", "five_references", "invisible"],
 )
 async def test_create_oc_names_the_field_that_violates_a_limit(client, field_name, value):
     response = await client.post("/oc", json={"name": "Mira", field_name: value})

@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from uuid import uuid4
 
 import pytest
 
@@ -27,9 +28,18 @@ async def test_create_room_makes_the_creator_its_host_and_only_member(client, us
     }
 
 
+async def test_create_room_returns_the_first_room_for_a_repeated_request_id(client):
+    request = {"clientRequestId": str(uuid4()), "name": "Encore"}
+    first_response = await client.post("/rooms", json=request)
+
+    second_response = await client.post("/rooms", json=request)
+
+    assert second_response.json() == first_response.json()
+
+
 @pytest.mark.parametrize(
     ("field_name", "value"),
-    [("name", " "), ("name", "x" * 51), ("topic", "x" * 301), ("memberCap", 1), ("memberCap", 51)],
+    [("name", " "), ("name", "\u200b"), ("name", "x" * 51), ("topic", "x" * 301), ("memberCap", 1), ("memberCap", 51)],
 )
 async def test_create_room_names_the_invalid_field(client, field_name, value):
     response = await client.post("/rooms", json={"name": "Encore", field_name: value})

@@ -22,6 +22,7 @@ test('sends every field of the form', async () => {
   await submitRoom(user, ' Encore ');
 
   expect(httpClient.getRequests('POST /rooms')[0].body).toEqual({
+    clientRequestId: expect.any(String),
     name: 'Encore',
     topic: 'Tea',
     cover: 'forest',
@@ -29,6 +30,17 @@ test('sends every field of the form', async () => {
     memberCap: 13,
     allowsPersonas: false,
   });
+});
+
+test('repeats the request id when the user tries again', async () => {
+  const { httpClient, user } = await renderScreen(CreateRoomScreen);
+  httpClient.stubError('POST /rooms', 503, 'service_unavailable');
+  await submitRoom(user);
+
+  await submitRoom(user);
+
+  const [firstRequest, secondRequest] = httpClient.getRequests('POST /rooms');
+  expect(secondRequest.body.clientRequestId).toBe(firstRequest.body.clientRequestId);
 });
 
 test('opens the created room', async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/screen/Screen';
@@ -21,6 +23,7 @@ export function CreateRoomScreen() {
   const { t } = useTranslation();
   const replaceScreen = useReplaceScreen();
   const [createRoom] = useCreateRoomMutation();
+  const [clientRequestId] = useState(() => randomUUID());
 
   return (
     <Screen>
@@ -29,7 +32,7 @@ export function CreateRoomScreen() {
         defaultValues={DEFAULT_VALUES}
         memberCount={1}
         submitLabel={t('party.createRoom')}
-        saveRoom={createRoom}
+        saveRoom={(values) => createRoom({ ...values, clientRequestId })}
         onSaved={(room) => replaceScreen(`/rooms/${room.id}`)}
       />
     </Screen>
