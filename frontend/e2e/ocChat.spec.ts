@@ -124,7 +124,7 @@ test('the greeting stays visible above the starter prompts on a small phone', as
   const ocId = await createOc(account, { mainMediaId, greeting: 'You found my rooftop!' });
   await page.setViewportSize({ width: 320, height: 640 });
   await openApp(page, account, `/oc/${ocId}/chat`);
-  await expect(page.getByRole('button', { name: /adventure/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: /Tell me about yourself/ })).toBeInViewport();
 
   // force prevents Playwright from scrolling, which would reveal a faded row.
   await getBubble(page, 'You found my rooftop!').click({ delay: 1000, force: true });

@@ -39,7 +39,7 @@ export function OcChat({ oc }: { oc: OcSummary }) {
   const fadeDistance = oc.image ? windowHeight * LATEST_MESSAGES_HEIGHT_RATIO : undefined;
   // Rows fade only in a list that can scroll, so the spacer makes it scroll before they cover the OC's face.
   const spacer = useMemo(() => <View style={{ height: fadeDistance }} />, [fadeDistance]);
-  // On a small phone the starter prompts fill fadeDistance, and the greeting above them must stay visible.
+  // With large text the starter prompts fill fadeDistance, and the greeting above them must stay visible.
   const hasStarters = rows.at(-1)?.type === 'starters';
 
   const renderRow = useCallback(

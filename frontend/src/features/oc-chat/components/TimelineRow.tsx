@@ -53,6 +53,6 @@ export function TimelineRow({ ocId, row, onRemember }: Props) {
         </View>
       );
     case 'starters':
-      return <StarterPrompts ocId={ocId} />;
+      return <StarterPrompts ocId={ocId} hasGreeting />;
   }
 }
