@@ -1,5 +1,6 @@
 """The production entry point: uvicorn app.main:app and celery --app app.main:celery_app."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -42,3 +43,6 @@ async def open_production_integrations() -> AsyncIterator[Integrations]:
 
 app = create_app(settings, open_production_integrations)
 celery_app = create_celery_app(settings, open_production_integrations)
+
+# Otherwise each full garbage collection traverses the 200,000 objects created by imports, and blocks the event loop.
+gc.freeze()
