@@ -1,18 +1,25 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { IMAGE_RETRY_DELAYS_MS } from '@/hooks/useImageRetry';
 import { setOnline } from '@test/createFakeIntegrations';
 import { buildMedia } from '@test/factories/media';
-import { renderScreen } from '@test/renderScreen';
+import { advanceTime, renderScreen } from '@test/renderScreen';
 
 import { MediaImage } from './MediaImage';
 
-const renderImage = (props = {}) => renderScreen(() => <MediaImage media={buildMedia()} {...props} />);
-const getImage = () => screen.UNSAFE_getByType(Image);
+const MAX_RETRY_DELAY_MS = Math.max(...IMAGE_RETRY_DELAYS_MS);
 
-async function reconnect(integrations) {
-  await act(async () => setOnline(integrations, false));
-  await act(async () => setOnline(integrations, true));
+const renderImage = (props = {}) => renderScreen(() => <MediaImage media={buildMedia()} {...props} />);
+const countImages = () => screen.UNSAFE_queryAllByType(Image).length;
+const failImage = () => fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+async function exhaustRetries() {
+  for (const delayMs of IMAGE_RETRY_DELAYS_MS) {
+    failImage();
+    await advanceTime(delayMs);
+  }
+  failImage();
 }
 
 test('draws the original over the thumbnail', async () => {
@@ -24,23 +31,50 @@ test('draws the original over the thumbnail', async () => {
   ]);
 });
 
-test('remounts a failed image on reconnection', async () => {
-  const integrations = await renderImage();
-  const failedImage = getImage();
-  act(() => failedImage.props.onError());
+test('remounts a failed image after a delay while online', async () => {
+  await renderImage();
+  failImage();
+  const countBeforeDelay = countImages();
 
-  await reconnect(integrations);
+  await advanceTime(MAX_RETRY_DELAY_MS);
 
-  expect(getImage() === failedImage).toBe(false);
+  expect([countBeforeDelay, countImages()]).toEqual([0, 1]);
 });
 
-test('keeps an image that loaded after a failure visible while offline', async () => {
+test('stops retrying after the last delay', async () => {
+  await renderImage();
+  await exhaustRetries();
+
+  await advanceTime(MAX_RETRY_DELAY_MS);
+
+  expect(countImages()).toBe(0);
+});
+
+test('does not retry while offline', async () => {
   const integrations = await renderImage();
-  act(() => getImage().props.onError());
-  await reconnect(integrations);
-  act(() => getImage().props.onLoad());
+  await act(async () => setOnline(integrations, false));
+  failImage();
+
+  await advanceTime(IMAGE_RETRY_DELAYS_MS[0]);
+
+  expect(countImages()).toBe(0);
+});
+
+test('remounts a failed image on reconnection', async () => {
+  const integrations = await renderImage();
+  await act(async () => setOnline(integrations, false));
+  failImage();
+
+  await act(async () => setOnline(integrations, true));
+
+  expect(countImages()).toBe(1);
+});
+
+test('keeps a loaded image mounted when the app goes offline', async () => {
+  const integrations = await renderImage();
+  const loadedImage = screen.UNSAFE_getByType(Image);
 
   await act(async () => setOnline(integrations, false));
 
-  expect(screen.UNSAFE_queryAllByType(Image)).toHaveLength(1);
+  expect(screen.UNSAFE_getByType(Image) === loadedImage).toBe(true);
 });

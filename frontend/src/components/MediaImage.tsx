@@ -1,24 +1,23 @@
 import { clsx } from 'clsx';
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { TRANSITION_DURATION_MS } from '@/constants/theme';
+import { useImageRetry } from '@/hooks/useImageRetry';
 import { useIntegrations } from '@/hooks/useIntegrations';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import type { MediaResponse } from '@/services/generated/schema';
 
 import { Icon } from './Icon';
 
 type ImageOptions = Pick<
   ImageProps,
-  'contentFit' | 'contentPosition' | 'accessibilityLabel' | 'allowDownscaling' | 'blurRadius'
+  'contentFit' | 'contentPosition' | 'accessibilityLabel' | 'allowDownscaling' | 'blurRadius' | 'onLoad'
 >;
 
 /** The thumbnail of a video is its poster frame. */
 export type MediaVariant = 'thumbnail' | 'original';
 
-function OfflinePlaceholder() {
+function FailurePlaceholder() {
   return (
     <View className="absolute inset-0 items-center justify-center opacity-50">
       <Icon name="image-outline" color="muted" />
@@ -32,14 +31,10 @@ function ImageLayer({
   ...imageOptions
 }: ImageOptions & { media: MediaResponse; variant: MediaVariant }) {
   const { apiUrl } = useIntegrations();
-  const isOnline = useIsOnline();
-  const [failedUri, setFailedUri] = useState<string | null>(null);
   const uri = apiUrl + (variant === 'thumbnail' ? media.thumbnailUrl : media.url);
+  const { hasFailed, handleError } = useImageRetry(uri);
 
-  // expo-image does not repeat a failed request, so the image is remounted on reconnection.
-  if (uri === failedUri && !isOnline) {
-    return variant === 'thumbnail' && !imageOptions.blurRadius ? <OfflinePlaceholder /> : null;
-  }
+  if (hasFailed) return variant === 'thumbnail' && !imageOptions.blurRadius ? <FailurePlaceholder /> : null;
   return (
     <Image
       // The signed URL changes daily; cacheKey does not.
@@ -49,8 +44,7 @@ function ImageLayer({
       transition={TRANSITION_DURATION_MS}
       style={StyleSheet.absoluteFill}
       accessibilityLabel=""
-      onError={() => setFailedUri(uri)}
-      onLoad={() => setFailedUri(null)}
+      onError={handleError}
       {...imageOptions}
     />
   );
