@@ -10,10 +10,10 @@ import { MediaImage, type MediaVariant } from '../MediaImage';
 // Faces are usually above the center of a portrait.
 const CONTENT_POSITION = { top: '35%', left: '50%' } as const;
 
-type Props = { image: MediaResponse | null | undefined; variant?: MediaVariant };
+type Props = { image: MediaResponse | null | undefined; variant?: MediaVariant; onLoad?: () => void };
 
 /** Fills its parent view. */
-export function CardArtwork({ image, variant }: Props) {
+export function CardArtwork({ image, variant, onLoad }: Props) {
   if (!image) {
     return (
       <View className="absolute inset-0 items-center justify-center">
@@ -24,5 +24,13 @@ export function CardArtwork({ image, variant }: Props) {
       </View>
     );
   }
-  return <MediaImage media={image} variant={variant} contentPosition={CONTENT_POSITION} className="absolute inset-0" />;
+  return (
+    <MediaImage
+      media={image}
+      variant={variant}
+      contentPosition={CONTENT_POSITION}
+      className="absolute inset-0"
+      onLoad={onLoad}
+    />
+  );
 }

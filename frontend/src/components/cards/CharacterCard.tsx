@@ -31,10 +31,12 @@ type Props = CardContent & {
   imageVariant?: MediaVariant;
   /** Refers to the unscaled canvas, for capturing it as an image. */
   canvasRef?: Ref<View>;
+  /** Called when the thumbnail or the original of `image` has loaded. An earlier capture would omit `image`. */
+  onImageLoad?: () => void;
 };
 
 /** Lays a card out on a fixed canvas and scales it to `width`, so that its text wraps identically at every size. */
-export function CharacterCard({ template, fields, image, handle, width, imageVariant, canvasRef }: Props) {
+export function CharacterCard({ template, fields, image, handle, width, imageVariant, canvasRef, onImageLoad }: Props) {
   const { t } = useTranslation();
   const Template = TEMPLATE_COMPONENTS[template];
   const { title, subtitle, traits } = fields;
@@ -57,7 +59,7 @@ export function CharacterCard({ template, fields, image, handle, width, imageVar
             quote={quote && t('cards.quotation', { quote })}
             traits={traits}
             signature={`@${handle}`}
-            artwork={<CardArtwork image={image} variant={imageVariant} />}
+            artwork={<CardArtwork image={image} variant={imageVariant} onLoad={onImageLoad} />}
           />
         </View>
       </View>

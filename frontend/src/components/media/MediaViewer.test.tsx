@@ -5,6 +5,7 @@ import { changeAppState } from '@test/appState';
 import { buildCard } from '@test/factories/cards';
 import { buildMedia } from '@test/factories/media';
 import { CAPTURED_VIEW_URI } from '@test/fakes/fakeViewCapturer';
+import { loadImages } from '@test/loadImages';
 import { renderScreen } from '@test/renderScreen';
 
 import { MediaViewer } from './MediaViewer';
@@ -13,6 +14,13 @@ const MEDIA = ['first', 'second', 'third'].map((id) => buildMedia({ id }));
 
 function OpenViewer() {
   return <MediaViewer media={MEDIA} initialIndex={1} onClose={() => {}} />;
+}
+
+function OpenCardViewer() {
+  const { template, fields, image } = buildCard();
+  return (
+    <MediaViewer media={[image]} card={{ template, fields, handle: 'kiki' }} initialIndex={0} onClose={() => {}} />
+  );
 }
 
 async function renderWithDeniedPermission() {
@@ -37,11 +45,15 @@ test('saves the original of the displayed item', async () => {
   expect(photoLibrary.savedUris).toEqual(['https://api.test/media/third/original']);
 });
 
+test('disables Save until the image of a card has loaded', async () => {
+  await renderScreen(OpenCardViewer);
+
+  expect(screen.getByRole('button', { name: 'Save to device' })).toBeDisabled();
+});
+
 test('saves a card with its frame', async () => {
-  const { template, fields, image } = buildCard();
-  const { photoLibrary, user } = await renderScreen(() => (
-    <MediaViewer media={[image]} card={{ template, fields, handle: 'kiki' }} initialIndex={0} onClose={() => {}} />
-  ));
+  const { photoLibrary, user } = await renderScreen(OpenCardViewer);
+  loadImages();
 
   await user.press(screen.getByRole('button', { name: 'Save to device' }));
 

@@ -35,6 +35,7 @@ function ViewerContent({
   // A list that changes while the viewer is open would replace the displayed item.
   const [media] = useState(initialMedia);
   const [isZoomed, setIsZoomed] = useState(false);
+  const [isCardImageLoaded, setIsCardImageLoaded] = useState(false);
   const canvasRef = useRef<View>(null);
   const { width, height } = useSafeAreaFrame();
   const viewport = { width, height };
@@ -69,6 +70,7 @@ function ViewerContent({
                     isActive={index === pageIndex}
                     isZoomed={isZoomed}
                     onZoomChange={setIsZoomed}
+                    onCardImageLoad={() => setIsCardImageLoaded(true)}
                   />
                 ),
             )}
@@ -79,6 +81,7 @@ function ViewerContent({
         <ViewerControls
           media={activeMedia}
           canvasRef={card && canvasRef}
+          isSaveDisabled={card !== undefined && !isCardImageLoaded}
           pageIndex={pageIndex}
           pageCount={media.length}
           onPageChange={showPage}

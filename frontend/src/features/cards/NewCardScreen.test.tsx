@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildCard } from '@test/factories/cards';
@@ -6,6 +6,7 @@ import { buildMedia } from '@test/factories/media';
 import { buildOc } from '@test/factories/ocs';
 import { buildPage } from '@test/factories/pages';
 import { CAPTURED_VIEW_URI } from '@test/fakes/fakeViewCapturer';
+import { loadImages } from '@test/loadImages';
 import { renderScreen } from '@test/renderScreen';
 
 import { NewCardScreen } from './NewCardScreen';
@@ -170,8 +171,19 @@ test('disables publishing while offline', async () => {
   expect(screen.getByText("You're offline. Reconnect to publish.")).toBeOnTheScreen();
 });
 
+test('disables Save to device until a newly selected picture has loaded', async () => {
+  const { httpClient, user } = await renderBuilder();
+  loadImages();
+  httpClient.stubResponse('POST /media', buildMedia({ id: 'media-uploaded' }));
+
+  await user.press(getButton('Add picture'));
+
+  await waitFor(() => expect(getButton('Save to device')).toBeDisabled());
+});
+
 test('saves the captured card to the photo library', async () => {
   const { photoLibrary, user } = await renderBuilder();
+  loadImages();
 
   await user.press(getButton('Save to device'));
 

@@ -39,11 +39,12 @@ type Props = PageStepperProps & {
   media: MediaResponse;
   /** If it is set, Save captures this view in place of saving `media`. */
   canvasRef?: RefObject<View | null>;
+  isSaveDisabled: boolean;
   actions: ReactNode;
   onClose: () => void;
 };
 
-export function ViewerControls({ media, canvasRef, actions, onClose, ...stepperProps }: Props) {
+export function ViewerControls({ media, canvasRef, isSaveDisabled, actions, onClose, ...stepperProps }: Props) {
   const { t } = useTranslation();
   const topInset = useSafeAreaInsets().top;
   const bottomInset = useBottomInset();
@@ -61,6 +62,7 @@ export function ViewerControls({ media, canvasRef, actions, onClose, ...stepperP
               accessibilityLabel={t('media.saveToDevice')}
               variant="filled"
               isBusy={isSaving}
+              isDisabled={isSaveDisabled}
               onPress={() => (canvasRef ? saveView(canvasRef) : saveMedia(media))}
             />
           )}

@@ -24,9 +24,19 @@ type Props = {
   isActive: boolean;
   isZoomed: boolean;
   onZoomChange: (isZoomed: boolean) => void;
+  onCardImageLoad: () => void;
 };
 
-export function ViewerPage({ media, card, canvasRef, index, viewport, isActive, ...zoomProps }: Props) {
+export function ViewerPage({
+  media,
+  card,
+  canvasRef,
+  index,
+  viewport,
+  isActive,
+  onCardImageLoad,
+  ...zoomProps
+}: Props) {
   const { t } = useTranslation();
   // The viewer's controls must not cover the text of a card or the native video controls.
   const uncoveredHeight = viewport.height - 2 * (useSafeAreaInsets().top + CONTROLS_HEIGHT);
@@ -43,7 +53,14 @@ export function ViewerPage({ media, card, canvasRef, index, viewport, isActive, 
       const cardSize = fitSize(CARD_CANVAS_SIZE, { width: viewport.width - 2 * GUTTER, height: uncoveredHeight });
       return (
         <ZoomableView contentSize={cardSize} viewport={viewport} {...zoomProps}>
-          <CharacterCard {...card} image={media} imageVariant="original" width={cardSize.width} canvasRef={canvasRef} />
+          <CharacterCard
+            {...card}
+            image={media}
+            imageVariant="original"
+            width={cardSize.width}
+            canvasRef={canvasRef}
+            onImageLoad={onCardImageLoad}
+          />
         </ZoomableView>
       );
     }

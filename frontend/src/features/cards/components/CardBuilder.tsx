@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -44,6 +44,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
   const { handle } = useCurrentUser();
   const isCompact = useIsCompactWidth(BUTTON_ICONS_MIN_WIDTH);
   const canvasRef = useRef<View>(null);
+  const [loadedImageId, setLoadedImageId] = useState<string>();
   const form = useForm({ resolver: zodResolver(cardSchema), defaultValues: initialValues, mode: 'onChange' });
   const values = useWatch({ control: form.control, compute: (currentValues: CardValues) => ({ ...currentValues }) });
   const uploads = useMediaUploads({ maxCount: 1 });
@@ -81,7 +82,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
             variant="secondary"
             className="shrink grow"
             isBusy={isSaving}
-            isDisabled={incompleteMessage !== null}
+            isDisabled={incompleteMessage !== null || loadedImageId !== values.image?.id}
             onPress={() => saveView(canvasRef)}
           />
         )}
@@ -127,6 +128,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
             handle={handle}
             width={width}
             canvasRef={canvasRef}
+            onImageLoad={() => setLoadedImageId(values.image?.id)}
           />
         )}
       >
