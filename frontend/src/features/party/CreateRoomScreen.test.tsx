@@ -43,6 +43,17 @@ test('repeats the request id when the user tries again', async () => {
   expect(secondRequest.body.clientRequestId).toBe(firstRequest.body.clientRequestId);
 });
 
+test('saves the edits made after a lost response', async () => {
+  const { httpClient, user } = await renderScreen(CreateRoomScreen);
+  httpClient.stubError('POST /rooms', 504, 'service_unavailable');
+  await submitRoom(user, 'Encore');
+  httpClient.stubResponse('POST /rooms', buildRoom({ name: 'Encore' }));
+
+  await submitRoom(user, 'Green room');
+
+  expect(httpClient.getRequests('PATCH /rooms/room-1')).toMatchObject([{ body: { name: 'Green room' } }]);
+});
+
 test('opens the created room', async () => {
   const { httpClient, user, getPathname } = await renderScreen(CreateRoomScreen);
   httpClient.stubResponse('POST /rooms', buildRoom());

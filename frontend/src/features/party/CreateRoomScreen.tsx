@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useReplaceScreen } from '@/hooks/useReplaceScreen';
-import { useCreateRoomMutation } from '@/services/partyRooms';
+import { useCreateRoomMutation, useUpdateRoomMutation } from '@/services/partyRooms';
 
 import { RoomForm } from './components/RoomForm';
 import type { RoomValues } from './roomSchema';
@@ -22,8 +22,15 @@ const DEFAULT_VALUES: RoomValues = {
 export function CreateRoomScreen() {
   const { t } = useTranslation();
   const replaceScreen = useReplaceScreen();
-  const [createRoom] = useCreateRoomMutation();
+  const [createRoom, { isUninitialized: isFirstAttempt }] = useCreateRoomMutation();
+  const [updateRoom] = useUpdateRoomMutation();
   const [clientRequestId] = useState(() => randomUUID());
+
+  async function saveRoom(values: RoomValues) {
+    const result = await createRoom({ ...values, clientRequestId });
+    // If an earlier attempt lost only its response, the server returns that attempt's room without the later edits.
+    return isFirstAttempt || !result.data ? result : updateRoom({ roomId: result.data.id, changes: values });
+  }
 
   return (
     <Screen>
@@ -32,7 +39,7 @@ export function CreateRoomScreen() {
         defaultValues={DEFAULT_VALUES}
         memberCount={1}
         submitLabel={t('party.createRoom')}
-        saveRoom={(values) => createRoom({ ...values, clientRequestId })}
+        saveRoom={saveRoom}
         onSaved={(room) => replaceScreen(`/rooms/${room.id}`)}
       />
     </Screen>
