@@ -286,6 +286,18 @@ describe('personas', () => {
 
     expect(await screen.findByPlaceholderText('Speak as Mira')).toHaveDisplayValue('Queued');
   });
+
+  test("restores the user's own name for a queued message that is edited", async () => {
+    const { store, user, ...integrations } = await renderRoom();
+    await act(async () => setOnline(integrations, false));
+    await sendMessage(user, 'Queued');
+    await selectMira(store);
+
+    fireEvent(screen.getByText('Queued'), 'longPress');
+    await user.press(screen.getByRole('button', { name: 'Edit' }));
+
+    expect(await screen.findByPlaceholderText('Message the room')).toHaveDisplayValue('Queued');
+  });
 });
 
 test.each([

@@ -38,19 +38,19 @@ export function submitDraft(destination: MessageDestination): AppThunk {
   };
 }
 
-/** Moves a message from the outbox back to its composer, and keeps any text that is already there. */
+/** Moves a message and its speaker from the outbox back to the composer, and keeps any text that is already there. */
 export function returnToComposer(clientRequestId: string): AppThunk {
   return (dispatch, getState) => {
     const message = selectOutboxMessage(getState(), clientRequestId);
     if (!message || message.status === 'sending') return;
-    const { conversationId, body, persona, replacesMessageId, error } = message;
+    const { kind, conversationId, body, persona = null, replacesMessageId, error } = message;
     if (replacesMessageId && error?.code !== 'message_not_latest') {
       dispatch(editStarted({ conversationId, messageId: replacesMessageId, text: body }));
     } else {
       const { text } = selectComposerDraft(getState(), conversationId);
       dispatch(draftChanged({ conversationId, text: text ? `${body}\n${text}` : body }));
     }
-    if (persona) dispatch(personaSelected({ roomId: conversationId, oc: persona }));
+    if (kind === 'room') dispatch(personaSelected({ roomId: conversationId, oc: persona }));
     dispatch(messageDequeued(clientRequestId));
   };
 }
