@@ -1,5 +1,4 @@
 import { clsx } from 'clsx';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 
 import type { ColorToken } from '@/constants/theme';
@@ -22,6 +21,7 @@ type Props = {
   /** Use overlay on top of artwork. */
   variant?: keyof typeof VARIANTS;
   color?: ColorToken;
+  /** A screen reader reads only `accessibilityLabel`, so include the count in it. */
   badgeCount?: number;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -37,14 +37,10 @@ export function IconButton({
   isBusy = false,
   isDisabled = false,
 }: Props) {
-  const { t } = useTranslation();
-
   return (
     <Pressable
       role="button"
       aria-label={accessibilityLabel}
-      // On a phone, aria-label hides the label of the badge from a screen reader.
-      aria-valuetext={badgeCount > 0 ? t('common.unreadCount', { count: badgeCount }) : undefined}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
