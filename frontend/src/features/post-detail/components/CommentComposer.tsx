@@ -41,9 +41,7 @@ export function CommentComposer({ postId, onSent }: Props) {
 
   async function sendComment(): Promise<void> {
     playLightHaptic();
-    const { data: comment, error: requestError } = await createComment({ postId, ...draft });
-    // The support card does not fit above the keyboard.
-    if (hasErrorCode(requestError, 'self_harm_support')) Keyboard.dismiss();
+    const { data: comment } = await createComment({ postId, ...draft });
     if (!comment) return;
     // Text typed during the request is kept.
     setDraft((currentDraft) => (currentDraft === draft ? createDraft() : currentDraft));
