@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
@@ -7,6 +7,7 @@ import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { NotFoundState } from '@/components/states/NotFoundState';
 import { QueryBoundary } from '@/components/states/QueryBoundary';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { useDismissToScreen } from '@/hooks/useDismissToScreen';
 import { useGetOcQuery, useUpdateOcMutation } from '@/services/ocs';
 
 import { OcForm } from './components/OcForm';
@@ -24,7 +25,7 @@ function OcFormSkeleton() {
 
 export function EditOcScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dismissToScreen = useDismissToScreen();
   const { showToast } = useToast();
   const { ocId } = useLocalSearchParams<{ ocId: string }>();
   const ocQuery = useGetOcQuery(ocId);
@@ -32,8 +33,7 @@ export function EditOcScreen() {
 
   function closeEditor(): void {
     showToast(t('ocs.editor.saved'));
-    // The user may have left the screen during the request.
-    if (navigation.isFocused()) router.dismissTo(`/oc/${ocId}`);
+    dismissToScreen(`/oc/${ocId}`);
   }
 
   return (

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { createFakeIntegrations } from '@test/createFakeIntegrations';
 import { buildRoom } from '@test/factories/party';
@@ -67,6 +68,19 @@ test.each([
   await pressButtons(user, ...buttonNames);
 
   await waitFor(() => expect(getPathname()).toBe('/party'));
+});
+
+test('does not navigate when leaving the room completes on another screen', async () => {
+  const { httpClient, user, getPathname } = await renderMembers();
+  let resolveResponse;
+  httpClient.stubHandler('POST /rooms/room-1/leave', () => new Promise((resolve) => (resolveResponse = resolve)));
+  await pressButtons(user, 'Leave room', 'Leave');
+  await waitFor(() => expect(resolveResponse).toBeDefined());
+  await act(async () => router.push('/notifications'));
+
+  await act(async () => resolveResponse({ data: null }));
+
+  expect(getPathname()).toBe('/notifications');
 });
 
 test('warns the last member that leaving deletes the room', async () => {

@@ -1,23 +1,22 @@
-import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useToast } from '@/components/overlays/useToast';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
+import { useDismissToScreen } from '@/hooks/useDismissToScreen';
 
 import { ProfileForm } from './components/ProfileForm';
 
 export function EditProfileScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dismissToScreen = useDismissToScreen();
   const { showToast } = useToast();
   const { displayName, handle, bio } = useCurrentUser();
 
   function closeEditor(): void {
     showToast(t('profileEditor.saved'));
-    // The user may have left the screen during the request.
-    if (navigation.isFocused()) router.dismissTo('/');
+    dismissToScreen('/');
   }
 
   return (

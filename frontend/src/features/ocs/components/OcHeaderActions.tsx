@@ -1,10 +1,11 @@
-import { router, useNavigation } from 'expo-router';
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/IconButton';
 import { buildBlockAction, buildReportAction } from '@/components/moderation/menuActions';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
+import { useDismissToScreen } from '@/hooks/useDismissToScreen';
 import type { OcResponse } from '@/services/generated/schema';
 import { useDeleteOcMutation } from '@/services/ocs';
 
@@ -12,7 +13,7 @@ type Props = { oc: OcResponse; variant: 'overlay' | 'plain' };
 
 export function OwnerActions({ oc: { id, name }, variant }: Props) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const dismissToScreen = useDismissToScreen();
   const { requestConfirmation, showActionMenu } = useDialogs();
   const { showToast, showErrorToast } = useToast();
   const [deleteOc, { isLoading: isDeleting }] = useDeleteOcMutation();
@@ -29,7 +30,7 @@ export function OwnerActions({ oc: { id, name }, variant }: Props) {
     if (error) return showErrorToast(error);
     showToast(t('ocs.detail.deleted', { name }));
     // The previous screen can be the chat or the post of the deleted OC.
-    if (navigation.isFocused()) router.dismissTo('/characters');
+    dismissToScreen('/characters');
   }
 
   function showMenu(): void {

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { useDialogs, type Confirmation } from '@/components/overlays/useDialogs';
 import { useToast } from '@/components/overlays/useToast';
+import { useDismissToScreen } from '@/hooks/useDismissToScreen';
 import type { PartyRoomResponse } from '@/services/generated/schema';
 import { useDeleteRoomMutation, useLeaveRoomMutation } from '@/services/partyRooms';
 
@@ -18,6 +18,7 @@ function getLeaveMessageKey({ room, isHost }: Props) {
 
 export function RoomExitActions({ room, isHost }: Props) {
   const { t } = useTranslation();
+  const dismissToScreen = useDismissToScreen();
   const { requestConfirmation } = useDialogs();
   const { showErrorToast } = useToast();
   const [leaveRoom, { isLoading: isLeaving }] = useLeaveRoomMutation();
@@ -27,7 +28,7 @@ export function RoomExitActions({ room, isHost }: Props) {
     if (!(await requestConfirmation({ ...confirmation, isDestructive: true }))) return;
     const { error } = await exitRoom(room.id);
     if (error) showErrorToast(error);
-    else router.dismissTo('/party');
+    else dismissToScreen('/party');
   }
 
   return (
