@@ -22,13 +22,18 @@ export function useFormDraft<Values extends FieldValues>(
   form: UseFormReturn<Values>,
 ): { isRestored: boolean; deleteDraft: () => void } {
   const store = useStore<RootState>();
-  const [restoredDraft] = useState(() => selectFormDraft(store.getState(), draftKey));
+  // A stored field equals its default value if a save lost only its response.
+  const [restoredDraft] = useState(() =>
+    pickChangedFields(selectFormDraft(store.getState(), draftKey) ?? {}, form.formState.defaultValues),
+  );
+  const isRestored = Object.keys(restoredDraft).length > 0;
   const { reset, subscribe } = form;
 
   useEffect(() => {
-    if (!restoredDraft) return;
+    store.dispatch(formDraftChanged({ draftKey, draft: restoredDraft }));
+    if (!isRestored) return;
     reset((values) => ({ ...values, ...restoredDraft }), { keepDefaultValues: true, keepFieldsRef: true });
-  }, [reset, restoredDraft]);
+  }, [draftKey, isRestored, reset, restoredDraft, store]);
 
   useEffect(
     () =>
@@ -40,5 +45,5 @@ export function useFormDraft<Values extends FieldValues>(
     [draftKey, store, subscribe],
   );
 
-  return { isRestored: restoredDraft !== undefined, deleteDraft: () => store.dispatch(formDraftDeleted(draftKey)) };
+  return { isRestored, deleteDraft: () => store.dispatch(formDraftDeleted(draftKey)) };
 }

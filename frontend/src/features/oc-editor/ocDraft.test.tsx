@@ -92,6 +92,16 @@ test('deletes the draft after a save', async () => {
   expect(selectFormDraftCount(store.getState())).toBe(0);
 });
 
+test('deletes a stored draft whose text the server already has', async () => {
+  const { httpClient, store, restartApp } = await renderEditedForm(EditOcScreen);
+  httpClient.stubResponse('GET /oc/oc-1', buildOc({ backstory: BACKSTORY }));
+  await act(async () => store.dispatch(ocsApi.util.invalidateTags(['Oc'])));
+
+  const { store: restartedStore } = await restartApp();
+
+  expect(selectFormDraftCount(restartedStore.getState())).toBe(0);
+});
+
 test('deletes the draft after Discard', async () => {
   const { store, pressButton } = await renderEditedForm();
 
