@@ -51,3 +51,11 @@ test('a new follower is counted on the open Profile tab', async ({ page }) => {
 
   await expect(page.getByText(/^1\s*Follower$/)).toBeVisible();
 });
+
+test('the title is centered in a header with an action', async ({ page }) => {
+  await openApp(page, await createAccount(), '/notifications');
+
+  const titleBox = (await page.getByRole('heading', { name: 'Notifications' }).boundingBox())!;
+
+  expect(titleBox.x + titleBox.width / 2).toBeCloseTo(page.viewportSize()!.width / 2, 0);
+});

@@ -22,7 +22,9 @@ export function ScreenHeader({ title, backKind, actions }: Props) {
           </AppText>
         ) : null}
         {actions ? (
-          <View className="min-w-24 grow flex-row items-center justify-end gap-2 pr-2">{actions}</View>
+          <View className="grow">
+            <View className="min-w-24 flex-row items-center justify-end gap-2 pr-2">{actions}</View>
+          </View>
         ) : (
           <View className="min-w-11 shrink-[100000] grow basis-24" />
         )}
