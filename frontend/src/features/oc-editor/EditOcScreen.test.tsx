@@ -43,6 +43,12 @@ test.each([
   expect(httpClient.getRequests('PATCH /oc/oc-1')[0].body.mainMediaId).toBe(expectedMediaId);
 });
 
+test('explains under Visibility that a moderator hid the OC', async () => {
+  await renderEditor({ isHidden: true, visibility: 'public' });
+
+  expect(screen.getByText(/A moderator hid this character/)).toBeOnTheScreen();
+});
+
 test("shows no form for another user's OC", async () => {
   await renderEditor({ isOwn: false });
 

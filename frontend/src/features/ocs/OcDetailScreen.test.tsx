@@ -97,6 +97,12 @@ test('tells the owner that a moderator hid the OC', async () => {
   expect(screen.getByText(/A moderator hid this character/)).toBeOnTheScreen();
 });
 
+test('labels a public OC that a moderator hid as Hidden', async () => {
+  await renderOcDetail({ isHidden: true, visibility: 'public' });
+
+  expect(screen.getByText(/^Hidden · by/)).toBeOnTheScreen();
+});
+
 test('opens the Characters tab after a confirmed deletion', async () => {
   const { httpClient, user, getPathname } = await renderOcDetail();
   httpClient.stubResponse('DELETE /oc/:id');

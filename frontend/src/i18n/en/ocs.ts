@@ -5,7 +5,7 @@ export const ocs = {
   generate: 'Generate',
   makeCard: 'Make Card',
   picker: { create: 'New' },
-  visibility: { private: 'Private', public: 'Public' },
+  visibility: { private: 'Private', public: 'Public', hidden: 'Hidden' },
   fields: {
     mainImage: 'Main picture',
     referenceImages: 'Reference images',

@@ -5,7 +5,7 @@ export const ocs = {
   generate: '生成',
   makeCard: 'カードを作る',
   picker: { create: '新規' },
-  visibility: { private: '非公開', public: '公開' },
+  visibility: { private: '非公開', public: '公開', hidden: '非表示' },
   fields: {
     mainImage: 'メイン画像',
     referenceImages: '参考画像',

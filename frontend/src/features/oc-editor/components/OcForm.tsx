@@ -93,7 +93,7 @@ export function OcForm({ oc, saveOc, onSaved }: Props) {
       <OcTextField control={control} name="backstory" multiline minLineCount={4} />
       <OcTextField control={control} name="speakingStyle" multiline />
       <OcTextField control={control} name="greeting" multiline hint={t('ocs.editor.greetingHint')} />
-      <OcSettingsFields control={control} />
+      <OcSettingsFields control={control} isHidden={oc?.isHidden ?? false} />
     </ScreenScrollView>
   );
 }

@@ -11,7 +11,7 @@ import { useRequestPushPermission } from '@/hooks/useRequestPushPermission';
 
 import { ocSchema, type OcValues } from '../ocSchema';
 
-export function OcSettingsFields({ control }: { control: Control<OcValues> }) {
+export function OcSettingsFields({ control, isHidden }: { control: Control<OcValues>; isHidden: boolean }) {
   const { t } = useTranslation();
   const { field: proactiveField } = useController({ control, name: 'proactiveEnabled' });
   const { field: visibilityField } = useController({ control, name: 'visibility' });
@@ -42,7 +42,7 @@ export function OcSettingsFields({ control }: { control: Control<OcValues> }) {
           onChange={visibilityField.onChange}
         />
         <AppText variant="caption" color="muted" className="px-1">
-          {t(`ocs.editor.visibilityHints.${visibilityField.value}`)}
+          {t(isHidden ? 'ocs.detail.hidden' : `ocs.editor.visibilityHints.${visibilityField.value}`)}
         </AppText>
       </View>
     </>

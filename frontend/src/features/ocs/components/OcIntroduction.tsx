@@ -17,8 +17,12 @@ import { PublishOcButton } from './PublishOcButton';
 
 const MAX_DISPLAY_NAME_LENGTH = 14;
 
-function OcByline({ oc: { owner, isOwn, visibility } }: { oc: OcResponse }) {
+const VISIBILITY_ICONS = { public: 'globe-outline', private: 'lock-closed', hidden: 'eye-off' } as const;
+
+function OcByline({ oc }: { oc: OcResponse }) {
   const { t } = useTranslation();
+  const { owner, isOwn } = oc;
+  const visibility = oc.isHidden ? 'hidden' : oc.visibility;
 
   return (
     <Pressable
@@ -28,7 +32,7 @@ function OcByline({ oc: { owner, isOwn, visibility } }: { oc: OcResponse }) {
       className="flex-row items-center gap-1.5 active:opacity-60"
     >
       {isOwn ? (
-        <Icon name={visibility === 'public' ? 'globe-outline' : 'lock-closed'} size={13} color="muted" />
+        <Icon name={VISIBILITY_ICONS[visibility]} size={13} color="muted" />
       ) : (
         <Avatar name={owner.displayName} media={owner.avatar} size={22} />
       )}
