@@ -6,6 +6,8 @@ import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { EmptyState } from '@/components/states/EmptyState';
+import { PhotoFan } from '@/components/states/PhotoFan';
+import { GENERATIONS_PHOTOS } from '@/constants/emptyStatePhotos';
 import { useListGenJobsInfiniteQuery } from '@/services/genJobs';
 
 import { HistorySkeleton } from './components/GenerationSkeletons';
@@ -38,8 +40,7 @@ export function GenJobHistoryScreen() {
         skeleton={<HistorySkeleton />}
         emptyState={
           <EmptyState
-            icon="sparkles"
-            iconColor="ai-accent"
+            illustration={<PhotoFan sources={GENERATIONS_PHOTOS} />}
             title={t('generation.history.emptyTitle')}
             description={t('generation.history.emptyDescription')}
             action={{ label: t('generation.history.emptyAction'), icon: 'sparkles', onPress: openGenerateScreen }}

@@ -9,11 +9,12 @@ import { PaginatedList } from '@/components/PaginatedList';
 import { Screen } from '@/components/screen/Screen';
 import { TabHeader } from '@/components/screen/TabHeader';
 import { EmptyState } from '@/components/states/EmptyState';
+import { PhotoFan } from '@/components/states/PhotoFan';
 import { RowListSkeleton, Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { CHARACTERS_PHOTOS } from '@/constants/emptyStatePhotos';
 import type { OcListItem } from '@/services/generated/schema';
 import { useListOcsInfiniteQuery } from '@/services/ocs';
 
-import { CharacterCardsIllustration } from './components/CharacterCardsIllustration';
 import { FeaturedOcCard } from './components/FeaturedOcCard';
 import { OcRow } from './components/OcRow';
 import { SuggestionCard } from './components/SuggestionCard';
@@ -74,7 +75,7 @@ export function CharactersScreen() {
         skeleton={<CharactersSkeleton />}
         emptyState={
           <EmptyState
-            illustration={<CharacterCardsIllustration />}
+            illustration={<PhotoFan sources={CHARACTERS_PHOTOS} />}
             title={t('ocs.list.emptyTitle')}
             description={t('ocs.list.emptyDescription')}
             action={{ label: t('ocs.list.emptyAction'), icon: 'sparkles', onPress: openOcEditor }}
