@@ -11,6 +11,17 @@ import { DialogsContext, type ActionMenu, type Confirmation, type Dialogs } from
 type DialogContent = ActionMenu | (Confirmation & { onConfirm: () => void });
 type DialogState = { content?: DialogContent; isOpen: boolean; onDismissed?: () => void };
 
+function MenuPreview({ text, caption }: NonNullable<ActionMenu['preview']>) {
+  return (
+    <View className="mx-4 mb-2 mt-1 gap-0.5 rounded-thumbnail bg-control-background px-3.5 py-2.5">
+      <AppText numberOfLines={2}>{text}</AppText>
+      <AppText variant="caption" color="muted">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
 /** Hosts the sheets of useDialogs. iOS presents a modal only from the topmost one, so a modal needs its own provider. */
 export function DialogProvider({ children }: { children: ReactNode }) {
   const { t } = useTranslation();
@@ -52,6 +63,7 @@ export function DialogProvider({ children }: { children: ReactNode }) {
           onDismissed={() => onDismissed?.()}
           contentClassName="gap-0"
         >
+          {'actions' in content && content.preview && <MenuPreview {...content.preview} />}
           {'actions' in content ? (
             content.actions.map(
               (action) =>

@@ -14,6 +14,8 @@ export type Confirmation = {
 
 export type ActionMenu = {
   title?: string;
+  /** An excerpt of the item that the actions apply to. */
+  preview?: { text: string; caption: string };
   /** A false entry is omitted. The chosen action runs after the sheet has closed. */
   actions: (MenuRowProps | false)[];
 };

@@ -86,6 +86,15 @@ test('cancelling an edit restores the previous draft', async () => {
   expect(screen.getByDisplayValue('Unfinished')).toBeOnTheScreen();
 });
 
+test('the menu quotes its message without markup', async () => {
+  const { user } = await renderOcChat({ messages: [buildOcMessage(1, { body: '*She waves.* Hello' })] });
+
+  await user.longPress(screen.getByText('She waves.'));
+
+  // One match is the bubble, and the other is the menu.
+  expect(screen.getAllByText('She waves. Hello')).toHaveLength(2);
+});
+
 test('Copy writes the message to the clipboard', async () => {
   const { selectMessageAction } = await renderOcChat();
 

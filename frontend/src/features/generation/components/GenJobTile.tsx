@@ -51,9 +51,11 @@ export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobRespons
   const { cancelJob } = useCancelGenJob(job.id);
   const openJob = useOpenGenJob(job);
   useDisplayedPushTarget(job.id);
+  const details = [job.oc?.name, formatRelativeTime(job.createdAt)].filter(Boolean).join(' · ');
 
   function openMenu(): void {
     showActionMenu({
+      preview: { text: job.prompt, caption: details },
       actions: [
         { label: t('generation.results.reusePrompt'), icon: 'refresh', onPress: reusePrompt },
         job.status === 'queued' && { label: t('generation.cancelJob'), icon: 'close', onPress: cancelJob },
@@ -76,7 +78,7 @@ export const GenJobTile = memo(function GenJobTile({ job }: { job: GenJobRespons
             {job.prompt}
           </AppText>
           <AppText variant="caption" color="muted" numberOfLines={1}>
-            {[job.oc?.name, formatRelativeTime(job.createdAt)].filter(Boolean).join(' · ')}
+            {details}
           </AppText>
         </View>
       </Pressable>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatMessageTime } from '@/components/chat/TimeSeparator';
+import { buildMessagePreview } from '@/components/chat/buildMessagePreview';
 import { useCopyAction } from '@/components/chat/useCopyAction';
 import { buildReportAction } from '@/components/moderation/menuActions';
 import { useDialogs } from '@/components/overlays/useDialogs';
@@ -25,7 +25,7 @@ export function useMessageMenu(
   const { showErrorToast } = useToast();
   const copyAction = useCopyAction(message?.body ?? '');
   if (!message) return undefined;
-  const { id, ocId, body, sender, createdAt } = message;
+  const { id, ocId, body, sender } = message;
 
   const confirmDeletion = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -39,7 +39,7 @@ export function useMessageMenu(
 
   return () =>
     showActionMenu({
-      title: formatMessageTime(createdAt),
+      preview: buildMessagePreview(message),
       actions: [
         copyAction,
         isEditable && {

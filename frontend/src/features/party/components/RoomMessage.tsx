@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { buildMessagePreview } from '@/components/chat/buildMessagePreview';
 import { MessageBubble } from '@/components/chat/MessageBubble';
-import { formatMessageTime } from '@/components/chat/TimeSeparator';
 import { useCopyAction } from '@/components/chat/useCopyAction';
 import { useDialogs } from '@/components/overlays/useDialogs';
 import { useCurrentUser } from '@/hooks/useCurrentUser';
@@ -36,14 +36,14 @@ function SpeakerAvatar({ message: { author, persona } }: { message: PartyMessage
 type Props = { message: PartyMessageResponse; showsSpeaker: boolean; buildMemberActions: BuildMemberActions };
 
 export const RoomMessage = memo(function RoomMessage({ message, showsSpeaker, buildMemberActions }: Props) {
-  const { id, author, persona, body, createdAt } = message;
+  const { id, author, persona, body } = message;
   const { showActionMenu } = useDialogs();
   const copyAction = useCopyAction(body);
   const isOwn = useCurrentUser().id === author.id;
 
   function showMenu(): void {
     const memberActions = isOwn ? [] : buildMemberActions(author, { targetType: 'room_message', targetId: id });
-    showActionMenu({ title: formatMessageTime(createdAt), actions: [copyAction, ...memberActions] });
+    showActionMenu({ preview: buildMessagePreview(message), actions: [copyAction, ...memberActions] });
   }
 
   if (isOwn)
