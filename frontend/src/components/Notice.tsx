@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 
 const BACKGROUND_CLASSES = {
   danger: 'bg-danger/10',
-  warning: 'bg-warning/10',
+  warning: 'bg-warning-tint/10',
   success: 'bg-success/10',
   muted: 'bg-control-background',
 };

@@ -23,12 +23,18 @@ export function FloatingHeader({ title, isOverArtwork, actions }: Props) {
       {isOverArtwork && <LightStatusBar />}
       <View className="min-h-14 flex-row items-center gap-2 px-4">
         <BackButton variant={isOverArtwork ? 'overlay' : 'plain'} />
-        <AppText variant="subheading" numberOfLines={1} className="flex-1">
-          {isOpaque ? title : null}
-        </AppText>
+        <View className="flex-1">
+          {isOpaque && (
+            <AppText variant="subheading" numberOfLines={1}>
+              {title}
+            </AppText>
+          )}
+          {/* The full banner would cover the face in the artwork. */}
+          {isOverArtwork && <OfflineBanner isCompact />}
+        </View>
         {actions}
       </View>
-      <OfflineBanner />
+      {!isOverArtwork && <OfflineBanner />}
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { SectionHeader } from '@/components/SectionHeader';
+import { OfflineNotice } from '@/components/states/OfflineNotice';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { BillingService } from '@/integrations/billingService';
@@ -71,8 +72,9 @@ export function CreditStore({ billingService, products }: Props) {
         />
       )}
       {notice && <Notice {...notice} />}
-      <AppText variant="caption" color={isOnline ? 'muted' : 'warning'}>
-        {t(isOnline ? 'credits.purchaseHint' : 'credits.offline')}
+      <OfflineNotice message={t('credits.offline')} />
+      <AppText variant="caption" color="muted">
+        {t('credits.purchaseHint')}
       </AppText>
     </View>
   );
