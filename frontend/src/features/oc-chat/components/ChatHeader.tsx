@@ -29,17 +29,18 @@ export function ChatHeader({ oc, onOpenMemories }: Props) {
 
   return (
     <View className="z-10 bg-scrim/60" style={{ paddingTop: topInset }}>
-      <View className="pointer-events-none absolute inset-x-0 -bottom-14 h-14">
-        <GradientFill colors={[`${scrim}99`, `${scrim}00`]} />
+      <View className="pointer-events-none absolute inset-x-0 -bottom-20 h-20">
+        {/* The opacity is eased, because a linear ramp shows an edge on a plain backdrop. */}
+        <GradientFill colors={[`${scrim}99`, `${scrim}81`, `${scrim}4D`, `${scrim}18`, `${scrim}00`]} />
       </View>
       <LightStatusBar />
       <View className="min-h-[60px] flex-row items-center px-2">
-        <BackButton variant="overlay" />
+        <BackButton color="white" />
         <Pressable
           role="link"
           accessibilityHint={t('chat.viewProfile')}
           onPress={() => router.navigate(`/oc/${oc.id}`)}
-          className="min-h-11 flex-1 justify-center py-1 pl-2 active:opacity-70"
+          className="min-h-11 flex-1 justify-center py-1 pl-1 active:opacity-70"
         >
           <AppText role="heading" variant="subheading" color="white" numberOfLines={1} maxFontSizeMultiplier={1.3}>
             {oc.name}
