@@ -8,7 +8,9 @@ import { GradientFill } from '@/components/GradientFill';
 import { IconButton } from '@/components/IconButton';
 import { IdolName } from '@/components/idols/IdolName';
 import { MediaImage } from '@/components/MediaImage';
+import { PostSkeletonBlocks } from '@/components/posts/PostSkeletons';
 import { Skeleton, SkeletonBlock } from '@/components/states/Skeleton';
+import { useIsCompactWidth } from '@/hooks/useIsCompactWidth';
 import { useTheme } from '@/hooks/useTheme';
 import type { IdolResponse } from '@/services/generated/schema';
 
@@ -16,6 +18,7 @@ import { FollowerCount } from './FollowerCount';
 import { IdolFollowButton } from './IdolFollowButton';
 
 const BANNER_HEIGHT = 230;
+const LARGE_BUTTON_MIN_WIDTH = 360;
 
 type Props = { idol: IdolResponse; onShareFanArt: () => void };
 
@@ -23,6 +26,7 @@ export function IdolProfileHeader({ idol, onShareFanArt }: Props) {
   const { t } = useTranslation();
   const { background, scrim } = useTheme().colors;
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompactWidth(LARGE_BUTTON_MIN_WIDTH);
 
   return (
     <View>
@@ -36,13 +40,15 @@ export function IdolProfileHeader({ idol, onShareFanArt }: Props) {
           <View className="mr-auto rounded-full bg-background">
             <Avatar name={idol.name} media={idol.avatar} size={90} ringColor={idol.signatureColor} />
           </View>
-          <IconButton
-            icon="color-palette-outline"
-            variant="filled"
-            accessibilityLabel={t('posts.create.fan_art')}
-            onPress={onShareFanArt}
-          />
-          <IdolFollowButton idol={idol} className="min-w-28 shrink" />
+          <View className="shrink flex-row items-center gap-2">
+            <IconButton
+              icon="color-palette-outline"
+              variant="filled"
+              accessibilityLabel={t('posts.create.fan_art')}
+              onPress={onShareFanArt}
+            />
+            <IdolFollowButton idol={idol} size={isCompact ? 'small' : 'large'} className="min-w-28 shrink" />
+          </View>
         </View>
         <View>
           <IdolName role="heading" name={idol.name} variant="heading" font="bold" numberOfLines={2} />
@@ -60,7 +66,8 @@ export function IdolProfileHeaderSkeleton() {
       <SkeletonBlock className="h-40 rounded-card" />
       <SkeletonBlock className="-mt-14 h-[90px] w-[90px] rounded-full border-4 border-background" />
       <SkeletonBlock className="h-6 w-1/3 rounded-full" />
-      <SkeletonBlock className="h-4 w-4/5 rounded-full" />
+      <SkeletonBlock className="mb-10 h-4 w-4/5 rounded-full" />
+      <PostSkeletonBlocks />
     </Skeleton>
   );
 }
