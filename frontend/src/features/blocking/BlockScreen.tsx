@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { SubmitFooter } from '@/components/forms/SubmitFooter';
 import { InfoRow } from '@/components/InfoRow';
@@ -32,7 +33,10 @@ export function BlockScreen() {
   }
 
   return (
-    <SheetSurface isOpen title={t('blocking.title', { handle })} onClose={navigateBack} contentClassName="gap-2.5 px-4">
+    <SheetSurface isOpen title={t('blocking.title')} onClose={navigateBack} contentClassName="gap-2.5 px-4">
+      <AppText variant="subheading" color="muted">
+        @{handle}
+      </AppText>
       <View className="gap-4 pb-3 pt-1">
         {EFFECTS.map(({ name, icon }) => (
           <InfoRow key={name} icon={icon} {...t(`blocking.effects.${name}`, { returnObjects: true })} />

@@ -1,5 +1,5 @@
 export const blocking = {
-  title: 'Block @{{handle}}?',
+  title: 'Block this account?',
   effects: {
     content: {
       title: "You won't see each other",

@@ -1,5 +1,7 @@
+import { joinPhrases } from '../joinPhrases';
+
 export const blocking = {
-  title: '@{{handle}}をブロックしますか？',
+  title: joinPhrases('このアカウントを', 'ブロックしますか？'),
   effects: {
     content: {
       title: 'お互いに表示されなくなります',

@@ -1,3 +1,5 @@
+import { joinPhrases } from '../joinPhrases';
+
 export const common = {
   appName: 'Penlight',
   back: '戻る',
@@ -14,7 +16,7 @@ export const common = {
   publish: '公開する',
   unpublish: '非公開にする',
   report: '報告',
-  block: '@{{handle}}をブロック',
+  block: `@{{handle}}${joinPhrases('を', 'ブロック')}`,
   retry: '再試行',
   save: '保存',
   loading: '読み込み中',

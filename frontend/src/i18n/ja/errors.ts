@@ -1,3 +1,5 @@
+import { joinPhrases } from '../joinPhrases';
+
 export const errors = {
   unknown: '問題が発生しました。もう一度お試しください。',
   network_error: 'Penlightに接続できません。通信環境を確認してください。',
@@ -17,8 +19,7 @@ export const errors = {
   media_unsupported: 'JPEG・PNG・WebPの画像を選んでください。動画が使える場所ではMP4・MOVも選べます。',
   media_corrupt: 'ファイルが壊れています。別のファイルをお試しください。',
   ai_refused: 'このキャラクターはその内容には返信できません',
-  self_harm_support:
-    'つらいときは、ひとりで悩まないでください。よりそいホットライン（0120-279-338）に電話するか、findahelpline.comで相談先を探せます。',
+  self_harm_support: `つらいときは、ひとりで悩まないでください。よりそいホットライン（${joinPhrases('0120-279-338')}）に電話するか、findahelpline.comで相談先を探せます。`,
   content_blocked: 'コミュニティルールに合わない内容です。変更してもう一度お試しください。',
   model_unavailable: 'AIから応答がありませんでした。もう一度お試しください。',
   memory_limit: 'メモリーがいっぱいです。追加するには1つ削除してください。',

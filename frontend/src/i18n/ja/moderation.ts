@@ -1,3 +1,5 @@
+import { joinPhrases } from '../joinPhrases';
+
 export const moderation = {
   reportTitles: {
     post: '投稿を報告',
@@ -31,8 +33,7 @@ export const moderation = {
   send: '報告を送信',
   sentTitle: '報告を受け付けました',
   sentDescription: 'モデレーターがコミュニティルールに沿って内容を確認します。',
-  selfHarmHelp:
-    '今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。よりそいホットライン（0120-279-338）にも相談できます。海外の窓口は findahelpline.com で探せます。',
+  selfHarmHelp: `今すぐ危険がある場合は、緊急通報（日本では110・119）をしてください。よりそいホットライン（${joinPhrases('0120-279-338')}）にも相談できます。海外の窓口は findahelpline.com で探せます。`,
 
   queueTitle: '報告一覧',
   emptyTitle: 'すべて対応済みです',
