@@ -34,6 +34,6 @@ export function usePublishedStoryActions({ id, publication }: FanficListItem): M
       icon: 'book-outline',
       onPress: () => router.push(`/posts/${publication.postId}`),
     },
-    { label: t('common.unpublish'), icon: 'eye-off-outline', onPress: confirmUnpublish },
+    { label: t('common.unpublish'), icon: 'lock-closed-outline', onPress: confirmUnpublish },
   ];
 }

@@ -35,7 +35,7 @@ export const party = {
     increaseCap: 'More members',
     isPublic: 'Public room',
     publicHint: 'Anyone can find it and join',
-    privateHint: 'Only people with your invite can join',
+    privateHint: 'Off, so only people you invite can join',
     allowsPersonas: 'OC personas',
     personasHint: 'Members can speak as their OCs',
   },

@@ -34,7 +34,7 @@ export const party = {
     increaseCap: '定員を増やす',
     isPublic: '公開ルーム',
     publicHint: '誰でも見つけて参加できます',
-    privateHint: '招待した人だけ参加できます',
+    privateHint: 'オフの間は招待した人だけ参加できます',
     allowsPersonas: 'なりきり',
     personasHint: '自分のキャラで話せます',
   },
