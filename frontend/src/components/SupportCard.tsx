@@ -9,6 +9,7 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { IconTile } from './IconTile';
+import { Sheet } from './overlays/Sheet';
 import { useToast } from './overlays/useToast';
 import { Panel } from './Panel';
 
@@ -53,8 +54,10 @@ function HelplineSection({ helpline: { region, phoneNumber, acceptsSms } }: { he
   );
 }
 
+type Props = { onDismiss?: () => void };
+
 /** The response to self_harm_support. It speaks as Penlight, never as a character. */
-export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
+function SupportMessage({ onDismiss }: Props) {
   const { t } = useTranslation();
 
   // The card does not fit above the keyboard.
@@ -63,7 +66,7 @@ export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
   }, []);
 
   return (
-    <Panel role="alert" className="gap-3 p-4">
+    <View role="alert" className="gap-3">
       <View className="flex-row items-center gap-3">
         <IconTile icon="heart" color="info" />
         <View className="flex-1">
@@ -88,6 +91,23 @@ export function SupportCard({ onDismiss }: { onDismiss?: () => void }) {
         </AppText>
         <HelplineButton label="findahelpline.com" icon="globe-outline" url="https://findahelpline.com" />
       </View>
+    </View>
+  );
+}
+
+export function SupportCard({ onDismiss }: Props) {
+  return (
+    <Panel className="p-4">
+      <SupportMessage onDismiss={onDismiss} />
     </Panel>
+  );
+}
+
+/** The content of SupportCard, for a screen that has no conversation to show it in. */
+export function SupportSheet({ isOpen, onClose }: { isOpen: boolean; onClose: () => void }) {
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose}>
+      <SupportMessage onDismiss={onClose} />
+    </Sheet>
   );
 }

@@ -9,12 +9,11 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { useSubmitGenJob } from '@/components/genJobs/useSubmitGenJob';
 import { OcPicker } from '@/components/ocs/OcPicker';
-import { Sheet } from '@/components/overlays/Sheet';
 import { Screen } from '@/components/screen/Screen';
 import { ScreenHeader } from '@/components/screen/ScreenHeader';
 import { ScreenScrollView } from '@/components/screen/ScreenScrollView';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { SupportCard } from '@/components/SupportCard';
+import { SupportSheet } from '@/components/SupportCard';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useGetGenQuotaQuery, useListGenJobsInfiniteQuery } from '@/services/genJobs';
 import { flattenPages } from '@/services/pagination';
@@ -112,9 +111,7 @@ export function GenerateScreen() {
         <StylePicker value={style} onChange={(value) => setValue('style', value)} />
         <RecentJobs jobs={jobs} />
       </ScreenScrollView>
-      <Sheet isOpen={needsSupport} onClose={clearSubmissionError}>
-        <SupportCard onDismiss={clearSubmissionError} />
-      </Sheet>
+      <SupportSheet isOpen={needsSupport} onClose={clearSubmissionError} />
     </Screen>
   );
 }

@@ -5,10 +5,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/Button';
 import { StoryTextSkeleton } from '@/components/fanfic/StoryTextSkeleton';
-import { Sheet } from '@/components/overlays/Sheet';
 import { BackButton } from '@/components/screen/BackButton';
 import { OfflineBanner } from '@/components/screen/OfflineBanner';
-import { SupportCard } from '@/components/SupportCard';
+import { SupportSheet } from '@/components/SupportCard';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useIntegrations } from '@/hooks/useIntegrations';
@@ -110,9 +109,7 @@ export function FanficEditor({ draft, onReloadRequired }: Props) {
         )}
       </View>
 
-      <Sheet isOpen={continuation.error?.code === 'self_harm_support'} onClose={continuation.dismissError}>
-        <SupportCard onDismiss={continuation.dismissError} />
-      </Sheet>
+      <SupportSheet isOpen={continuation.error?.code === 'self_harm_support'} onClose={continuation.dismissError} />
     </KeyboardAvoidingView>
   );
 }

@@ -7,11 +7,10 @@ import { ComposerInput } from '@/components/forms/ComposerInput';
 import { useDiscardConfirmation } from '@/components/forms/useDiscardConfirmation';
 import { IconButton } from '@/components/IconButton';
 import { Notice } from '@/components/Notice';
-import { Sheet } from '@/components/overlays/Sheet';
 import { ScreenFooter } from '@/components/screen/ScreenFooter';
 import { ErrorNotice } from '@/components/states/ErrorNotice';
 import { OfflineNotice } from '@/components/states/OfflineNotice';
-import { SupportCard } from '@/components/SupportCard';
+import { SupportSheet } from '@/components/SupportCard';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { hasErrorCode } from '@/integrations/apiResult';
 import { useCreateCommentMutation } from '@/services/comments';
@@ -70,9 +69,7 @@ export function CommentComposer({ postId, onSent }: Props) {
           onPress={sendComment}
         />
       </View>
-      <Sheet isOpen={showsSupportCard} onClose={clearError}>
-        <SupportCard onDismiss={clearError} />
-      </Sheet>
+      <SupportSheet isOpen={showsSupportCard} onClose={clearError} />
     </ScreenFooter>
   );
 }
