@@ -1,6 +1,8 @@
 import asyncio
 from uuid import uuid4
 
+from sqlalchemy import event
+
 from app.core.errors import ErrorCode, UnavailableError
 from app.integrations.receipt_verifier import InvalidReceiptError
 from app.schemas.billing import CreditProductId
@@ -42,6 +44,21 @@ async def test_concurrent_submissions_of_one_receipt_credit_once(client):
 
     assert sorted(response.json()["grantedCreditCount"] for response in responses) == [0, 0, 0, 60]
     assert await get_balance(client) == 60
+
+
+async def test_receipt_resubmitted_after_a_lost_connection_credits_once(app, client):
+    def fail_after_ledger_insert(connection, cursor, statement, *_):
+        if statement.startswith("INSERT INTO credit_entries"):
+            raise ConnectionResetError
+
+    event.listen(app.state.engine.sync_engine, "after_cursor_execute", fail_after_ledger_insert)
+    failed_response = await client.post("/credits/purchases", json=RECEIPT)
+    event.remove(app.state.engine.sync_engine, "after_cursor_execute", fail_after_ledger_insert)
+
+    response = await client.post("/credits/purchases", json=RECEIPT)
+
+    assert failed_response.status_code == 503
+    assert response.json() == {"grantedCreditCount": 60, "balance": 60}
 
 
 async def test_redeemed_receipt_does_not_credit_a_second_account(client, other_client):

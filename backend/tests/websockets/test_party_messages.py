@@ -85,7 +85,9 @@ async def test_100_messages_missed_while_disconnected_arrive_once_in_order(other
     assert bodies == expected_bodies
 
 
-@pytest.mark.parametrize("body", [" ", "x" * 2_001, "\x00"], ids=["blank", "too long", "NUL"])
+@pytest.mark.parametrize(
+    "body", [" ", "x" * 2_001, "\x00", "\ud800"], ids=["blank", "too long", "NUL", "lone surrogate"]
+)
 async def test_invalid_body_is_acknowledged_with_validation_failed(room, socket, body):
     error = (await send_message(socket, room, body))["error"]
 
