@@ -68,7 +68,7 @@ export function useAutoScroll<Item>(listRef: RefObject<FlashListRef<Item> | null
 
   const scrollToHistory = useCallback(() => {
     const { offset, viewportHeight } = metricsRef.current;
-    listRef.current?.getNativeScrollRef()?.scrollTo({ y: Math.max(0, offset - viewportHeight / 3) });
+    listRef.current?.getNativeScrollRef()?.scrollTo({ y: Math.max(0, offset - viewportHeight / 3), animated: false });
   }, [listRef]);
 
   return {
