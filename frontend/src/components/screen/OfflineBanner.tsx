@@ -2,7 +2,9 @@ import { clsx } from 'clsx';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { selectIsSignedIn } from '@/store/account/session';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
@@ -10,6 +12,7 @@ import { Icon } from '../Icon';
 /** Renders nothing while online. Its background is opaque, so it is legible on top of artwork. */
 export function OfflineBanner({ isCompact = false }: { isCompact?: boolean }) {
   const { t } = useTranslation();
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   if (useIsOnline()) return null;
 
   return (
@@ -22,7 +25,7 @@ export function OfflineBanner({ isCompact = false }: { isCompact?: boolean }) {
         <AppText variant="caption" font="semibold" color="warning">
           {t('common.offline')}
         </AppText>
-        {!isCompact && (
+        {isSignedIn && !isCompact && (
           <AppText variant="caption" color="warning" className="flex-1">
             {t('common.offlineDetail')}
           </AppText>

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { setOnline } from '@test/createFakeIntegrations';
 import { advanceTime, renderScreen } from '@test/renderScreen';
 
 import { VerifyCodeScreen } from './VerifyCodeScreen';
@@ -25,6 +26,15 @@ test('a whole code pasted after typed digits replaces them', async () => {
   await user.paste(screen.getByLabelText('Six-digit code'), '99042817');
 
   expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('042817');
+});
+
+test('the offline banner mentions no saved content before sign-in', async () => {
+  const integrations = await renderVerifyCode();
+
+  await act(async () => setOnline(integrations, false));
+
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
+  expect(screen.queryByText("Showing what's saved on this phone")).not.toBeOnTheScreen();
 });
 
 test('reports an incorrect code', async () => {

@@ -1,6 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeIntegrations } from '@test/createFakeIntegrations';
+import { createFakeIntegrations, setOnline } from '@test/createFakeIntegrations';
 import { buildCard } from '@test/factories/cards';
 import { renderScreen } from '@test/renderScreen';
 
@@ -28,6 +28,14 @@ test('updates the post of an edited card', async () => {
 
   expect(await screen.findByRole('button', { name: 'View post' })).toBeOnTheScreen();
   expect(httpClient.getRequests('PUT /cards/card-1')).toMatchObject([{ body: { template: 'profile' } }]);
+});
+
+test('does not ask for a connection while the post is up to date', async () => {
+  const integrations = await renderPublishedCard();
+
+  await act(async () => setOnline(integrations, false));
+
+  expect(screen.queryByText("You're offline. Reconnect to publish.")).not.toBeOnTheScreen();
 });
 
 test('offers Publish again after unpublishing', async () => {

@@ -57,6 +57,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
   const isHidden = savedCard?.isHidden;
   const blocker = usePublishingBlocker(uploads, isHidden ? t('errors.hidden_by_moderator') : incompleteMessage);
   const postId = isHidden ? null : savedCard?.publishedPostId;
+  const isPostCurrent = Boolean(postId) && !hasChanges;
 
   function getSubmitProps(action: CardAction) {
     return {
@@ -72,7 +73,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
 
   const footer = (
     <>
-      <PublishingNotice blocker={blocker} error={error} />
+      <PublishingNotice blocker={isPostCurrent && uploads.isComplete ? null : blocker} error={error} />
       {isPermissionDenied && <SavePermissionNotice />}
       <View className="flex-row gap-2.5">
         {!isPermissionDenied && (
@@ -86,7 +87,7 @@ export function CardBuilder({ cardId, initialValues }: Props) {
             onPress={() => saveView(canvasRef)}
           />
         )}
-        {postId && !hasChanges ? (
+        {isPostCurrent ? (
           <Button
             label={t('cards.viewPost')}
             icon={isCompact ? undefined : 'checkmark-circle'}
